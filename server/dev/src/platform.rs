@@ -1,0 +1,76 @@
+use std::sync::Arc;
+
+use chrono::TimeDelta;
+use haulyard_server::features::build_registry;
+use haulyard_server::jobs::scheduler::run_sweep;
+use haulyard_server::jobs::worker::run_next_job;
+use haulyard_server::registry::Registry;
+use haulyard_server::server::build_router;
+use haulyard_server::state::{AppState, Settings};
+use object_store::ObjectStore;
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use crate::client::ApiClient;
+use crate::fakes::Fakes;
+
+/// High enough for tests and benchmarks, which all come from one address.
+const CODES_PER_ADDRESS: i32 = 1_000_000;
+
+/// The server with fake providers, and the controls that production lacks.
+#[derive(Clone)]
+pub struct Platform {
+    pub state: AppState,
+    pub fakes: Fakes,
+    /// A client that is not signed in.
+    pub guest: ApiClient,
+    registry: Arc<Registry>,
+}
+
+pub fn build_dev_settings(public_url: &str) -> Settings {
+    Settings {
+        secret_key: "development-only-secret-key-0123456789".to_owned(),
+        public_url: public_url.parse().expect("public_url is a URL"),
+        trusted_proxy_count: 0,
+        codes_per_recipient: 10,
+        codes_per_address: CODES_PER_ADDRESS,
+    }
+}
+
+impl Platform {
+    pub fn new(pool: PgPool, files: Arc<dyn ObjectStore>, public_url: &str) -> Self {
+        let fakes = Fakes::default();
+        let state = AppState::new(pool, build_dev_settings(public_url), fakes.build_providers(files));
+        Self::from_state(state, fakes)
+    }
+
+    pub fn from_state(state: AppState, fakes: Fakes) -> Self {
+        Self {
+            guest: ApiClient::new(build_router(&state)),
+            registry: Arc::new(build_registry()),
+            state,
+            fakes,
+        }
+    }
+
+    /// Moves the clock, then runs every sweep and every job that is due.
+    pub async fn advance_clock(&self, duration: TimeDelta) {
+        self.fakes.clock.advance(duration);
+        for sweep in &self.registry.sweeps {
+            run_sweep(&self.state, sweep)
+                .await
+                .unwrap_or_else(|error| panic!("sweep {} failed: {error:#}", sweep.name));
+        }
+        self.run_jobs().await;
+    }
+
+    pub async fn run_jobs(&self) {
+        while run_next_job(&self.state, &self.registry).await.expect("job queue is available") {}
+    }
+
+    /// Returns whether the org exists.
+    pub async fn verify_org(&self, org_id: Uuid) -> bool {
+        let update = sqlx::query("UPDATE orgs SET verify_status = 'verified' WHERE id = $1").bind(org_id);
+        update.execute(&self.state.pool).await.expect("database is available").rows_affected() == 1
+    }
+}

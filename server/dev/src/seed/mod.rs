@@ -1,0 +1,30 @@
+//! A working week, played through the API with the clock set back.
+
+mod cast;
+mod freight;
+
+use chrono::TimeDelta;
+use haulyard_server::providers::clock::{Clock, SystemClock};
+
+pub use self::cast::{Cast, TEST_LOGINS};
+use crate::platform::Platform;
+
+pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
+    let has_users: bool =
+        sqlx::query_scalar("SELECT EXISTS(SELECT FROM users)").fetch_one(&platform.state.pool).await?;
+    if has_users {
+        return Ok(());
+    }
+    tracing::info!("seeding the database");
+    set_hours_ago(platform, 7 * 24);
+    let cast = cast::create_cast(platform).await;
+    freight::seed_freight(platform, &cast).await;
+    platform.fakes.clock.reset();
+    platform.run_jobs().await;
+    Ok(())
+}
+
+/// Stops the clock that many hours before the present.
+fn set_hours_ago(platform: &Platform, hours: i64) {
+    platform.fakes.clock.freeze(SystemClock.now() - TimeDelta::hours(hours));
+}

@@ -1,0 +1,19 @@
+//! Business rules and value types. Nothing here performs I/O.
+
+pub mod account;
+pub mod bank;
+pub mod calendar;
+pub mod city;
+pub mod container;
+pub mod geo;
+pub mod invoice;
+pub mod load;
+pub mod money;
+pub mod payment;
+pub mod phone;
+pub mod position;
+pub mod tax_id;
+pub mod text;
+pub mod trip;
+pub mod value;
+pub mod vehicle;

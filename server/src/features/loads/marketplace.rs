@@ -1,0 +1,104 @@
+use super::view::{LoadSummary, fetch_load_summaries, select_load_summaries};
+use crate::domain::city::CityId;
+use crate::domain::container::ContainerSize;
+use crate::domain::money::Paise;
+use crate::http::prelude::*;
+use crate::http::roles::{Shipper, Trader};
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct LoadFilter {
+    origin_city_id: Option<CityId>,
+    destination_city_id: Option<CityId>,
+    container_size: Option<ContainerSize>,
+    pickup_from: Option<NaiveDate>,
+    pickup_to: Option<NaiveDate>,
+    min_price: Option<Paise>,
+    max_price: Option<Paise>,
+}
+
+/// The marketplace: loads with containers on offer, newest first.
+#[utoipa::path(get, path = "/loads", params(LoadFilter, PageQuery), responses((status = OK, body = Page<LoadSummary>)))]
+pub async fn list_loads(
+    State(state): State<AppState>,
+    _: Trader,
+    Query(filter): Query<LoadFilter>,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<Json<Page<LoadSummary>>> {
+    let mut query = select_load_summaries();
+    let earliest_date = filter.pickup_from.unwrap_or_default().max(state.today());
+    query.push("status IN ('open', 'matched') AND pickup_date >= ").push_bind(earliest_date);
+    if let Some(date) = filter.pickup_to {
+        query.push(" AND pickup_date <= ").push_bind(date);
+    }
+    if let Some(city_id) = filter.origin_city_id {
+        query.push(" AND origin_city_id = ").push_bind(city_id.get());
+    }
+    if let Some(city_id) = filter.destination_city_id {
+        query.push(" AND destination_city_id = ").push_bind(city_id.get());
+    }
+    if let Some(size) = filter.container_size {
+        query.push(" AND container_size = ").push_bind(size.get());
+    }
+    if let Some(price) = filter.min_price {
+        query.push(" AND target_price >= ").push_bind(price.get());
+    }
+    if let Some(price) = filter.max_price {
+        query.push(" AND target_price <= ").push_bind(price.get());
+    }
+    if let Some(cursor) = page.cursor {
+        query.push(" AND loads.id < ").push_bind(cursor);
+    }
+    // A literal limit lets PostgreSQL keep one plan; with a parameter it plans every execution.
+    query.push(" ORDER BY loads.id DESC LIMIT ").push(page.get_fetch_count());
+
+    let loads: Vec<LoadSummary> = query.build_query_as().fetch_all(&state.pool).await?;
+    Ok(Json(page.build_page(loads, |load| load.id)))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PostedLoad {
+    #[serde(flatten)]
+    load: LoadSummary,
+    active_bid_count: i64,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct PostedLoadFilter {
+    /// True for the loads on offer, false for the others.
+    is_listed: Option<bool>,
+}
+
+/// The loads that the caller's org has posted, newest first.
+#[utoipa::path(get, path = "/me/loads", params(PostedLoadFilter, PageQuery), responses((status = OK, body = Page<PostedLoad>)))]
+pub async fn list_posted_loads(
+    State(state): State<AppState>,
+    shipper: Shipper,
+    Query(filter): Query<PostedLoadFilter>,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<Json<Page<PostedLoad>>> {
+    let mut connection = state.pool.acquire().await?;
+    let rows = sqlx::query!(
+        r#"SELECT id, (SELECT count(*) FROM bids WHERE load_id = loads.id AND status = 'active') AS "active_bid_count!"
+           FROM loads
+           WHERE poster_org_id = $1 AND id < $2 AND coalesce((status IN ('open', 'matched')) = $3, true)
+           ORDER BY id DESC LIMIT $4"#,
+        shipper.org_id,
+        page.get_upper_bound(),
+        filter.is_listed,
+        page.get_fetch_count(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
+    let loads = fetch_load_summaries(&mut connection, &ids).await?;
+    let items = loads
+        .into_iter()
+        .zip(rows)
+        .map(|(load, row)| PostedLoad { load, active_bid_count: row.active_bid_count });
+    Ok(Json(page.build_page(items, |item| item.load.id)))
+}

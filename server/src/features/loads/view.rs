@@ -1,0 +1,146 @@
+use sqlx::types::Json as SqlJson;
+use sqlx::{FromRow, Postgres, QueryBuilder};
+
+use crate::domain::city::City;
+use crate::domain::container::ContainerType;
+use crate::domain::geo::Point;
+use crate::domain::load::{LegPlan, LoadStatus, Movement, Stop, TransportMode, build_route};
+use crate::features::orgs::OrgSummary;
+use crate::http::prelude::*;
+use crate::http::roles::Trader;
+
+/// A load as lists show it.
+#[derive(Clone, Serialize, ToSchema, FromRow)]
+#[serde(rename_all = "camelCase")]
+pub struct LoadSummary {
+    pub id: Uuid,
+    /// Such as `L-10482`.
+    pub reference: String,
+    pub poster_org_id: Uuid,
+    #[sqlx(json)]
+    pub poster: OrgSummary,
+    pub status: LoadStatus,
+    /// Rises with each edit.
+    pub version: i32,
+    #[sqlx(try_from = "i32")]
+    pub origin: City,
+    #[sqlx(try_from = "i32")]
+    pub destination: City,
+    /// Approximate.
+    pub distance_km: i32,
+    pub mode: TransportMode,
+    pub container_size: i16,
+    pub container_type: ContainerType,
+    pub is_high_cube: bool,
+    pub count: i32,
+    pub booked_count: i32,
+    pub cargo_type: String,
+    /// Per container, the container included.
+    pub weight_t: f64,
+    pub pickup_date: NaiveDate,
+    /// Per container.
+    pub target_price: i64,
+    pub broadcast: bool,
+}
+
+/// Starts a query for `LoadSummary` rows, up to and including `WHERE`.
+pub fn select_load_summaries() -> QueryBuilder<Postgres> {
+    QueryBuilder::new(
+        "SELECT loads.id, reference, poster_org_id, summarize_org(orgs) AS poster, status, version,
+                origin_city_id AS origin, destination_city_id AS destination, distance_km, mode, container_size,
+                container_type, is_high_cube, container_count AS count, booked_count, cargo_type, weight_t,
+                pickup_date, target_price, broadcast
+         FROM loads JOIN orgs ON orgs.id = loads.poster_org_id WHERE ",
+    )
+}
+
+/// The loads in `ids`, in that order.
+pub async fn fetch_load_summaries(
+    connection: &mut PgConnection,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<LoadSummary>> {
+    let mut query = select_load_summaries();
+    query.push("loads.id = ANY(").push_bind(ids).push(") ORDER BY array_position($1, loads.id)");
+    query.build_query_as().fetch_all(connection).await
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct Leg {
+    pub seq: i32,
+    pub mode: TransportMode,
+    pub from: City,
+    pub to: City,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Load {
+    #[serde(flatten)]
+    pub summary: LoadSummary,
+    pub legs: Vec<Leg>,
+    pub route: Vec<Point>,
+    pub advance_percent: i32,
+    /// Per day.
+    pub halting_rate: i64,
+    pub movement: Movement,
+    pub shipping_line: Option<String>,
+    pub empty_return_depot: Option<String>,
+    pub empty_return_date: Option<NaiveDate>,
+    /// The bill of lading or booking number. For the poster only.
+    pub shipment_reference: Option<String>,
+    /// For the poster only.
+    pub pickup: Option<Stop>,
+    /// For the poster only.
+    pub delivery: Option<Stop>,
+}
+
+/// A load as `viewer_org_id` may see it. Once delisted, only its poster, bidders and providers may.
+pub async fn fetch_load(connection: &mut PgConnection, id: Uuid, viewer_org_id: Uuid) -> ApiResult<Load> {
+    let details = sqlx::query!(
+        r#"SELECT legs AS "legs: SqlJson<Vec<LegPlan>>", advance_percent, halting_rate, movement, shipping_line,
+                  empty_return_depot, empty_return_date, shipment_reference,
+                  pickup AS "pickup: SqlJson<Stop>", delivery AS "delivery: SqlJson<Stop>"
+           FROM loads
+           WHERE id = $1 AND (
+               status IN ('open', 'matched') OR poster_org_id = $2
+               OR EXISTS(SELECT FROM bids WHERE load_id = $1 AND bidder_org_id = $2)
+               OR EXISTS(SELECT FROM trips WHERE load_id = $1 AND provider_org_id = $2)
+           )"#,
+        id,
+        viewer_org_id,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .or_not_found("load", id)?;
+    let summary = fetch_load_summaries(connection, &[id]).await?.pop().or_not_found("load", id)?;
+    let is_poster = summary.poster_org_id == viewer_org_id;
+    let build_leg = |(seq, leg): (i32, &LegPlan)| Leg {
+        seq,
+        mode: leg.mode,
+        from: leg.from_city_id.to_city(),
+        to: leg.to_city_id.to_city(),
+    };
+    Ok(Load {
+        summary,
+        legs: (1..).zip(details.legs.iter()).map(build_leg).collect(),
+        route: build_route(&details.legs),
+        advance_percent: details.advance_percent,
+        halting_rate: details.halting_rate,
+        movement: details.movement,
+        shipping_line: details.shipping_line,
+        empty_return_depot: details.empty_return_depot,
+        empty_return_date: details.empty_return_date,
+        shipment_reference: details.shipment_reference.filter(|_| is_poster),
+        pickup: is_poster.then_some(details.pickup.0),
+        delivery: is_poster.then_some(details.delivery.0),
+    })
+}
+
+#[utoipa::path(get, path = "/loads/{id}", responses((status = OK, body = Load)))]
+pub async fn get_load(
+    State(state): State<AppState>,
+    trader: Trader,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Load>> {
+    Ok(Json(fetch_load(&mut *state.pool.acquire().await?, id, trader.org_id).await?))
+}

@@ -1,0 +1,41 @@
+//! One container's journey, from booking to closing.
+
+mod access;
+mod assignment;
+mod cancellation;
+mod creation;
+mod detail;
+mod documents;
+mod expenses;
+mod pod;
+mod steps;
+mod summary;
+mod timeline;
+
+use utoipa_axum::routes;
+
+pub use self::access::{LockedTrip, TripViewer, lock_trip};
+pub use self::creation::{NewTrips, create_trips};
+pub use self::detail::{Trip, fetch_trip};
+pub use self::expenses::list_expenses;
+pub use self::summary::{TripSummary, fetch_trip_summaries};
+pub use self::timeline::{NewEvent, publish_change, record_event, set_status};
+use crate::registry::Registry;
+
+pub fn register(registry: &mut Registry) {
+    registry.add_routes(
+        "trips",
+        [
+            routes!(summary::list_trips),
+            routes!(detail::get_trip),
+            routes!(assignment::assign_leg),
+            routes!(cancellation::cancel_trip),
+            routes!(documents::update_trip_documents),
+            routes!(expenses::record_expense),
+            routes!(pod::create_pod),
+            routes!(steps::record_step),
+            routes!(steps::record_report),
+            routes!(steps::confirm_loading),
+        ],
+    );
+}

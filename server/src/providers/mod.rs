@@ -1,0 +1,17 @@
+//! Everything outside the database that the server depends on, each behind a trait.
+
+pub mod clock;
+pub mod files;
+pub mod mail;
+pub mod payments;
+pub mod sms;
+
+use std::sync::Arc;
+
+pub struct Providers {
+    pub clock: Arc<dyn clock::Clock>,
+    pub files: Arc<dyn object_store::ObjectStore>,
+    pub mail: Arc<dyn mail::Mailer>,
+    pub payments: Arc<dyn payments::PaymentGateway>,
+    pub sms: Arc<dyn sms::SmsGateway>,
+}

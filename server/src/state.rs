@@ -1,0 +1,107 @@
+use std::ops::Deref;
+use std::sync::Arc;
+
+use chrono::{DateTime, NaiveDate, Utc};
+use sqlx::PgPool;
+use tokio::sync::{Notify, Semaphore};
+use tokio_util::sync::CancellationToken;
+
+use crate::database::Tx;
+use crate::domain::calendar::to_india_date;
+use crate::http::principal::PrincipalCache;
+use crate::http::token::SigningKeys;
+use crate::providers::Providers;
+use crate::realtime::hub::Hub;
+
+#[derive(Clone, clap::Args)]
+pub struct Settings {
+    /// Signs tokens and keys the hashes of one-time codes. At least 32 characters.
+    #[arg(long, env, value_name = "SECRET_KEY", hide_env_values = true, value_parser = parse_secret_key)]
+    pub secret_key: String,
+    /// The address at which users reach this server, for links in messages.
+    #[arg(long, env, value_name = "PUBLIC_URL")]
+    pub public_url: url::Url,
+    /// The number of reverse proxies that append to `X-Forwarded-For` in front of this server.
+    #[arg(long, env, default_value_t = 0)]
+    pub trusted_proxy_count: usize,
+    /// One-time codes an hour for one recipient.
+    #[arg(long, env, default_value_t = 6)]
+    pub codes_per_recipient: i32,
+    /// Sign-in codes an hour for one client address.
+    #[arg(long, env, default_value_t = 60)]
+    pub codes_per_address: i32,
+}
+
+fn parse_secret_key(input: &str) -> Result<String, String> {
+    match input.len() {
+        32.. => Ok(input.to_owned()),
+        length => Err(format!("SECRET_KEY has {length} characters; at least 32 are required")),
+    }
+}
+
+pub struct SharedState {
+    pub pool: PgPool,
+    pub settings: Settings,
+    pub providers: Providers,
+    pub signing_keys: SigningKeys,
+    pub principals: PrincipalCache,
+    pub hub: Hub,
+    /// Wakes a job worker after a commit that enqueued a job.
+    pub job_signal: Notify,
+    pub shutdown: CancellationToken,
+    cpu_permits: Arc<Semaphore>,
+}
+
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}
+
+impl AppState {
+    pub fn new(pool: PgPool, settings: Settings, providers: Providers) -> Self {
+        let core_count = std::thread::available_parallelism().map_or(2, usize::from);
+        Self(Arc::new(SharedState {
+            signing_keys: SigningKeys::new(&settings.secret_key),
+            principals: PrincipalCache::default(),
+            hub: Hub::default(),
+            job_signal: Notify::new(),
+            shutdown: CancellationToken::new(),
+            cpu_permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),
+            pool,
+            settings,
+            providers,
+        }))
+    }
+
+    pub fn now(&self) -> DateTime<Utc> {
+        self.providers.clock.now()
+    }
+
+    /// Today's date in India.
+    pub fn today(&self) -> NaiveDate {
+        to_india_date(self.now())
+    }
+
+    pub async fn begin(&self) -> sqlx::Result<Tx> {
+        Tx::begin(self).await
+    }
+
+    /// Runs CPU-bound work off the async threads, on at most half of the cores.
+    pub async fn run_blocking<T: Send + 'static>(
+        &self,
+        work: impl FnOnce() -> T + Send + 'static,
+    ) -> anyhow::Result<T> {
+        let permit = self.cpu_permits.clone().acquire_owned().await?;
+        let task = tokio::task::spawn_blocking(move || {
+            let _permit = permit;
+            work()
+        });
+        Ok(task.await?)
+    }
+}

@@ -1,0 +1,5 @@
+//! Rules and parsers, which need no database.
+
+mod cities;
+mod identifiers;
+mod money;

@@ -1,0 +1,22 @@
+//! The server's tests: one binary, a module a feature, each test with its own PostgreSQL database.
+
+mod acceptance;
+mod access;
+mod auth;
+mod bids;
+mod bookings;
+mod domain;
+mod fleet;
+mod home;
+mod http;
+mod invoices;
+mod jobs;
+mod loads;
+mod orgs;
+mod payments;
+mod providers;
+mod realtime;
+mod seed;
+mod support;
+mod trips;
+mod uploads;
