@@ -25,11 +25,12 @@ pub struct LockedLoad {
     pub broadcast: bool,
 }
 
+/// What happened to the load.
 pub enum BidClosure {
-    LoadBooked,
-    LoadCancelled,
-    LoadEdited,
-    LoadExpired,
+    Booked,
+    Cancelled,
+    Edited,
+    Expired,
 }
 
 pub async fn lock_load(tx: &mut Tx, id: Uuid) -> ApiResult<LockedLoad> {
@@ -85,7 +86,7 @@ impl LockedLoad {
         self.set_booked_count(tx, self.booked_count + count).await?;
         let remaining_count = self.container_count - self.booked_count - count;
         if remaining_count == 0 {
-            return self.close_bids(tx, BidClosure::LoadBooked).await;
+            return self.close_bids(tx, BidClosure::Booked).await;
         }
         sqlx::query!(
             "UPDATE bids SET container_count = $2 WHERE load_id = $1 AND status = 'active' AND container_count > $2",
@@ -121,18 +122,12 @@ impl LockedLoad {
     pub async fn close_bids(&self, tx: &mut Tx, closure: BidClosure) -> ApiResult<()> {
         let params = json!({ "reference": self.reference });
         let (status, alert) = match closure {
-            BidClosure::LoadBooked => {
-                (BidStatus::Rejected, Alert::new("bid_rejected", "load", self.id, params))
-            }
-            BidClosure::LoadCancelled => {
+            BidClosure::Booked => (BidStatus::Rejected, Alert::new("bid_rejected", "load", self.id, params)),
+            BidClosure::Cancelled => {
                 (BidStatus::Rejected, Alert::new("load_cancelled", "load", self.id, params))
             }
-            BidClosure::LoadEdited => {
-                (BidStatus::Withdrawn, Alert::new("load_edited", "load", self.id, params))
-            }
-            BidClosure::LoadExpired => {
-                (BidStatus::Expired, Alert::new("bid_expired", "load", self.id, params))
-            }
+            BidClosure::Edited => (BidStatus::Withdrawn, Alert::new("load_edited", "load", self.id, params)),
+            BidClosure::Expired => (BidStatus::Expired, Alert::new("bid_expired", "load", self.id, params)),
         };
         let bidder_org_ids = sqlx::query_scalar!(
             "UPDATE bids SET status = $2 WHERE load_id = $1 AND status = 'active' RETURNING bidder_org_id",
@@ -164,7 +159,7 @@ pub async fn expire_loads(state: AppState) -> ApiResult<()> {
             continue;
         }
         load.set_booked_count(&mut tx, load.booked_count).await?;
-        load.close_bids(&mut tx, BidClosure::LoadExpired).await?;
+        load.close_bids(&mut tx, BidClosure::Expired).await?;
         let alert = Alert::new("load_expired", "load", id, json!({ "reference": load.reference }));
         alert.send_to_org(&mut tx, load.poster_org_id, SHIPPER_ROLES).await?;
         tx.commit().await?;

@@ -162,7 +162,7 @@ pub async fn update_load(
     let previous_terms = fetch_terms_without_price(&mut tx, id).await?;
     save_load(&mut tx, id, shipper.org_id, &input).await?;
     if fetch_terms_without_price(&mut tx, id).await? != previous_terms {
-        current.close_bids(&mut tx, BidClosure::LoadEdited).await?;
+        current.close_bids(&mut tx, BidClosure::Edited).await?;
     }
     let load = fetch_load(&mut tx, id, shipper.org_id).await?;
     tx.respond(load).await
@@ -195,7 +195,7 @@ pub async fn cancel_load(
     )
     .execute(&mut *tx)
     .await?;
-    current.close_bids(&mut tx, BidClosure::LoadCancelled).await?;
+    current.close_bids(&mut tx, BidClosure::Cancelled).await?;
     let load = fetch_load(&mut tx, id, shipper.org_id).await?;
     tx.respond(load).await
 }

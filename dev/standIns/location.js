@@ -1,0 +1,36 @@
+const PERMISSION_NAMES = { granted: 'granted', denied: 'denied', prompt: 'undetermined' };
+const INTERVAL_MS = 60_000;
+
+let timer = null;
+
+function readPosition() {
+  return new Promise((resolve) => {
+    const toPosition = ({ coords }) => ({
+      lat: coords.latitude,
+      lng: coords.longitude,
+      at: new Date().toISOString(),
+    });
+    navigator.geolocation.getCurrentPosition(
+      (fix) => resolve(toPosition(fix)),
+      () => resolve(null),
+      { timeout: 2000 },
+    );
+  });
+}
+
+/** The browser's geolocation, which works only while the page is open. */
+export const location = {
+  getPermission: async () =>
+    PERMISSION_NAMES[(await navigator.permissions.query({ name: 'geolocation' })).state],
+  requestPermission: readPosition,
+  async startUpdates({ onPositions }) {
+    const reportPosition = async () => onPositions([await readPosition()].filter(Boolean));
+    timer ??= setInterval(reportPosition, INTERVAL_MS);
+    reportPosition();
+  },
+  async stopUpdates() {
+    clearInterval(timer);
+    timer = null;
+  },
+  findRecentPosition: async () => ((await location.getPermission()) === 'granted' ? readPosition() : null),
+};

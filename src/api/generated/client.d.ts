@@ -1,0 +1,2477 @@
+/* eslint-disable */
+/* tslint:disable */
+// @ts-nocheck
+/*
+ * ---------------------------------------------------------------
+ * ## THIS FILE WAS GENERATED VIA SWAGGER-TYPESCRIPT-API        ##
+ * ##                                                           ##
+ * ## AUTHOR: acacode                                           ##
+ * ## SOURCE: https://github.com/acacode/swagger-typescript-api ##
+ * ---------------------------------------------------------------
+ */
+
+export type VerifyStatus = "unverified" | "pending" | "verified" | "rejected";
+export type VehicleKind = "trailer_20" | "trailer_40" | "multi_axle";
+/** Declared in the order in which a trip passes through them. */
+export type TripStatus =
+  | "assigned"
+  | "at_pickup"
+  | "loaded"
+  | "in_transit"
+  | "delivered"
+  | "closed"
+  | "cancelled";
+export type TripEventKind =
+  | "status"
+  | "loading_confirmed"
+  | "reached_destination"
+  | "delay"
+  | "reassigned";
+export type TransportMode = "road" | "rail" | "sea" | "multimodal";
+export type TrackingStatus =
+  | "live"
+  | "waiting"
+  | "signal_lost"
+  | "not_tracking";
+export type Role =
+  | "org_owner"
+  | "shipper"
+  | "fleet_provider"
+  | "broker"
+  | "yard_operator"
+  | "gate_operator"
+  | "driver"
+  | "admin";
+export type ReportKind = "reached_destination" | "delay";
+export type PaymentStatus = "created" | "captured" | "failed" | "refunded";
+export type PaymentKind = "advance" | "balance";
+/** `out` for the payer and `in` for the payee. */
+export type PaymentDirection = "in" | "out";
+export type OrgType =
+  | "transport_company"
+  | "agent_broker"
+  | "fleet_owner"
+  | "shipper"
+  | "yard_operator";
+export type Movement = "import" | "export" | "domestic";
+export type LoadStatus =
+  | "open"
+  | "matched"
+  | "booked"
+  | "cancelled"
+  | "expired";
+export type Language = "en" | "hi";
+export type InvoiceStatus =
+  | "draft"
+  | "submitted"
+  | "approved"
+  | "paid"
+  | "disputed";
+export type InvitationKind = "staff" | "driver";
+export type ContainerType = "dry" | "reefer" | "open_top" | "flat_rack";
+export type CityKind =
+  | "city"
+  | "port"
+  | "depot"
+  | "industrial_area"
+  | "foreign_port";
+export type BidStatus =
+  | "active"
+  | "withdrawn"
+  | "accepted"
+  | "rejected"
+  | "expired";
+/** Where an urgent alert goes, besides the app. */
+export type AlertChannel = "sms" | "email" | "none";
+/** A bank account number of 9 to 18 digits. */
+export type AccountNumber = string;
+export interface Assignment {
+  /**
+   * The vehicle's own driver, by default.
+   * @format uuid
+   */
+  driverId?: string | null;
+  /** @format uuid */
+  vehicleId: string;
+}
+/** A transfer's UTR: 12 to 22 letters and digits. */
+export type BankReference = string;
+export interface BankReferenceInput {
+  /** A transfer's UTR: 12 to 22 letters and digits. */
+  bankReference: BankReference;
+}
+export interface Bid {
+  /**
+   * Per container.
+   * @format int64
+   */
+  amount: number;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  bidder: OrgSummary;
+  /** @format uuid */
+  bidderOrgId: string;
+  /** @format int32 */
+  containerCount: number;
+  /** @format date-time */
+  createdAt: string;
+  driverName?: string | null;
+  /** @format uuid */
+  id: string;
+  /** @format uuid */
+  loadId: string;
+  status: BidStatus;
+  /** @format date-time */
+  validUntil: string;
+  /** @format uuid */
+  vehicleId?: string | null;
+  vehicleKind?: VehicleKind | null;
+  vehiclePlate?: string | null;
+}
+export interface BidInput {
+  /** Per container. */
+  amount: PositivePaise;
+  /** All that remain, by default. */
+  containerCount?: ContainerCount | null;
+  /**
+   * The `version` of the load that the bidder saw.
+   * @format int32
+   */
+  expectedVersion?: number | null;
+  /** @format date-time */
+  validUntil: string;
+  /**
+   * Required when the load's first leg is by road.
+   * @format uuid
+   */
+  vehicleId?: string | null;
+}
+export interface BookNowInput {
+  /** All that remain, by default. */
+  containerCount?: ContainerCount | null;
+  /**
+   * The `version` of the load that the caller saw.
+   * @format int32
+   */
+  expectedVersion: number;
+  /**
+   * Required when the load's first leg is by road.
+   * @format uuid
+   */
+  vehicleId?: string | null;
+}
+export interface Booking {
+  /** @format uuid */
+  id: string;
+  trips: TripSummary[];
+}
+export interface Cancellation {
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
+}
+export interface City {
+  /** The same as `name`; a load's `origin` and `destination` are read as `{ lat, lng, city }`. */
+  city: string;
+  /** @format int32 */
+  id: number;
+  kind: CityKind;
+  /** @format double */
+  lat: number;
+  /** @format double */
+  lng: number;
+  name: string;
+  nameHi?: string | null;
+  /** The country, for a foreign port. */
+  state: string;
+  stateCode: string;
+}
+/**
+ * The id of a place from `GET /cities`.
+ * @format int32
+ */
+export type CityId = number;
+export interface CodeRequest {
+  language?: Language | null;
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+}
+export interface CodeVerification {
+  /** One line of 1 to 120 characters, trimmed. */
+  code: ShortText;
+  deviceName?: ShortText | null;
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+  /** Needed after a `tax_id_required` error: the tax ID of an org that the account works for. */
+  taxId?: TaxId | null;
+}
+/**
+ * A number of containers, from 1 to 100.
+ * @format int32
+ */
+export type ContainerCount = number;
+/** An ISO 6346 number with a correct check digit, stored as `CSQU3054383`. */
+export type ContainerNumber = string;
+/**
+ * Length in feet: 20, 40 or 45.
+ * @format int32
+ */
+export type ContainerSize = number;
+export interface Driver {
+  facePhotoUrl?: string | null;
+  /** @format uuid */
+  id: string;
+  /** Whether the driver is assigned to an active trip. */
+  isBusy: boolean;
+  /** Whether the driver has accepted the invitation. */
+  isLinked: boolean;
+  licenseNo: string;
+  name: string;
+  /** @format uuid */
+  orgId: string;
+  phone: string;
+}
+export interface DriverInput {
+  facePhotoUrl?: UploadUrl | null;
+  /** Must be true with `facePhotoUrl`. */
+  hasFaceConsent?: boolean;
+  /** One line of 1 to 120 characters, trimmed. */
+  licenseNo: ShortText;
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+}
+export interface DriverUpdate {
+  /** One line of 1 to 120 characters, trimmed. */
+  licenseNo: ShortText;
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+}
+export interface Due {
+  /**
+   * Positive to receive, negative to pay.
+   * @format int64
+   */
+  amount: number;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  counterparty: OrgSummary;
+  destination: City;
+  hasApprovedInvoice: boolean;
+  isRefund: boolean;
+  origin: City;
+  /** @format uuid */
+  tripId: string;
+  tripReference: string;
+}
+/** An email address of at most 254 characters, in lower case. */
+export type EmailAddress = string;
+export interface EmailCodeRequest {
+  /** An email address of at most 254 characters, in lower case. */
+  email: EmailAddress;
+}
+export interface EmailConfirmation {
+  /** One line of 1 to 120 characters, trimmed. */
+  code: ShortText;
+  /** An email address of at most 254 characters, in lower case. */
+  email: EmailAddress;
+}
+/** A request or response with no fields. */
+export type Empty = object;
+/** An e-way bill number: 12 digits. */
+export type EwayBillNumber = string;
+export interface Expense {
+  /** An amount in paise, from 1 paisa to ₹10 crore. */
+  amount: PositivePaise;
+  /** One line of 1 to 120 characters, trimmed. */
+  kind: ShortText;
+  receiptUrl?: UploadUrl | null;
+  /**
+   * The trip's expense record that this line bills, if any.
+   * @format uuid
+   */
+  tripExpenseId?: string | null;
+}
+export interface FieldError {
+  code: string;
+  field: string;
+}
+export interface FileForm {
+  /** @format binary */
+  file: File;
+}
+/**
+ * Days of halting, from 0 to 365.
+ * @format int32
+ */
+export type HaltingDays = number;
+export interface Home {
+  counts: HomeCounts;
+  /** The ten most pressing. */
+  tasks: HomeTask[];
+  wallet: Wallet;
+}
+export interface HomeCounts {
+  /** @format int64 */
+  activeTripCount: number;
+  /** @format int64 */
+  freeVehicleCount: number;
+  /** @format int64 */
+  listedLoadCount: number;
+  /** @format int64 */
+  placedBidCount: number;
+  /** @format int64 */
+  placedBidEndingTodayCount: number;
+  /** @format int64 */
+  receivedBidCount: number;
+  /** @format int64 */
+  signalLostCount: number;
+  /** @format int64 */
+  vehicleCount: number;
+}
+export interface HomeTask {
+  /** @format int64 */
+  amount: number;
+  destination: City;
+  /**
+   * `assign_truck`, `confirm_payment`, `review_bids`, `confirm_loading`, `approve_invoice`, `pay_balance`,
+   * `pay_advance` or `send_invoice`.
+   */
+  kind: string;
+  origin: City;
+  /** @format uuid */
+  recordId: string;
+  /** As in a notification. */
+  recordType: string;
+  reference: string;
+}
+/** A bank branch code, such as `HDFC0001234`. */
+export type Ifsc = string;
+export interface Invitation {
+  /** @format date-time */
+  expiresAt: string;
+  /** @format uuid */
+  id: string;
+  kind: InvitationKind;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+  roles: Role[];
+}
+export interface Invoice {
+  /** @format date-time */
+  approvedAt?: string | null;
+  /**
+   * What remains to be paid; negative for a refund due.
+   * @format int64
+   */
+  balance: number;
+  expenses: Expense[];
+  /** @format int64 */
+  freight: number;
+  /** @format int32 */
+  haltingDays: number;
+  /** @format int64 */
+  haltingRate: number;
+  /** @format uuid */
+  id: string;
+  /** @format int64 */
+  loadingFee: number;
+  /**
+   * Captured payments on the trip, the advance included.
+   * @format int64
+   */
+  paidAmount: number;
+  /** @format date-time */
+  paidAt?: string | null;
+  /**
+   * Payments started and not yet captured or failed.
+   * @format int64
+   */
+  pendingAmount: number;
+  status: InvoiceStatus;
+  /** @format date-time */
+  submittedAt?: string | null;
+  /** @format int64 */
+  total: number;
+  /** @format uuid */
+  tripId: string;
+  /** @format int64 */
+  unloadingFee: number;
+}
+export interface InvoiceInput {
+  /** Up to 50. */
+  expenses?: Expense[];
+  /** The agreed price, by default. */
+  freight?: Paise | null;
+  /** Days of halting, from 0 to 365. */
+  haltingDays?: HaltingDays;
+  /** The booked rate, by default. */
+  haltingRate?: Paise | null;
+  /** An amount in paise, from 0 to ₹10 crore. */
+  loadingFee?: Paise;
+  /** An amount in paise, from 0 to ₹10 crore. */
+  unloadingFee?: Paise;
+}
+/** @format double */
+export type Latitude = number;
+export interface Leg {
+  from: City;
+  mode: TransportMode;
+  /** @format int32 */
+  seq: number;
+  to: City;
+}
+export interface LegPlan {
+  /** The id of a place from `GET /cities`. */
+  fromCityId: CityId;
+  mode: TransportMode;
+  /** The id of a place from `GET /cities`. */
+  toCityId: CityId;
+}
+export type Load = LoadSummary & {
+  /** @format int32 */
+  advancePercent: number;
+  /** For the poster only. */
+  delivery?: Stop | null;
+  /** @format date */
+  emptyReturnDate?: string | null;
+  emptyReturnDepot?: string | null;
+  /**
+   * Per day.
+   * @format int64
+   */
+  haltingRate: number;
+  legs: Leg[];
+  movement: Movement;
+  /** For the poster only. */
+  pickup?: Stop | null;
+  route: Point[];
+  /** The bill of lading or booking number. For the poster only. */
+  shipmentReference?: string | null;
+  shippingLine?: string | null;
+};
+export interface LoadInput {
+  /** 70 by default. */
+  advancePercent?: Percent | null;
+  /** Opens the load to bids. */
+  broadcast: boolean;
+  /** One line of 1 to 120 characters, trimmed. */
+  cargoType: ShortText;
+  /** Length in feet: 20, 40 or 45. */
+  containerSize: ContainerSize;
+  containerType: ContainerType;
+  /** A number of containers, from 1 to 100. */
+  count: ContainerCount;
+  delivery?: Stop | null;
+  /** The id of a place from `GET /cities`. */
+  destinationCityId: CityId;
+  /** @format date */
+  emptyReturnDate?: string | null;
+  emptyReturnDepot?: ShortText | null;
+  /** Per day; 0 by default. */
+  haltingRate?: Paise | null;
+  isHighCube?: boolean;
+  /** 2 to 6 connected legs for `multimodal`. Other modes default to one leg. */
+  legs?: LegPlan[];
+  mode: TransportMode;
+  /** `domestic` by default. */
+  movement?: Movement | null;
+  /** The id of a place from `GET /cities`. */
+  originCityId: CityId;
+  pickup?: Stop | null;
+  /** @format date */
+  pickupDate: string;
+  /** The bill of lading or booking number. */
+  shipmentReference?: ShortText | null;
+  shippingLine?: ShortText | null;
+  /** Per container. */
+  targetPrice: PositivePaise;
+  /** Per container, the container included. */
+  weightT: Tonnes;
+}
+/** A load as lists show it. */
+export interface LoadSummary {
+  /** @format int32 */
+  bookedCount: number;
+  broadcast: boolean;
+  cargoType: string;
+  /** @format int32 */
+  containerSize: number;
+  containerType: ContainerType;
+  /** @format int32 */
+  count: number;
+  destination: City;
+  /**
+   * Approximate.
+   * @format int32
+   */
+  distanceKm: number;
+  /** @format uuid */
+  id: string;
+  isHighCube: boolean;
+  mode: TransportMode;
+  origin: City;
+  /** @format date */
+  pickupDate: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  poster: OrgSummary;
+  /** @format uuid */
+  posterOrgId: string;
+  /** Such as `L-10482`. */
+  reference: string;
+  status: LoadStatus;
+  /**
+   * Per container.
+   * @format int64
+   */
+  targetPrice: number;
+  /**
+   * Rises with each edit.
+   * @format int32
+   */
+  version: number;
+  /**
+   * Per container, the container included.
+   * @format double
+   */
+  weightT: number;
+}
+/** 1 to 1,000 characters, trimmed. It may have line breaks. */
+export type LongText = string;
+/** @format double */
+export type Longitude = number;
+export interface Notification {
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  /** Names the message, such as `bid_received`. */
+  kind: string;
+  /** The values that the message shows. */
+  params: object;
+  /** @format date-time */
+  readAt?: string | null;
+  recordId: string;
+  /** What the alert opens, such as `load` or `trip`. */
+  recordType: string;
+}
+/** An org as its own members see it. */
+export interface Org {
+  docUrls: string[];
+  /** @format uuid */
+  id: string;
+  name: string;
+  /** @format double */
+  ratingAvg: number;
+  /** @format int32 */
+  ratingCount: number;
+  taxId: string;
+  type: OrgType;
+  verifyStatus: VerifyStatus;
+}
+export interface OrgInput {
+  /** Up to 5 uploads. With none, the org is `unverified` instead of `pending`. */
+  docUrls?: UploadUrl[];
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  /** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
+  taxId: TaxId;
+  type: OrgType;
+  /** The caller's own name. */
+  userName?: ShortText | null;
+}
+/** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+export interface OrgSummary {
+  /** @format uuid */
+  id: string;
+  name: string;
+  /** @format double */
+  ratingAvg: number;
+  /** @format int32 */
+  ratingCount: number;
+  type: OrgType;
+  verifyStatus: VerifyStatus;
+}
+export interface PageBid {
+  items: {
+    /**
+     * Per container.
+     * @format int64
+     */
+    amount: number;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    bidder: OrgSummary;
+    /** @format uuid */
+    bidderOrgId: string;
+    /** @format int32 */
+    containerCount: number;
+    /** @format date-time */
+    createdAt: string;
+    driverName?: string | null;
+    /** @format uuid */
+    id: string;
+    /** @format uuid */
+    loadId: string;
+    status: BidStatus;
+    /** @format date-time */
+    validUntil: string;
+    /** @format uuid */
+    vehicleId?: string | null;
+    vehicleKind?: VehicleKind | null;
+    vehiclePlate?: string | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageCity {
+  items: {
+    /** The same as `name`; a load's `origin` and `destination` are read as `{ lat, lng, city }`. */
+    city: string;
+    /** @format int32 */
+    id: number;
+    kind: CityKind;
+    /** @format double */
+    lat: number;
+    /** @format double */
+    lng: number;
+    name: string;
+    nameHi?: string | null;
+    /** The country, for a foreign port. */
+    state: string;
+    stateCode: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageDriver {
+  items: {
+    facePhotoUrl?: string | null;
+    /** @format uuid */
+    id: string;
+    /** Whether the driver is assigned to an active trip. */
+    isBusy: boolean;
+    /** Whether the driver has accepted the invitation. */
+    isLinked: boolean;
+    licenseNo: string;
+    name: string;
+    /** @format uuid */
+    orgId: string;
+    phone: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageDue {
+  items: {
+    /**
+     * Positive to receive, negative to pay.
+     * @format int64
+     */
+    amount: number;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    counterparty: OrgSummary;
+    destination: City;
+    hasApprovedInvoice: boolean;
+    isRefund: boolean;
+    origin: City;
+    /** @format uuid */
+    tripId: string;
+    tripReference: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageInvitation {
+  items: {
+    /** @format date-time */
+    expiresAt: string;
+    /** @format uuid */
+    id: string;
+    kind: InvitationKind;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    org: OrgSummary;
+    roles: Role[];
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageLoadSummary {
+  items: {
+    /** @format int32 */
+    bookedCount: number;
+    broadcast: boolean;
+    cargoType: string;
+    /** @format int32 */
+    containerSize: number;
+    containerType: ContainerType;
+    /** @format int32 */
+    count: number;
+    destination: City;
+    /**
+     * Approximate.
+     * @format int32
+     */
+    distanceKm: number;
+    /** @format uuid */
+    id: string;
+    isHighCube: boolean;
+    mode: TransportMode;
+    origin: City;
+    /** @format date */
+    pickupDate: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    poster: OrgSummary;
+    /** @format uuid */
+    posterOrgId: string;
+    /** Such as `L-10482`. */
+    reference: string;
+    status: LoadStatus;
+    /**
+     * Per container.
+     * @format int64
+     */
+    targetPrice: number;
+    /**
+     * Rises with each edit.
+     * @format int32
+     */
+    version: number;
+    /**
+     * Per container, the container included.
+     * @format double
+     */
+    weightT: number;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageNotification {
+  items: {
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    /** Names the message, such as `bid_received`. */
+    kind: string;
+    /** The values that the message shows. */
+    params: object;
+    /** @format date-time */
+    readAt?: string | null;
+    recordId: string;
+    /** What the alert opens, such as `load` or `trip`. */
+    recordType: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PagePayment {
+  items: {
+    /** @format int64 */
+    amount: number;
+    bankReference?: string | null;
+    /** @format date-time */
+    createdAt: string;
+    /** `out` for the payer and `in` for the payee. */
+    direction: PaymentDirection;
+    failureCode?: string | null;
+    /** @format uuid */
+    id: string;
+    /** Set when the payer must make the transfer. */
+    instructions?: TransferInstructions | null;
+    /** @format uuid */
+    invoiceId?: string | null;
+    kind: PaymentKind;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    payee: OrgSummary;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    payer: OrgSummary;
+    providerRef?: string | null;
+    /** @format date-time */
+    settledAt?: string | null;
+    status: PaymentStatus;
+    /** @format uuid */
+    tripId: string;
+    tripReference: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PagePlacedBid {
+  items: (Bid & {
+    /** A load as lists show it. */
+    load: LoadSummary;
+  })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PagePostedLoad {
+  items: (LoadSummary & {
+    /** @format int64 */
+    activeBidCount: number;
+  })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageTripSummary {
+  items: {
+    /**
+     * Absent for a driver.
+     * @format int64
+     */
+    agreedPrice?: number | null;
+    /** @format uuid */
+    bidId?: string | null;
+    containerNo?: string | null;
+    /** @format int32 */
+    containerSize: number;
+    containerType: ContainerType;
+    /** @format date-time */
+    deliveredAt?: string | null;
+    destination: City;
+    /** @format int32 */
+    distanceKm: number;
+    /** @format uuid */
+    driverId?: string | null;
+    driverName?: string | null;
+    /** @format date-time */
+    etaAt?: string | null;
+    /** @format uuid */
+    id: string;
+    /** Null for a driver, and for the shipper until the invoice is submitted. */
+    invoiceStatus?: InvoiceStatus | null;
+    lastPos?: Position | null;
+    /** @format uuid */
+    loadId: string;
+    mode: TransportMode;
+    origin: City;
+    /** @format date */
+    pickupDate: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    provider: OrgSummary;
+    /** Such as `T-20417`. */
+    reference: string;
+    /** @format int32 */
+    remainingKm?: number | null;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    shipper: OrgSummary;
+    /** Declared in the order in which a trip passes through them. */
+    status: TripStatus;
+    /** Null unless the trip is in transit by road. */
+    trackingStatus?: TrackingStatus | null;
+    /** @format uuid */
+    vehicleId?: string | null;
+    vehiclePlate?: string | null;
+    /** What the caller is to a trip. An owner-driver is both provider and driver. */
+    viewer: TripViewer;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageVehicle {
+  items: {
+    /** @format double */
+    capacityT: number;
+    /** @format uuid */
+    driverId?: string | null;
+    driverName?: string | null;
+    /** @format uuid */
+    id: string;
+    /** Whether the vehicle is assigned to an active trip. */
+    isBusy: boolean;
+    kind: VehicleKind;
+    /** @format uuid */
+    orgId: string;
+    plate: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+/**
+ * An amount in paise, from 0 to ₹10 crore.
+ * @format int64
+ */
+export type Paise = number;
+export interface Payment {
+  /** @format int64 */
+  amount: number;
+  bankReference?: string | null;
+  /** @format date-time */
+  createdAt: string;
+  /** `out` for the payer and `in` for the payee. */
+  direction: PaymentDirection;
+  failureCode?: string | null;
+  /** @format uuid */
+  id: string;
+  /** Set when the payer must make the transfer. */
+  instructions?: TransferInstructions | null;
+  /** @format uuid */
+  invoiceId?: string | null;
+  kind: PaymentKind;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  payee: OrgSummary;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  payer: OrgSummary;
+  providerRef?: string | null;
+  /** @format date-time */
+  settledAt?: string | null;
+  status: PaymentStatus;
+  /** @format uuid */
+  tripId: string;
+  tripReference: string;
+}
+export interface PaymentInput {
+  /** All that can still be paid, by default. */
+  amount?: PositivePaise | null;
+}
+export interface PayoutAccount {
+  accountNumber: string;
+  holderName: string;
+  ifsc: string;
+  upiId?: string | null;
+}
+export interface PayoutAccountInput {
+  /** A bank account number of 9 to 18 digits. */
+  accountNumber: AccountNumber;
+  /** From `POST /payout-account/code`. */
+  code: ShortText;
+  /** One line of 1 to 120 characters, trimmed. */
+  holderName: ShortText;
+  /** A bank branch code, such as `HDFC0001234`. */
+  ifsc: Ifsc;
+  upiId?: UpiId | null;
+}
+export interface PayoutSettings {
+  account?: PayoutAccount | null;
+}
+/**
+ * A whole percentage from 0 to 100.
+ * @format int32
+ */
+export type Percent = number;
+/** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+export type PhoneNumber = string;
+export type PlacedBid = Bid & {
+  /** A load as lists show it. */
+  load: LoadSummary;
+};
+/** A state, Delhi or BH series plate, stored with district and serial zero-padded: `GJ06Y7317`. */
+export type Plate = string;
+export interface Pod {
+  /** @format date-time */
+  capturedAt: string;
+  extraPhotoUrls: string[];
+  /** @format uuid */
+  id: string;
+  /** @format double */
+  lat?: number | null;
+  /** @format double */
+  lng?: number | null;
+  photoUrl: string;
+  receiverName: string;
+  remarks?: string | null;
+  signatureUrl: string;
+  /** @format uuid */
+  tripId: string;
+}
+export interface PodInput {
+  /** @format date-time */
+  capturedAt: string;
+  /** Up to 5. */
+  extraPhotoUrls?: UploadUrl[];
+  lat?: Latitude | null;
+  lng?: Longitude | null;
+  /** A URL from `POST /uploads`, relative to the server. */
+  photoUrl: UploadUrl;
+  /** One line of 1 to 120 characters, trimmed. */
+  receiverName: ShortText;
+  /** Damage or shortage. */
+  remarks?: LongText | null;
+  /** A URL from `POST /uploads`, relative to the server. */
+  signatureUrl: UploadUrl;
+}
+export interface Point {
+  /** @format double */
+  lat: number;
+  /** @format double */
+  lng: number;
+}
+export interface Position {
+  /** @format date-time */
+  at: string;
+  /** @format double */
+  lat: number;
+  /** @format double */
+  lng: number;
+}
+/**
+ * An amount in paise, from 1 paisa to ₹10 crore.
+ * @format int64
+ */
+export type PositivePaise = number;
+export type PostedLoad = LoadSummary & {
+  /** @format int64 */
+  activeBidCount: number;
+};
+export interface Problem {
+  /** Stable and snake_case. */
+  code: string;
+  /** For developers; its wording may change. */
+  detail: string;
+  errors: FieldError[];
+  /**
+   * @format int32
+   * @min 0
+   */
+  status: number;
+  title: string;
+}
+export interface ReadReceipt {
+  /**
+   * The notification to mark. Without it, all are marked.
+   * @format uuid
+   */
+  id?: string | null;
+}
+export interface ReportInput {
+  kind: ReportKind;
+  note?: LongText | null;
+  /** @format date-time */
+  occurredAt: string;
+}
+export interface Session {
+  token: string;
+  user: User;
+}
+/** One line of 1 to 120 characters, trimmed. */
+export type ShortText = string;
+export interface StaffInvitationInput {
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+  /** One or more of the roles that the org's type has. */
+  roles: Role[];
+}
+export interface StepInput {
+  /** @format date-time */
+  occurredAt: string;
+  /** `at_pickup`, `loaded`, `in_transit` or `delivered`. */
+  status: TripStatus;
+}
+/** The street address and contact at one end of a load. Only the parties of a booking see it. */
+export interface Stop {
+  address?: LongText | null;
+  contactName?: ShortText | null;
+  contactPhone?: PhoneNumber | null;
+}
+/** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
+export type TaxId = string;
+/**
+ * A weight in tonnes, from 0.1 to 100.
+ * @format double
+ */
+export type Tonnes = number;
+export interface TransferInstructions {
+  account: PayoutAccount;
+  upiLink: string;
+}
+export type Trip = TripSummary & {
+  /** Absent for a driver. */
+  account?: TripAccount | null;
+  cargoType: string;
+  /** @format int32 */
+  currentLegSeq: number;
+  /** The street address and contact at one end of a load. Only the parties of a booking see it. */
+  delivery: Stop;
+  /** @format date */
+  emptyReturnDate?: string | null;
+  emptyReturnDepot?: string | null;
+  events: TripEvent[];
+  /** @format date-time */
+  ewayBillExpiresAt?: string | null;
+  ewayBillNo?: string | null;
+  /** All of them for the provider, and their own for a driver. */
+  expenses: TripExpense[];
+  isHighCube: boolean;
+  legs: TripLeg[];
+  /** @format date-time */
+  loadingConfirmedAt?: string | null;
+  lorryReceiptNo?: string | null;
+  movement: Movement;
+  /** The street address and contact at one end of a load. Only the parties of a booking see it. */
+  pickup: Stop;
+  /** Usually one. The office and a driver who was offline may each have made one. */
+  pods: Pod[];
+  providerPhone?: string | null;
+  route: Point[];
+  sealNo?: string | null;
+  shipmentReference?: string | null;
+  shipperPhone?: string | null;
+  shippingLine?: string | null;
+  /** @format double */
+  weightT: number;
+};
+export interface TripAccount {
+  /** @format int64 */
+  advanceAmount: number;
+  /**
+   * What the shipper owes now; negative for a refund due.
+   * @format int64
+   */
+  dueAmount: number;
+  /** @format int64 */
+  haltingRate: number;
+  /** @format int64 */
+  paidAmount: number;
+  /**
+   * Payments started and not yet captured or failed.
+   * @format int64
+   */
+  pendingAmount: number;
+}
+export interface TripDocuments {
+  containerNo?: ContainerNumber | null;
+  /** @format date-time */
+  ewayBillExpiresAt?: string | null;
+  ewayBillNo?: EwayBillNumber | null;
+  lorryReceiptNo?: ShortText | null;
+  sealNo?: ShortText | null;
+}
+export interface TripEvent {
+  /** @format uuid */
+  id: string;
+  /** Whether `occurredAt` was moved, because it was in the future or before the previous step. */
+  isTimeClamped: boolean;
+  kind: TripEventKind;
+  note?: string | null;
+  /**
+   * The phone's time.
+   * @format date-time
+   */
+  occurredAt: string;
+  /**
+   * The server's time.
+   * @format date-time
+   */
+  recordedAt: string;
+  /** Set when `kind` is `status`. */
+  status?: TripStatus | null;
+}
+export interface TripExpense {
+  /** @format int64 */
+  amount: number;
+  /** @format uuid */
+  authorUserId: string;
+  /** @format uuid */
+  id: string;
+  kind: string;
+  /** @format date-time */
+  occurredAt: string;
+  receiptUrl?: string | null;
+}
+export interface TripExpenseInput {
+  /** An amount in paise, from 1 paisa to ₹10 crore. */
+  amount: PositivePaise;
+  /** One line of 1 to 120 characters, trimmed. */
+  kind: ShortText;
+  /** @format date-time */
+  occurredAt: string;
+  receiptUrl?: UploadUrl | null;
+}
+export interface TripLeg {
+  /** @format uuid */
+  driverId?: string | null;
+  driverName?: string | null;
+  driverPhone?: string | null;
+  from: City;
+  mode: TransportMode;
+  /** @format int32 */
+  seq: number;
+  to: City;
+  /** @format uuid */
+  vehicleId?: string | null;
+  vehiclePlate?: string | null;
+}
+/** A trip as lists show it. The vehicle and driver are those of the current leg. */
+export interface TripSummary {
+  /**
+   * Absent for a driver.
+   * @format int64
+   */
+  agreedPrice?: number | null;
+  /** @format uuid */
+  bidId?: string | null;
+  containerNo?: string | null;
+  /** @format int32 */
+  containerSize: number;
+  containerType: ContainerType;
+  /** @format date-time */
+  deliveredAt?: string | null;
+  destination: City;
+  /** @format int32 */
+  distanceKm: number;
+  /** @format uuid */
+  driverId?: string | null;
+  driverName?: string | null;
+  /** @format date-time */
+  etaAt?: string | null;
+  /** @format uuid */
+  id: string;
+  /** Null for a driver, and for the shipper until the invoice is submitted. */
+  invoiceStatus?: InvoiceStatus | null;
+  lastPos?: Position | null;
+  /** @format uuid */
+  loadId: string;
+  mode: TransportMode;
+  origin: City;
+  /** @format date */
+  pickupDate: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  provider: OrgSummary;
+  /** Such as `T-20417`. */
+  reference: string;
+  /** @format int32 */
+  remainingKm?: number | null;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  shipper: OrgSummary;
+  /** Declared in the order in which a trip passes through them. */
+  status: TripStatus;
+  /** Null unless the trip is in transit by road. */
+  trackingStatus?: TrackingStatus | null;
+  /** @format uuid */
+  vehicleId?: string | null;
+  vehiclePlate?: string | null;
+  /** What the caller is to a trip. An owner-driver is both provider and driver. */
+  viewer: TripViewer;
+}
+/** What the caller is to a trip. An owner-driver is both provider and driver. */
+export interface TripViewer {
+  isAdmin: boolean;
+  /** The driver of any of its legs. */
+  isDriver: boolean;
+  isProvider: boolean;
+  isShipper: boolean;
+}
+export interface UnreadCount {
+  /** @format int64 */
+  unreadCount: number;
+}
+/** A UPI address, such as `name@bank`. */
+export type UpiId = string;
+export interface Upload {
+  url: string;
+}
+/** A URL from `POST /uploads`, relative to the server. */
+export type UploadUrl = string;
+export interface User {
+  /** Where an urgent alert goes, besides the app. */
+  alertChannel: AlertChannel;
+  /** @format date-time */
+  createdAt: string;
+  /** @format date-time */
+  deletionRequestedAt?: string | null;
+  email?: string | null;
+  /** @format uuid */
+  id: string;
+  language: Language;
+  /** Empty until the user gives one. */
+  name: string;
+  org?: Org | null;
+  /** @format uuid */
+  orgId?: string | null;
+  phone: string;
+  roles: Role[];
+}
+export interface UserUpdate {
+  alertChannel?: AlertChannel | null;
+  language?: Language | null;
+  name?: ShortText | null;
+}
+export interface Vehicle {
+  /** @format double */
+  capacityT: number;
+  /** @format uuid */
+  driverId?: string | null;
+  driverName?: string | null;
+  /** @format uuid */
+  id: string;
+  /** Whether the vehicle is assigned to an active trip. */
+  isBusy: boolean;
+  kind: VehicleKind;
+  /** @format uuid */
+  orgId: string;
+  plate: string;
+}
+export interface VehicleInput {
+  /** A weight in tonnes, from 0.1 to 100. */
+  capacityT: Tonnes;
+  /** @format uuid */
+  driverId?: string | null;
+  kind: VehicleKind;
+  /** A state, Delhi or BH series plate, stored with district and serial zero-padded: `GJ06Y7317`. */
+  plate: Plate;
+}
+export interface Wallet {
+  /** @format int64 */
+  payableAmount: number;
+  /** @format int64 */
+  payableCount: number;
+  /** @format int64 */
+  receivableAmount: number;
+  /** @format int64 */
+  receivableCount: number;
+}
+import type {
+  AxiosInstance,
+  AxiosRequestConfig,
+  AxiosResponse,
+  ResponseType,
+} from "axios";
+export type QueryParamsType = Record<string | number, any>;
+export interface FullRequestParams
+  extends Omit<AxiosRequestConfig, "data" | "params" | "url" | "responseType"> {
+  /** set parameter to `true` for call `securityWorker` for this request */
+  secure?: boolean;
+  /** request path */
+  path: string;
+  /** content type of request body */
+  type?: ContentType;
+  /** query params */
+  query?: QueryParamsType;
+  /** format of response (i.e. response.json() -> format: "json") */
+  format?: ResponseType;
+  /** request body */
+  body?: unknown;
+}
+export type RequestParams = Omit<
+  FullRequestParams,
+  "body" | "method" | "query" | "path"
+>;
+export interface ApiConfig<SecurityDataType = unknown>
+  extends Omit<AxiosRequestConfig, "data" | "cancelToken"> {
+  securityWorker?: (
+    securityData: SecurityDataType | null,
+  ) => Promise<AxiosRequestConfig | void> | AxiosRequestConfig | void;
+  secure?: boolean;
+  format?: ResponseType;
+}
+export type ContentType =
+  | "application/json"
+  | "application/vnd.api+json"
+  | "multipart/form-data"
+  | "application/x-www-form-urlencoded"
+  | "text/plain";
+export declare class HttpClient<SecurityDataType = unknown> {
+  instance: AxiosInstance;
+  private securityData;
+  private securityWorker?;
+  private secure?;
+  private format?;
+  constructor({
+    securityWorker,
+    secure,
+    format,
+    ...axiosConfig
+  }?: ApiConfig<SecurityDataType>);
+  setSecurityData: (data: SecurityDataType | null) => void;
+  protected mergeRequestParams(
+    params1: AxiosRequestConfig,
+    params2?: AxiosRequestConfig,
+  ): AxiosRequestConfig;
+  protected stringifyFormItem(formItem: unknown): string;
+  protected createFormData(input: Record<string, unknown>): FormData;
+  request: <T = any, _E = any>({
+    secure,
+    path,
+    type,
+    query,
+    format,
+    body,
+    ...params
+  }: FullRequestParams) => Promise<T>;
+}
+/**
+ * @title Haulyard API
+ * @version 1.0.0
+ *
+ * Amounts are integer paise. Writes accept an `Idempotency-Key` header. Errors are RFC 9457 problem details with a stable `code`.
+ */
+export declare class Api<SecurityDataType extends unknown> {
+  http: HttpClient<SecurityDataType>;
+  constructor(http: HttpClient<SecurityDataType>);
+  auth: {
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RequestCode
+     * @summary Sends a sign-in code. The reply is the same whether or not the number is registered.
+     * @request POST:/auth/otp/request
+     * @secure
+     */
+    requestCode: (
+      data: CodeRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name VerifyCode
+     * @summary Exchanges a code for a token, and creates the account if the number is new.
+     * @request POST:/auth/otp/verify
+     * @secure
+     */
+    verifyCode: (
+      data: CodeVerification,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Session>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RefreshSession
+     * @summary Issues a new token for the session, with the user's current roles.
+     * @request POST:/auth/refresh
+     * @secure
+     */
+    refreshSession: (params?: RequestParams) => Promise<AxiosResponse<Session>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignOut
+     * @summary Ends the caller's session.
+     * @request POST:/auth/sign-out
+     * @secure
+     */
+    signOut: (params?: RequestParams) => Promise<AxiosResponse<Empty>>;
+  };
+  bookings: {
+    /**
+     * No description
+     *
+     * @tags bookings
+     * @name AcceptBid
+     * @summary Accepts a bid on the caller's load.
+     * @request POST:/bids/{id}/accept
+     * @secure
+     */
+    acceptBid: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Booking>>;
+    /**
+     * No description
+     *
+     * @tags bookings
+     * @name BookLoad
+     * @summary Book now: takes containers at the posted price.
+     * @request POST:/loads/{id}/bookings
+     * @secure
+     */
+    bookLoad: (
+      id: string,
+      data: BookNowInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Booking>>;
+  };
+  bids: {
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name WithdrawBid
+     * @request POST:/bids/{id}/withdraw
+     * @secure
+     */
+    withdrawBid: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Bid>>;
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name ListLoadBids
+     * @summary A load's bids, active and lowest first: all of them for its poster, and its own for a bidder. A replaced bid is left out.
+     * @request GET:/loads/{id}/bids
+     * @secure
+     */
+    listLoadBids: (
+      id: string,
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageBid>>;
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name PlaceBid
+     * @summary Places a bid, replacing the org's active one.
+     * @request POST:/loads/{id}/bids
+     * @secure
+     */
+    placeBid: (
+      id: string,
+      data: BidInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Bid>>;
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name ListPlacedBids
+     * @summary The bids that the caller's org has placed, newest first.
+     * @request GET:/me/bids
+     * @secure
+     */
+    listPlacedBids: (
+      query?: {
+        /** True for the active bids, false for the others. */
+        isActive?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePlacedBid>>;
+  };
+  cities: {
+    /**
+     * No description
+     *
+     * @tags cities
+     * @name SearchCities
+     * @summary Finds places by name, ports and large cities first.
+     * @request GET:/cities
+     * @secure
+     */
+    searchCities: (
+      query?: {
+        /** A name, an old name or a UN/LOCODE, in Latin or Devanagari script. At most 120 characters. */
+        search?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCity>>;
+  };
+  drivers: {
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name ListDrivers
+     * @request GET:/drivers
+     * @secure
+     */
+    listDrivers: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageDriver>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name CreateDriver
+     * @summary Adds a driver and invites the holder of the mobile number.
+     * @request POST:/drivers
+     * @secure
+     */
+    createDriver: (
+      data: DriverInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Driver>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name UpdateDriver
+     * @summary Updates a driver, and renews the invitation of one who has not accepted it.
+     * @request PUT:/drivers/{id}
+     * @secure
+     */
+    updateDriver: (
+      id: string,
+      data: DriverUpdate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Driver>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveDriver
+     * @summary Removes a driver from the fleet. Past trips keep the record.
+     * @request DELETE:/drivers/{id}
+     * @secure
+     */
+    removeDriver: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
+  system: {
+    /**
+     * No description
+     *
+     * @tags system
+     * @name CheckHealth
+     * @summary Answers while the process is up.
+     * @request GET:/health
+     * @secure
+     */
+    checkHealth: (params?: RequestParams) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags system
+     * @name CheckReadiness
+     * @summary Answers while the database does.
+     * @request GET:/ready
+     * @secure
+     */
+    checkReadiness: (params?: RequestParams) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags system
+     * @name OpenSocket
+     * @summary Opens a WebSocket that receives `{ type, data }` events for the caller and the caller's org.
+     * @request GET:/ws
+     * @secure
+     */
+    openSocket: (params?: RequestParams) => Promise<AxiosResponse<any>>;
+  };
+  home: {
+    /**
+     * No description
+     *
+     * @tags home
+     * @name GetHome
+     * @request GET:/home
+     * @secure
+     */
+    getHome: (params?: RequestParams) => Promise<AxiosResponse<Home>>;
+  };
+  invitations: {
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name ListInvitations
+     * @summary The open invitations to the caller's number.
+     * @request GET:/invitations
+     * @secure
+     */
+    listInvitations: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageInvitation>>;
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name InviteStaff
+     * @summary Invites a mobile number to join the caller's org.
+     * @request POST:/invitations
+     * @secure
+     */
+    inviteStaff: (
+      data: StaffInvitationInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name AcceptInvitation
+     * @summary Joins the org or starts driving for it, and returns the caller with the new roles.
+     * @request POST:/invitations/{id}/accept
+     * @secure
+     */
+    acceptInvitation: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name DeclineInvitation
+     * @request POST:/invitations/{id}/decline
+     * @secure
+     */
+    declineInvitation: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
+  invoices: {
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ApproveInvoice
+     * @summary Approves a submitted invoice. Approval is final.
+     * @request POST:/invoices/{id}/approve
+     * @secure
+     */
+    approveInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SubmitInvoice
+     * @summary Freezes the invoice of a delivered trip and sends it to the shipper.
+     * @request POST:/invoices/{id}/submit
+     * @secure
+     */
+    submitInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetInvoice
+     * @summary A trip's invoice. The shipper sees it once it is submitted.
+     * @request GET:/trips/{id}/invoice
+     * @secure
+     */
+    getInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SaveInvoice
+     * @summary Creates or replaces the trip's draft invoice.
+     * @request PUT:/trips/{id}/invoice
+     * @secure
+     */
+    saveInvoice: (
+      id: string,
+      data: InvoiceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+  };
+  payments: {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (
+      query?: {
+        /** @format uuid */
+        tripId?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePayment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on the trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (
+      id: string,
+      data: BankReferenceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (
+      data: PayoutAccountInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+  };
+  loads: {
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name ListLoads
+     * @summary The marketplace: loads with containers on offer, newest first.
+     * @request GET:/loads
+     * @secure
+     */
+    listLoads: (
+      query?: {
+        /** The id of a place from `GET /cities`. */
+        originCityId?: CityId;
+        /** The id of a place from `GET /cities`. */
+        destinationCityId?: CityId;
+        /** Length in feet: 20, 40 or 45. */
+        containerSize?: ContainerSize;
+        /** @format date */
+        pickupFrom?: string;
+        /** @format date */
+        pickupTo?: string;
+        /** An amount in paise, from 0 to ₹10 crore. */
+        minPrice?: Paise;
+        /** An amount in paise, from 0 to ₹10 crore. */
+        maxPrice?: Paise;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageLoadSummary>>;
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name CreateLoad
+     * @request POST:/loads
+     * @secure
+     */
+    createLoad: (
+      data: LoadInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Load>>;
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name GetLoad
+     * @request GET:/loads/{id}
+     * @secure
+     */
+    getLoad: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Load>>;
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name UpdateLoad
+     * @summary Replaces a listed load's terms. A change to anything but the price withdraws its bids.
+     * @request PUT:/loads/{id}
+     * @secure
+     */
+    updateLoad: (
+      id: string,
+      data: LoadInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Load>>;
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name CancelLoad
+     * @summary Takes the unbooked containers off the market. Trips already booked continue.
+     * @request POST:/loads/{id}/cancel
+     * @secure
+     */
+    cancelLoad: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Load>>;
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name ListPostedLoads
+     * @summary The loads that the caller's org has posted, newest first.
+     * @request GET:/me/loads
+     * @secure
+     */
+    listPostedLoads: (
+      query?: {
+        /** True for the loads on offer, false for the others. */
+        isListed?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePostedLoad>>;
+  };
+  users: {
+    /**
+     * No description
+     *
+     * @tags users
+     * @name GetCurrentUser
+     * @request GET:/me
+     * @secure
+     */
+    getCurrentUser: (params?: RequestParams) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name UpdateCurrentUser
+     * @summary Changes the fields that are given.
+     * @request PATCH:/me
+     * @secure
+     */
+    updateCurrentUser: (
+      data: UserUpdate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ConfirmEmail
+     * @summary Sets the caller's email address, given the code sent to it.
+     * @request PUT:/me/email
+     * @secure
+     */
+    confirmEmail: (
+      data: EmailConfirmation,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestEmailCode
+     * @summary Sends a confirmation code to an email address.
+     * @request POST:/me/email/code
+     * @secure
+     */
+    requestEmailCode: (
+      data: EmailCodeRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
+  notifications: {
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name ListNotifications
+     * @summary The caller's alerts, newest first.
+     * @request GET:/notifications
+     * @secure
+     */
+    listNotifications: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageNotification>>;
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name MarkRead
+     * @request POST:/notifications/read
+     * @secure
+     */
+    markRead: (
+      data: ReadReceipt,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name CountUnread
+     * @request GET:/notifications/unread-count
+     * @secure
+     */
+    countUnread: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<UnreadCount>>;
+  };
+  orgs: {
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CreateOrg
+     * @summary Creates an org with the caller as its owner.
+     * @request POST:/orgs
+     * @secure
+     */
+    createOrg: (
+      data: OrgInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Org>>;
+  };
+  trips: {
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ListTrips
+     * @summary The caller's trips, newest first.
+     * @request GET:/trips
+     * @secure
+     */
+    listTrips: (
+      query?: {
+        /** The caller's part in the trips; any, by default. */
+        side?: "shipper" | "provider" | "driver";
+        phase?: "active" | "in_transit" | "delivered" | "finished";
+        /** @format uuid */
+        loadId?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageTripSummary>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name GetTrip
+     * @request GET:/trips/{id}
+     * @secure
+     */
+    getTrip: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name CancelTrip
+     * @summary Cancels a trip: either party before `loaded`, and only an admin from then until delivery.
+     * @request POST:/trips/{id}/cancel
+     * @secure
+     */
+    cancelTrip: (
+      id: string,
+      data: Cancellation,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name UpdateTripDocuments
+     * @summary Replaces the trip's container, seal, lorry receipt and e-way bill numbers. Either party or the driver may.
+     * @request PUT:/trips/{id}/documents
+     * @secure
+     */
+    updateTripDocuments: (
+      id: string,
+      data: TripDocuments,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordStep
+     * @summary Moves a trip one step forward. A step that it has already reached succeeds and changes nothing.
+     * @request POST:/trips/{id}/events
+     * @secure
+     */
+    recordStep: (
+      id: string,
+      data: StepInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordExpense
+     * @request POST:/trips/{id}/expenses
+     * @secure
+     */
+    recordExpense: (
+      id: string,
+      data: TripExpenseInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TripExpense>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name AssignLeg
+     * @summary Assigns or replaces the vehicle and driver of a road leg. One that is on another trip is allowed.
+     * @request PUT:/trips/{id}/legs/{seq}/assignment
+     * @secure
+     */
+    assignLeg: (
+      id: string,
+      seq: number,
+      data: Assignment,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ConfirmLoading
+     * @summary The shipper confirms that the container is loaded, which makes the advance due.
+     * @request POST:/trips/{id}/loading-confirmation
+     * @secure
+     */
+    confirmLoading: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name CreatePod
+     * @summary Stores a POD, from the driver or the provider's office. Sending the same one again returns the first.
+     * @request POST:/trips/{id}/pod
+     * @secure
+     */
+    createPod: (
+      id: string,
+      data: PodInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Pod>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordReport
+     * @summary Logs an arrival at the destination or a delay. The status does not change.
+     * @request POST:/trips/{id}/reports
+     * @secure
+     */
+    recordReport: (
+      id: string,
+      data: ReportInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+  };
+  uploads: {
+    /**
+     * No description
+     *
+     * @tags uploads
+     * @name CreateUpload
+     * @summary Stores a JPEG, PNG, WebP or PDF of at most 10 MiB and 40 megapixels. Images lose their metadata. Sending the same content again returns the same URL.
+     * @request POST:/uploads
+     * @secure
+     */
+    createUpload: (
+      data: FileForm,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Upload>>;
+    /**
+     * No description
+     *
+     * @tags uploads
+     * @name DownloadUpload
+     * @request GET:/uploads/{id}
+     * @secure
+     */
+    downloadUpload: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+  };
+  vehicles: {
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name ListVehicles
+     * @request GET:/vehicles
+     * @secure
+     */
+    listVehicles: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageVehicle>>;
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name CreateVehicle
+     * @request POST:/vehicles
+     * @secure
+     */
+    createVehicle: (
+      data: VehicleInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Vehicle>>;
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name UpdateVehicle
+     * @summary Updates a vehicle. While it is on a bid or an active trip, only its driver can change.
+     * @request PUT:/vehicles/{id}
+     * @secure
+     */
+    updateVehicle: (
+      id: string,
+      data: VehicleInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Vehicle>>;
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name RemoveVehicle
+     * @summary Removes a vehicle from the fleet. Past trips keep the record.
+     * @request DELETE:/vehicles/{id}
+     * @secure
+     */
+    removeVehicle: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
+  wallet: {
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWallet
+     * @summary What the caller's org has to receive and to pay.
+     * @request GET:/wallet
+     * @secure
+     */
+    getWallet: (params?: RequestParams) => Promise<AxiosResponse<Wallet>>;
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name ListDues
+     * @summary The trips on which money is due, newest first.
+     * @request GET:/wallet/dues
+     * @secure
+     */
+    listDues: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageDue>>;
+  };
+}

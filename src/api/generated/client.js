@@ -1,0 +1,1397 @@
+/* eslint-disable */
+/* tslint:disable */
+// @ts-nocheck
+/*
+ * ---------------------------------------------------------------
+ * ## THIS FILE WAS GENERATED VIA SWAGGER-TYPESCRIPT-API        ##
+ * ##                                                           ##
+ * ## AUTHOR: acacode                                           ##
+ * ## SOURCE: https://github.com/acacode/swagger-typescript-api ##
+ * ---------------------------------------------------------------
+ */
+
+import axios from "axios";
+export class HttpClient {
+  instance;
+  securityData = null;
+  securityWorker;
+  secure;
+  format;
+  constructor({ securityWorker, secure, format, ...axiosConfig } = {}) {
+    this.instance = axios.create({
+      ...axiosConfig,
+      baseURL: axiosConfig.baseURL || "",
+    });
+    this.secure = secure;
+    this.format = format;
+    this.securityWorker = securityWorker;
+  }
+  setSecurityData = (data) => {
+    this.securityData = data;
+  };
+  mergeRequestParams(params1, params2) {
+    const method = params1.method || (params2 && params2.method);
+    return {
+      ...this.instance.defaults,
+      ...params1,
+      ...(params2 || {}),
+      headers: {
+        ...((method && this.instance.defaults.headers[method.toLowerCase()]) ||
+          {}),
+        ...(params1.headers || {}),
+        ...((params2 && params2.headers) || {}),
+      },
+    };
+  }
+  stringifyFormItem(formItem) {
+    if (typeof formItem === "object" && formItem !== null) {
+      return JSON.stringify(formItem);
+    } else {
+      return `${formItem}`;
+    }
+  }
+  createFormData(input) {
+    if (input instanceof FormData) {
+      return input;
+    }
+    return Object.keys(input || {}).reduce((formData, key) => {
+      const property = input[key];
+      const propertyContent = property instanceof Array ? property : [property];
+      for (const formItem of propertyContent) {
+        const isFileType = formItem instanceof Blob || formItem instanceof File;
+        formData.append(
+          key,
+          isFileType ? formItem : this.stringifyFormItem(formItem),
+        );
+      }
+      return formData;
+    }, new FormData());
+  }
+  request = async ({ secure, path, type, query, format, body, ...params }) => {
+    const secureParams =
+      ((typeof secure === "boolean" ? secure : this.secure) &&
+        this.securityWorker &&
+        (await this.securityWorker(this.securityData))) ||
+      {};
+    const requestParams = this.mergeRequestParams(params, secureParams);
+    const responseFormat = format || this.format || undefined;
+    if (
+      type === "multipart/form-data" &&
+      body &&
+      body !== null &&
+      typeof body === "object"
+    ) {
+      body = this.createFormData(body);
+    }
+    if (
+      type === "text/plain" &&
+      body &&
+      body !== null &&
+      typeof body !== "string"
+    ) {
+      body = JSON.stringify(body);
+    }
+    return this.instance
+      .request({
+        ...requestParams,
+        headers: {
+          ...(requestParams.headers || {}),
+          ...(type ? { "Content-Type": type } : {}),
+        },
+        params: query,
+        responseType: responseFormat,
+        data: body,
+        url: path,
+      })
+      .then((response) => response.data);
+  };
+}
+/**
+ * @title Haulyard API
+ * @version 1.0.0
+ *
+ * Amounts are integer paise. Writes accept an `Idempotency-Key` header. Errors are RFC 9457 problem details with a stable `code`.
+ */
+export class Api {
+  http;
+  constructor(http) {
+    this.http = http;
+  }
+  auth = {
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RequestCode
+     * @summary Sends a sign-in code. The reply is the same whether or not the number is registered.
+     * @request POST:/auth/otp/request
+     * @secure
+     */
+    requestCode: (data, params = {}) =>
+      this.http.request({
+        path: `/auth/otp/request`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name VerifyCode
+     * @summary Exchanges a code for a token, and creates the account if the number is new.
+     * @request POST:/auth/otp/verify
+     * @secure
+     */
+    verifyCode: (data, params = {}) =>
+      this.http.request({
+        path: `/auth/otp/verify`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RefreshSession
+     * @summary Issues a new token for the session, with the user's current roles.
+     * @request POST:/auth/refresh
+     * @secure
+     */
+    refreshSession: (params = {}) =>
+      this.http.request({
+        path: `/auth/refresh`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignOut
+     * @summary Ends the caller's session.
+     * @request POST:/auth/sign-out
+     * @secure
+     */
+    signOut: (params = {}) =>
+      this.http.request({
+        path: `/auth/sign-out`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  bookings = {
+    /**
+     * No description
+     *
+     * @tags bookings
+     * @name AcceptBid
+     * @summary Accepts a bid on the caller's load.
+     * @request POST:/bids/{id}/accept
+     * @secure
+     */
+    acceptBid: (id, params = {}) =>
+      this.http.request({
+        path: `/bids/${id}/accept`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags bookings
+     * @name BookLoad
+     * @summary Book now: takes containers at the posted price.
+     * @request POST:/loads/{id}/bookings
+     * @secure
+     */
+    bookLoad: (id, data, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/bookings`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  bids = {
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name WithdrawBid
+     * @request POST:/bids/{id}/withdraw
+     * @secure
+     */
+    withdrawBid: (id, params = {}) =>
+      this.http.request({
+        path: `/bids/${id}/withdraw`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name ListLoadBids
+     * @summary A load's bids, active and lowest first: all of them for its poster, and its own for a bidder. A replaced bid is left out.
+     * @request GET:/loads/{id}/bids
+     * @secure
+     */
+    listLoadBids: (id, query, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/bids`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name PlaceBid
+     * @summary Places a bid, replacing the org's active one.
+     * @request POST:/loads/{id}/bids
+     * @secure
+     */
+    placeBid: (id, data, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/bids`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags bids
+     * @name ListPlacedBids
+     * @summary The bids that the caller's org has placed, newest first.
+     * @request GET:/me/bids
+     * @secure
+     */
+    listPlacedBids: (query, params = {}) =>
+      this.http.request({
+        path: `/me/bids`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  cities = {
+    /**
+     * No description
+     *
+     * @tags cities
+     * @name SearchCities
+     * @summary Finds places by name, ports and large cities first.
+     * @request GET:/cities
+     * @secure
+     */
+    searchCities: (query, params = {}) =>
+      this.http.request({
+        path: `/cities`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  drivers = {
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name ListDrivers
+     * @request GET:/drivers
+     * @secure
+     */
+    listDrivers: (query, params = {}) =>
+      this.http.request({
+        path: `/drivers`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name CreateDriver
+     * @summary Adds a driver and invites the holder of the mobile number.
+     * @request POST:/drivers
+     * @secure
+     */
+    createDriver: (data, params = {}) =>
+      this.http.request({
+        path: `/drivers`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name UpdateDriver
+     * @summary Updates a driver, and renews the invitation of one who has not accepted it.
+     * @request PUT:/drivers/{id}
+     * @secure
+     */
+    updateDriver: (id, data, params = {}) =>
+      this.http.request({
+        path: `/drivers/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveDriver
+     * @summary Removes a driver from the fleet. Past trips keep the record.
+     * @request DELETE:/drivers/{id}
+     * @secure
+     */
+    removeDriver: (id, params = {}) =>
+      this.http.request({
+        path: `/drivers/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  system = {
+    /**
+     * No description
+     *
+     * @tags system
+     * @name CheckHealth
+     * @summary Answers while the process is up.
+     * @request GET:/health
+     * @secure
+     */
+    checkHealth: (params = {}) =>
+      this.http.request({
+        path: `/health`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags system
+     * @name CheckReadiness
+     * @summary Answers while the database does.
+     * @request GET:/ready
+     * @secure
+     */
+    checkReadiness: (params = {}) =>
+      this.http.request({
+        path: `/ready`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags system
+     * @name OpenSocket
+     * @summary Opens a WebSocket that receives `{ type, data }` events for the caller and the caller's org.
+     * @request GET:/ws
+     * @secure
+     */
+    openSocket: (params = {}) =>
+      this.http.request({
+        path: `/ws`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+  };
+  home = {
+    /**
+     * No description
+     *
+     * @tags home
+     * @name GetHome
+     * @request GET:/home
+     * @secure
+     */
+    getHome: (params = {}) =>
+      this.http.request({
+        path: `/home`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  invitations = {
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name ListInvitations
+     * @summary The open invitations to the caller's number.
+     * @request GET:/invitations
+     * @secure
+     */
+    listInvitations: (query, params = {}) =>
+      this.http.request({
+        path: `/invitations`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name InviteStaff
+     * @summary Invites a mobile number to join the caller's org.
+     * @request POST:/invitations
+     * @secure
+     */
+    inviteStaff: (data, params = {}) =>
+      this.http.request({
+        path: `/invitations`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name AcceptInvitation
+     * @summary Joins the org or starts driving for it, and returns the caller with the new roles.
+     * @request POST:/invitations/{id}/accept
+     * @secure
+     */
+    acceptInvitation: (id, params = {}) =>
+      this.http.request({
+        path: `/invitations/${id}/accept`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invitations
+     * @name DeclineInvitation
+     * @request POST:/invitations/{id}/decline
+     * @secure
+     */
+    declineInvitation: (id, params = {}) =>
+      this.http.request({
+        path: `/invitations/${id}/decline`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  invoices = {
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ApproveInvoice
+     * @summary Approves a submitted invoice. Approval is final.
+     * @request POST:/invoices/{id}/approve
+     * @secure
+     */
+    approveInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/approve`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SubmitInvoice
+     * @summary Freezes the invoice of a delivered trip and sends it to the shipper.
+     * @request POST:/invoices/{id}/submit
+     * @secure
+     */
+    submitInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/submit`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetInvoice
+     * @summary A trip's invoice. The shipper sees it once it is submitted.
+     * @request GET:/trips/{id}/invoice
+     * @secure
+     */
+    getInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/invoice`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SaveInvoice
+     * @summary Creates or replaces the trip's draft invoice.
+     * @request PUT:/trips/{id}/invoice
+     * @secure
+     */
+    saveInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/invoice`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  payments = {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (query, params = {}) =>
+      this.http.request({
+        path: `/payments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/cancel`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/confirm`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on the trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (id, data, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reference`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reject`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (data, params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (params = {}) =>
+      this.http.request({
+        path: `/payout-account/code`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  loads = {
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name ListLoads
+     * @summary The marketplace: loads with containers on offer, newest first.
+     * @request GET:/loads
+     * @secure
+     */
+    listLoads: (query, params = {}) =>
+      this.http.request({
+        path: `/loads`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name CreateLoad
+     * @request POST:/loads
+     * @secure
+     */
+    createLoad: (data, params = {}) =>
+      this.http.request({
+        path: `/loads`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name GetLoad
+     * @request GET:/loads/{id}
+     * @secure
+     */
+    getLoad: (id, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name UpdateLoad
+     * @summary Replaces a listed load's terms. A change to anything but the price withdraws its bids.
+     * @request PUT:/loads/{id}
+     * @secure
+     */
+    updateLoad: (id, data, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name CancelLoad
+     * @summary Takes the unbooked containers off the market. Trips already booked continue.
+     * @request POST:/loads/{id}/cancel
+     * @secure
+     */
+    cancelLoad: (id, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/cancel`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags loads
+     * @name ListPostedLoads
+     * @summary The loads that the caller's org has posted, newest first.
+     * @request GET:/me/loads
+     * @secure
+     */
+    listPostedLoads: (query, params = {}) =>
+      this.http.request({
+        path: `/me/loads`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  users = {
+    /**
+     * No description
+     *
+     * @tags users
+     * @name GetCurrentUser
+     * @request GET:/me
+     * @secure
+     */
+    getCurrentUser: (params = {}) =>
+      this.http.request({
+        path: `/me`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name UpdateCurrentUser
+     * @summary Changes the fields that are given.
+     * @request PATCH:/me
+     * @secure
+     */
+    updateCurrentUser: (data, params = {}) =>
+      this.http.request({
+        path: `/me`,
+        method: "PATCH",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ConfirmEmail
+     * @summary Sets the caller's email address, given the code sent to it.
+     * @request PUT:/me/email
+     * @secure
+     */
+    confirmEmail: (data, params = {}) =>
+      this.http.request({
+        path: `/me/email`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestEmailCode
+     * @summary Sends a confirmation code to an email address.
+     * @request POST:/me/email/code
+     * @secure
+     */
+    requestEmailCode: (data, params = {}) =>
+      this.http.request({
+        path: `/me/email/code`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  notifications = {
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name ListNotifications
+     * @summary The caller's alerts, newest first.
+     * @request GET:/notifications
+     * @secure
+     */
+    listNotifications: (query, params = {}) =>
+      this.http.request({
+        path: `/notifications`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name MarkRead
+     * @request POST:/notifications/read
+     * @secure
+     */
+    markRead: (data, params = {}) =>
+      this.http.request({
+        path: `/notifications/read`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags notifications
+     * @name CountUnread
+     * @request GET:/notifications/unread-count
+     * @secure
+     */
+    countUnread: (params = {}) =>
+      this.http.request({
+        path: `/notifications/unread-count`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  orgs = {
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CreateOrg
+     * @summary Creates an org with the caller as its owner.
+     * @request POST:/orgs
+     * @secure
+     */
+    createOrg: (data, params = {}) =>
+      this.http.request({
+        path: `/orgs`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  trips = {
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ListTrips
+     * @summary The caller's trips, newest first.
+     * @request GET:/trips
+     * @secure
+     */
+    listTrips: (query, params = {}) =>
+      this.http.request({
+        path: `/trips`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name GetTrip
+     * @request GET:/trips/{id}
+     * @secure
+     */
+    getTrip: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name CancelTrip
+     * @summary Cancels a trip: either party before `loaded`, and only an admin from then until delivery.
+     * @request POST:/trips/{id}/cancel
+     * @secure
+     */
+    cancelTrip: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/cancel`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name UpdateTripDocuments
+     * @summary Replaces the trip's container, seal, lorry receipt and e-way bill numbers. Either party or the driver may.
+     * @request PUT:/trips/{id}/documents
+     * @secure
+     */
+    updateTripDocuments: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/documents`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordStep
+     * @summary Moves a trip one step forward. A step that it has already reached succeeds and changes nothing.
+     * @request POST:/trips/{id}/events
+     * @secure
+     */
+    recordStep: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/events`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordExpense
+     * @request POST:/trips/{id}/expenses
+     * @secure
+     */
+    recordExpense: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/expenses`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name AssignLeg
+     * @summary Assigns or replaces the vehicle and driver of a road leg. One that is on another trip is allowed.
+     * @request PUT:/trips/{id}/legs/{seq}/assignment
+     * @secure
+     */
+    assignLeg: (id, seq, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/legs/${seq}/assignment`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ConfirmLoading
+     * @summary The shipper confirms that the container is loaded, which makes the advance due.
+     * @request POST:/trips/{id}/loading-confirmation
+     * @secure
+     */
+    confirmLoading: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/loading-confirmation`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name CreatePod
+     * @summary Stores a POD, from the driver or the provider's office. Sending the same one again returns the first.
+     * @request POST:/trips/{id}/pod
+     * @secure
+     */
+    createPod: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/pod`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordReport
+     * @summary Logs an arrival at the destination or a delay. The status does not change.
+     * @request POST:/trips/{id}/reports
+     * @secure
+     */
+    recordReport: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/reports`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  uploads = {
+    /**
+     * No description
+     *
+     * @tags uploads
+     * @name CreateUpload
+     * @summary Stores a JPEG, PNG, WebP or PDF of at most 10 MiB and 40 megapixels. Images lose their metadata. Sending the same content again returns the same URL.
+     * @request POST:/uploads
+     * @secure
+     */
+    createUpload: (data, params = {}) =>
+      this.http.request({
+        path: `/uploads`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "multipart/form-data",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags uploads
+     * @name DownloadUpload
+     * @request GET:/uploads/{id}
+     * @secure
+     */
+    downloadUpload: (id, params = {}) =>
+      this.http.request({
+        path: `/uploads/${id}`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+  };
+  vehicles = {
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name ListVehicles
+     * @request GET:/vehicles
+     * @secure
+     */
+    listVehicles: (query, params = {}) =>
+      this.http.request({
+        path: `/vehicles`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name CreateVehicle
+     * @request POST:/vehicles
+     * @secure
+     */
+    createVehicle: (data, params = {}) =>
+      this.http.request({
+        path: `/vehicles`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name UpdateVehicle
+     * @summary Updates a vehicle. While it is on a bid or an active trip, only its driver can change.
+     * @request PUT:/vehicles/{id}
+     * @secure
+     */
+    updateVehicle: (id, data, params = {}) =>
+      this.http.request({
+        path: `/vehicles/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags vehicles
+     * @name RemoveVehicle
+     * @summary Removes a vehicle from the fleet. Past trips keep the record.
+     * @request DELETE:/vehicles/{id}
+     * @secure
+     */
+    removeVehicle: (id, params = {}) =>
+      this.http.request({
+        path: `/vehicles/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  wallet = {
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWallet
+     * @summary What the caller's org has to receive and to pay.
+     * @request GET:/wallet
+     * @secure
+     */
+    getWallet: (params = {}) =>
+      this.http.request({
+        path: `/wallet`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name ListDues
+     * @summary The trips on which money is due, newest first.
+     * @request GET:/wallet/dues
+     * @secure
+     */
+    listDues: (query, params = {}) =>
+      this.http.request({
+        path: `/wallet/dues`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+}

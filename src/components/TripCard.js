@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatDay, formatMoment } from '../lib/dates';
+import { formatDistance, formatLane } from '../lib/labels';
+import { formatMoney } from '../lib/money';
+import { computeProgress, isActive } from '../lib/trips';
+import { Text } from './Text';
+import { ProgressBar } from './figures';
+import { PlateLabel, StatusTag, Tag } from './labels';
+import { Card, Row } from './layout';
+
+/** @typedef {import('../api/generated/client').TripSummary} TripSummary */
+
+/**
+ * The trip's status, or what is wrong with its tracking.
+ * @param {{ trip: TripSummary }} props
+ */
+export function TripTag({ trip }) {
+  const { t } = useTranslation();
+  if (['signal_lost', 'not_tracking'].includes(trip.trackingStatus))
+    return <Tag tone="warning" label={t(`tracking.${trip.trackingStatus}`)} />;
+  return <StatusTag type="trip" status={trip.status} />;
+}
+
+/** @param {TripSummary} trip */
+function describeProgress(t, trip) {
+  if (trip.status === 'in_transit' && trip.etaAt) {
+    return [
+      t('trips.distanceLeft', { distance: formatDistance(trip.remainingKm) }),
+      t('trips.arrives', { time: formatMoment(trip.etaAt) }),
+    ];
+  }
+  const counterparty = trip.viewer.isShipper ? trip.provider : trip.shipper;
+  if (isActive(trip)) return [counterparty.name, t('trips.pickupOn', { day: formatDay(trip.pickupDate) })];
+  const invoiceStatus =
+    trip.status === 'delivered' && trip.invoiceStatus && t(`status.invoice.${trip.invoiceStatus}`);
+  return [
+    counterparty.name,
+    [invoiceStatus, trip.agreedPrice && formatMoney(trip.agreedPrice)].filter(Boolean).join(' · '),
+  ];
+}
+
+/** @param {{ trip: TripSummary }} props */
+export function TripCard({ trip, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leftText, rightText] = describeProgress(t, trip);
+  return (
+    <Card gap="sm" onPress={onPress ?? (() => navigation.navigate('Trip', { tripId: trip.id }))}>
+      <Row isWrapping>
+        {trip.vehiclePlate && <PlateLabel plate={trip.vehiclePlate} />}
+        <Text variant="caption" isFlexible numberOfLines={1}>
+          {trip.reference}
+        </Text>
+        <TripTag trip={trip} />
+      </Row>
+      <Text variant="heading">{formatLane(trip)}</Text>
+      {trip.status === 'in_transit' && <ProgressBar fraction={computeProgress(trip)} />}
+      <Row>
+        <Text variant="caption" numberOfLines={1} isFlexible>
+          {leftText}
+        </Text>
+        <Text variant="caption">{rightText}</Text>
+      </Row>
+    </Card>
+  );
+}

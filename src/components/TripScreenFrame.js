@@ -1,0 +1,15 @@
+import { useRoute } from '@react-navigation/native';
+import { useTrip } from '../hooks/trips';
+import { formatLane } from '../lib/labels';
+import { Screen } from './Screen';
+import { QueryView } from './states';
+
+/** A `Screen` about the trip in the route's `tripId`. It renders `children(trip)`; other props go to its `QueryView`. */
+export function TripScreenFrame({ title, actions, ...queryViewProps }) {
+  const query = useTrip(useRoute().params?.tripId);
+  return (
+    <Screen title={title} subtitle={query.data && formatLane(query.data)} actions={actions}>
+      <QueryView query={query} {...queryViewProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+/** One pair of files an area. They are merged, so any area may add to `errors` and `alerts`. */
+export const catalogues = [
+  { en: require('./en/common.json'), hi: require('./hi/common.json') },
+  { en: require('./en/account.json'), hi: require('./hi/account.json') },
+  { en: require('./en/fleet.json'), hi: require('./hi/fleet.json') },
+  { en: require('./en/home.json'), hi: require('./hi/home.json') },
+  { en: require('./en/loads.json'), hi: require('./hi/loads.json') },
+  { en: require('./en/money.json'), hi: require('./hi/money.json') },
+  { en: require('./en/trips.json'), hi: require('./hi/trips.json') },
+];

@@ -1,0 +1,15 @@
+/** For each `recordType` of an alert or a task: the arguments of `navigate` that open it, and its icon. */
+export const RECORD_TYPES = {
+  invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },
+  invoice: { icon: 'receipt-outline', getRoute: (tripId) => ['Invoice', { tripId }] },
+  load: { icon: 'pricetags-outline', getRoute: (loadId) => ['Load', { loadId }] },
+  payment: { icon: 'wallet-outline', getRoute: (paymentId) => ['Payment', { paymentId }] },
+  payout_account: { icon: 'business-outline', getRoute: () => ['PayoutAccount'] },
+  trip: { icon: 'navigate-outline', getRoute: (tripId) => ['Trip', { tripId }] },
+};
+
+/** Opens the record that an alert or a task names. One that names none opens nothing. */
+export function openRecord(navigation, { recordType, recordId }) {
+  const route = RECORD_TYPES[recordType]?.getRoute(recordId);
+  if (route) navigation.navigate(...route);
+}

@@ -1,0 +1,31 @@
+import { hasAnyRole } from '../lib/roles';
+import { usePreferences } from '../session/preferences';
+import { useUser } from '../session/sessionStore';
+
+/** The sets of tabs. Someone whose roles open several switches between them in Account. */
+const WORKSPACES = [
+  {
+    name: 'trade',
+    icon: 'storefront-outline',
+    roles: ['shipper', 'fleet_provider', 'broker'],
+    listTabs: () => ['Home', 'Market', 'Trips', 'Wallet', 'Account'],
+  },
+  {
+    name: 'driver',
+    icon: 'navigate-outline',
+    roles: ['driver'],
+    listTabs: () => ['DriverHome', 'Account'],
+  },
+];
+
+/** `current` is undefined for a user with no role yet. */
+export function useWorkspaces() {
+  const user = useUser();
+  const preferredName = usePreferences((state) => state.workspace);
+  const available = WORKSPACES.filter((workspace) => user && hasAnyRole(user, ...workspace.roles));
+  return { available, current: available.find(({ name }) => name === preferredName) ?? available[0] };
+}
+
+export function switchWorkspace(name) {
+  usePreferences.setState({ workspace: name });
+}

@@ -1,0 +1,9 @@
+/** The query scopes that each socket event makes stale. */
+export const EVENT_SCOPES = {
+  'bid.created': ['bids', 'loads', 'home'],
+  'bid.status': ['bids', 'loads', 'home'],
+  'invitation.answered': ['fleet'],
+  'load.status': ['loads', 'bids', 'home'],
+  'notification.created': ['notifications', 'invitations'],
+  'trip.status': ['trips', 'money', 'fleet', 'home'],
+};

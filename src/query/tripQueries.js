@@ -1,0 +1,12 @@
+import { api } from '../api/client';
+
+/** The queries that both the screens and the background services read. */
+
+export const driverTripsQuery = {
+  queryKey: ['trips', 'driving'],
+  queryFn: () => api.trips.listTrips({ side: 'driver', phase: 'active' }),
+};
+
+export function buildTripQuery(id) {
+  return { queryKey: ['trips', 'detail', id], queryFn: () => api.trips.getTrip(id) };
+}

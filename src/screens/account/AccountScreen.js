@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Avatar } from '../../components/OrgLabel';
+import { Body, TabScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Segments } from '../../components/choices';
+import { askConfirmation } from '../../components/feedback';
+import { OptionList } from '../../components/form/choiceFields';
+import { StatusTag } from '../../components/labels';
+import { Card, Column, Row } from '../../components/layout';
+import { ListRow, RowGroup, Section } from '../../components/rows';
+import { signOut } from '../../hooks/account';
+import { LANGUAGE_NAMES } from '../../i18n';
+import { formatPhone } from '../../lib/identifiers';
+import { switchWorkspace, useWorkspaces } from '../../navigation/workspaces';
+import { useOutboxStore } from '../../outbox/outbox';
+import { setLanguage } from '../../session/preferences';
+import { refreshSession } from '../../session/refreshSession';
+import { useUser } from '../../session/sessionStore';
+import { Invitations } from './Invitations';
+import { ACCOUNT_LINKS } from './accountLinks';
+
+function ProfileCard() {
+  const { t } = useTranslation();
+  const { name, phone, org } = useUser();
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={org?.name ?? name} size={48} />
+        <Column isFlexible>
+          <Text variant="heading">{org?.name ?? name}</Text>
+          <Text variant="caption">{[org && name, formatPhone(phone)].filter(Boolean).join(' · ')}</Text>
+        </Column>
+      </Row>
+      {org && (
+        <Row justify="space-between" isWrapping>
+          <Text variant="caption">
+            {t(`orgType.${org.type}`)} · {org.taxId}
+          </Text>
+          <StatusTag type="verification" status={org.verifyStatus} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function WorkspaceSection() {
+  const { t } = useTranslation();
+  const { available, current } = useWorkspaces();
+  if (available.length < 2) return null;
+  const options = available.map(({ name, icon }) => ({ value: name, icon, label: t(`workspace.${name}`) }));
+  return (
+    <Section title={t('account.workspace')}>
+      <OptionList options={options} value={current.name} onChange={switchWorkspace} />
+    </Section>
+  );
+}
+
+export function AccountScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const user = useUser();
+  const unsentCount = useOutboxStore((state) => state.items.length);
+
+  async function confirmSignOut() {
+    const message =
+      unsentCount > 0 ? t('account.signOutUnsent', { count: unsentCount }) : t('account.signOutMessage');
+    if (
+      await askConfirmation({
+        title: t('account.signOutTitle'),
+        message,
+        confirmLabel: t('account.signOut'),
+        isDestructive: true,
+      })
+    )
+      signOut();
+  }
+
+  return (
+    <TabScreen eyebrow={t('common.appName')} title={t('tabs.Account')}>
+      <Body onRefresh={refreshSession}>
+        <ProfileCard />
+        <Invitations />
+        <WorkspaceSection />
+        <RowGroup>
+          {ACCOUNT_LINKS.filter((link) => link.isShown(user)).map(({ route, icon }) => (
+            <ListRow
+              key={route}
+              icon={icon}
+              title={t(`accountLinks.${route}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </RowGroup>
+        <Section title={t('account.language')}>
+          <Segments
+            options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
+            value={i18n.language}
+            onChange={setLanguage}
+          />
+        </Section>
+        <Button
+          variant="danger"
+          icon="log-out-outline"
+          label={t('account.signOut')}
+          onPress={confirmSignOut}
+        />
+      </Body>
+    </TabScreen>
+  );
+}

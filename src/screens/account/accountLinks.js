@@ -1,0 +1,13 @@
+import { canCarryLoads, canPostLoads } from '../../lib/roles';
+
+/** The rows of the Account tab. Each is labelled by `accountLinks.<route>`. */
+export const ACCOUNT_LINKS = [
+  { route: 'ProfileSetup', icon: 'briefcase-outline', isShown: (user) => !user.org },
+  { route: 'Fleet', icon: 'bus-outline', isShown: canCarryLoads },
+  {
+    route: 'PayoutAccount',
+    icon: 'business-outline',
+    isShown: (user) => canCarryLoads(user) || canPostLoads(user),
+  },
+  { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
+];

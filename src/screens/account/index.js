@@ -1,0 +1,5 @@
+import { ProfileSetupScreen } from './ProfileSetupScreen';
+
+export const accountScreens = {
+  ProfileSetup: ProfileSetupScreen,
+};

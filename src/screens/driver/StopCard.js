@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { showError } from '../../components/feedback';
+import { ContainerLabel, PlateLabel } from '../../components/labels';
+import { Card, Column, Divider, Row } from '../../components/layout';
+import { formatDay } from '../../lib/dates';
+import { formatDistance, formatEquipment, getCityName } from '../../lib/labels';
+import { callNumber, openDirections } from '../../lib/links';
+import { hasReached } from '../../lib/trips';
+
+/**
+ * Where the driver goes next: the pickup until the container is loaded, then the delivery.
+ * @param {{ trip: import('../../api/generated/client').Trip }} props
+ */
+export function StopCard({ trip }) {
+  const { t } = useTranslation();
+  const isLoaded = hasReached(trip, 'loaded');
+  const [stop, city] = isLoaded ? [trip.delivery, trip.destination] : [trip.pickup, trip.origin];
+  const phone = stop.contactPhone ?? trip.shipperPhone;
+  const details = [
+    stop.address && getCityName(city),
+    stop.contactName,
+    isLoaded ? formatDistance(trip.remainingKm ?? trip.distanceKm) : formatDay(trip.pickupDate),
+  ];
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        {trip.vehiclePlate && <PlateLabel plate={trip.vehiclePlate} />}
+        {trip.containerNo ? (
+          <ContainerLabel number={trip.containerNo} />
+        ) : (
+          <Text variant="caption">{formatEquipment(trip)}</Text>
+        )}
+      </Row>
+      <Divider />
+      <Column>
+        <Text variant="caption">{t(isLoaded ? 'driver.deliverTo' : 'driver.pickUpFrom')}</Text>
+        <Text variant="figure">{stop.address ?? getCityName(city)}</Text>
+        <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
+      <Row>
+        <Button
+          flex={1}
+          variant="secondary"
+          icon="navigate-outline"
+          label={t('driver.directions')}
+          onPress={() =>
+            openDirections(city, stop.address).catch(() => showError({ code: 'no_app_for_link' }))
+          }
+        />
+        {phone && (
+          <Button
+            flex={1}
+            variant="secondary"
+            icon="call-outline"
+            label={t('driver.call')}
+            onPress={() => callNumber(phone)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+import { DriverTripScreen } from './DriverTripScreen';
+import { PodCaptureScreen } from './PodCaptureScreen';
+
+export const driverScreens = {
+  DriverTrip: DriverTripScreen,
+  PodCapture: PodCaptureScreen,
+};

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { showSuccess } from '../../components/feedback';
+import { FormBody } from '../../components/form/FormBody';
+import { IdentifierField, PhoneField, TextField } from '../../components/form/textFields';
+import { useApiForm } from '../../components/form/useApiForm';
+import { QueryView } from '../../components/states';
+import { useDrivers, useRemoveDriver, useSaveDriver } from '../../hooks/fleet';
+import { formatPhone } from '../../lib/identifiers';
+import { RemoveButton } from './RemoveButton';
+
+/** @param {{ driver?: import('../../api/generated/client').Driver }} props */
+function DriverForm({ driver, navigation }) {
+  const { t } = useTranslation();
+  const saveDriver = useSaveDriver(driver?.id);
+  const form = useApiForm({
+    defaultValues: { name: driver?.name ?? '', phone: '', licenseNo: driver?.licenseNo ?? '' },
+    onSubmit: saveDriver.mutateAsync,
+    onSuccess({ name }) {
+      showSuccess(t(driver ? 'fleet.saved' : 'fleet.driverInvited', { name }));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormBody form={form} submitLabel={t(driver ? 'common.save' : 'fleet.inviteDriver')}>
+      {driver?.isLinked === false && <Notice tone="warning" message={t('fleet.notAccepted')} />}
+      <TextField form={form} name="name" label={t('fleet.driverName')} autoCapitalize="words" />
+      {!driver && (
+        <PhoneField
+          form={form}
+          name="phone"
+          label={t('common.mobileNumber')}
+          hint={t('fleet.driverPhoneHint')}
+        />
+      )}
+      <IdentifierField form={form} name="licenseNo" label={t('fleet.licence')} />
+    </FormBody>
+  );
+}
+
+export function DriverScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const driverId = route.params?.driverId;
+  const drivers = useDrivers({ enabled: Boolean(driverId) });
+  const driver = drivers.data?.find(({ id }) => id === driverId);
+  const removeDriver = useRemoveDriver(driverId);
+  const renderForm = () => <DriverForm key={driver?.id} driver={driver} navigation={navigation} />;
+  return (
+    <Screen
+      title={t(driverId ? 'fleet.driver' : 'fleet.addDriver')}
+      subtitle={driver && formatPhone(driver.phone)}
+      actions={driver && <RemoveButton name={driver.name} mutation={removeDriver} />}
+    >
+      {driverId ? (
+        <QueryView query={drivers} isFreshRequired>
+          {renderForm}
+        </QueryView>
+      ) : (
+        renderForm()
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { showSuccess } from '../../components/feedback';
+import { FormBody } from '../../components/form/FormBody';
+import { ChoiceField, SelectField } from '../../components/form/choiceFields';
+import { IdentifierField, NumberField } from '../../components/form/textFields';
+import { useApiForm } from '../../components/form/useApiForm';
+import { QueryView } from '../../components/states';
+import { useDrivers, useRemoveVehicle, useSaveVehicle, useVehicles } from '../../hooks/fleet';
+import { formatPhone, formatPlate } from '../../lib/identifiers';
+import { parseDecimal } from '../../lib/money';
+import { RemoveButton } from './RemoveButton';
+
+const KINDS = ['trailer_20', 'trailer_40', 'multi_axle'];
+
+/** @param {{ vehicle?: import('../../api/generated/client').Vehicle }} props */
+function VehicleForm({ vehicle, navigation }) {
+  const { t } = useTranslation();
+  const drivers = useDrivers().data ?? [];
+  const saveVehicle = useSaveVehicle(vehicle?.id);
+  const form = useApiForm({
+    defaultValues: {
+      plate: vehicle ? formatPlate(vehicle.plate) : '',
+      kind: vehicle?.kind ?? 'trailer_40',
+      capacityT: String(vehicle?.capacityT ?? ''),
+      driverId: vehicle?.driverId ?? null,
+    },
+    onSubmit: (values) => saveVehicle.mutateAsync({ ...values, capacityT: parseDecimal(values.capacityT) }),
+    onSuccess(saved) {
+      showSuccess(t('fleet.saved', { name: formatPlate(saved.plate) }));
+      navigation.goBack();
+    },
+  });
+  const driverOptions = [
+    ...drivers.map((driver) => ({ value: driver.id, label: driver.name, note: formatPhone(driver.phone) })),
+    { value: null, label: t('fleet.noDriver') },
+  ];
+  return (
+    <FormBody form={form} submitLabel={t('fleet.saveVehicle')}>
+      <IdentifierField form={form} name="plate" label={t('fleet.plate')} hint={t('fleet.plateHint')} />
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t('fleet.kind')}
+        hint={t(`vehicleKindNote.${form.watch('kind')}`)}
+        options={KINDS.map((value) => ({ value, label: t(`vehicleKind.${value}`) }))}
+      />
+      <NumberField form={form} name="capacityT" label={t('fleet.capacity')} suffix={t('units.tonnesLong')} />
+      <SelectField
+        form={form}
+        name="driverId"
+        label={t('fleet.usualDriver')}
+        options={driverOptions}
+        isOptional
+      />
+      <Button
+        variant="secondary"
+        icon="person-add-outline"
+        label={t('fleet.addDriver')}
+        onPress={() => navigation.navigate('Driver')}
+      />
+    </FormBody>
+  );
+}
+
+export function VehicleScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const vehicleId = route.params?.vehicleId;
+  const vehicles = useVehicles({ enabled: Boolean(vehicleId) });
+  const vehicle = vehicles.data?.find(({ id }) => id === vehicleId);
+  const removeVehicle = useRemoveVehicle(vehicleId);
+  const renderForm = () => <VehicleForm key={vehicle?.id} vehicle={vehicle} navigation={navigation} />;
+  return (
+    <Screen
+      title={t(vehicleId ? 'fleet.vehicle' : 'fleet.addVehicle')}
+      actions={vehicle && <RemoveButton name={formatPlate(vehicle.plate)} mutation={removeVehicle} />}
+    >
+      {vehicleId ? (
+        <QueryView query={vehicles} isFreshRequired>
+          {renderForm}
+        </QueryView>
+      ) : (
+        renderForm()
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Avatar, OrgLabel } from '../../components/OrgLabel';
+import { Body, Footer } from '../../components/Screen';
+import { runMutation } from '../../components/feedback';
+import { Card, Row } from '../../components/layout';
+import { Section } from '../../components/rows';
+import { useLoadBids, useWithdrawBid } from '../../hooks/bids';
+import { isListed } from '../../lib/loads';
+import { canCarryLoads } from '../../lib/roles';
+import { useUser } from '../../session/sessionStore';
+import { BidCard } from './BidCard';
+import { LoadCharges, LoadHeader, LoadTrips } from './loadParts';
+
+function OwnBid({ bid, load }) {
+  const { t } = useTranslation();
+  const withdrawBid = useWithdrawBid();
+  const question = {
+    title: t('bids.withdrawTitle', { amount: bid.amount }),
+    confirmLabel: t('bids.withdraw'),
+    isDestructive: true,
+  };
+  const action = {
+    label: t('bids.withdraw'),
+    color: 'error',
+    isDisabled: withdrawBid.isPending,
+    onPress: () => runMutation(withdrawBid, { input: bid.id, question, successMessage: t('bids.withdrawn') }),
+  };
+  return (
+    <Section title={t('bids.ownTitle')} action={bid.status === 'active' && action}>
+      <BidCard bid={bid} load={load} />
+    </Section>
+  );
+}
+
+/** @param {{ load: import('../../api/generated/client').Load }} props */
+export function BidderView({ load, navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const bids = useLoadBids(load.id);
+  const ownBid = bids.data?.[0];
+  const canOffer = isListed(load) && canCarryLoads(user) && load.posterOrgId !== user.orgId;
+  return (
+    <>
+      <Body onRefresh={bids.refetch}>
+        <LoadHeader load={load} />
+        <Card>
+          <Row gap="md">
+            <Avatar name={load.poster.name} />
+            <OrgLabel org={load.poster} isProminent />
+          </Row>
+        </Card>
+        {canOffer && !load.broadcast && <Notice message={t('loads.fixedPrice')} />}
+        {ownBid && <OwnBid bid={ownBid} load={load} />}
+        <LoadTrips load={load} />
+        <Section title={t('loads.view.charges')}>
+          <LoadCharges load={load} />
+        </Section>
+      </Body>
+      {canOffer && (
+        <Footer>
+          <Row align="stretch">
+            {load.broadcast && (
+              <Button
+                flex={2}
+                variant="secondary"
+                label={t(ownBid?.status === 'active' ? 'bids.change' : 'bids.bid')}
+                onPress={() => navigation.navigate('Bid', { loadId: load.id })}
+              />
+            )}
+            <Button
+              flex={3}
+              label={t('booking.bookNow', { amount: load.targetPrice })}
+              onPress={() => navigation.navigate('BookNow', { loadId: load.id })}
+            />
+          </Row>
+        </Footer>
+      )}
+    </>
+  );
+}

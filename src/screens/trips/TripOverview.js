@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
+import { Avatar } from '../../components/OrgLabel';
+import { Text } from '../../components/Text';
+import { TripTag } from '../../components/TripCard';
+import { ProgressBar } from '../../components/figures';
+import { ContainerLabel, PlateLabel } from '../../components/labels';
+import { Column, Row } from '../../components/layout';
+import { formatDay, formatDayAndTime, formatTime } from '../../lib/dates';
+import { formatDistance, formatLane } from '../../lib/labels';
+import { callNumber } from '../../lib/links';
+import { computeProgress, getCurrentLeg, isActive } from '../../lib/trips';
+
+/** @typedef {import('../../api/generated/client').Trip} Trip */
+
+/** @param {Trip} trip */
+function describeHeadline(t, trip) {
+  if (trip.etaAt) return [t('trips.arrivesOn', { day: formatDay(trip.etaAt) }), formatTime(trip.etaAt)];
+  if (trip.deliveredAt) return [t('timeline.delivered'), formatDayAndTime(trip.deliveredAt)];
+  return [t('loads.pickupDate'), formatDay(trip.pickupDate)];
+}
+
+/** @param {{ trip: Trip }} props */
+export function TripHeadline({ trip }) {
+  const { t } = useTranslation();
+  const [label, value] = describeHeadline(t, trip);
+  return (
+    <Column gap="sm">
+      <Column>
+        <Row>
+          <Text variant="label" isFlexible>
+            {label}
+          </Text>
+          <TripTag trip={trip} />
+        </Row>
+        <Text role="heading" variant="title">
+          {value}
+        </Text>
+      </Column>
+      {trip.etaAt && <ProgressBar fraction={computeProgress(trip)} />}
+      <Row align="flex-start">
+        <Text variant="caption" isFlexible>
+          {trip.reference} · {formatLane(trip)}
+        </Text>
+        <Text variant="caption">
+          {trip.etaAt
+            ? t('trips.distanceLeft', { distance: formatDistance(trip.remainingKm) })
+            : formatDistance(trip.distanceKm)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** @param {{ trip: Trip }} props */
+export function TruckRow({ trip }) {
+  const { t } = useTranslation();
+  const leg = getCurrentLeg(trip);
+  return (
+    <Row gap="md">
+      <Avatar />
+      <Column gap="xs" isFlexible>
+        <Text weight="semibold">
+          {leg.driverName ?? (leg.mode === 'road' ? t('trips.truckToBeAssigned') : t(`mode.${leg.mode}`))}
+        </Text>
+        {(leg.vehiclePlate || trip.containerNo) && (
+          <Row isWrapping>
+            {leg.vehiclePlate && <PlateLabel plate={leg.vehiclePlate} />}
+            {trip.containerNo && <ContainerLabel number={trip.containerNo} />}
+          </Row>
+        )}
+      </Column>
+      {leg.driverPhone && isActive(trip) && (
+        <IconButton
+          icon="call-outline"
+          label={t('common.call', { name: leg.driverName })}
+          onPress={() => callNumber(leg.driverPhone)}
+        />
+      )}
+    </Row>
+  );
+}

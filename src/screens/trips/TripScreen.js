@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { MapSheetLayout } from '../../components/MapSheetLayout';
+import { Body, Screen } from '../../components/Screen';
+import { TripTimeline } from '../../components/TripTimeline';
+import { Divider } from '../../components/layout';
+import { QueryView } from '../../components/states';
+import { useTrip } from '../../hooks/trips';
+import { DriverTripScreen } from '../driver/DriverTripScreen';
+import { TripActionBar } from './TripActionBar';
+import { TripMap } from './TripMap';
+import { TripMenu } from './TripMenu';
+import { TripHeadline, TruckRow } from './TripOverview';
+import { TripRecords } from './TripRecords';
+
+export function TripScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useTrip(route.params?.tripId);
+  const trip = query.data;
+  if (!trip) {
+    return (
+      <Screen title={t('trips.title')}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  if (!trip.account) return <DriverTripScreen />;
+  return (
+    <MapSheetLayout
+      renderMap={(props) => <TripMap trip={trip} {...props} />}
+      actions={<TripMenu trip={trip} navigation={navigation} />}
+    >
+      <QueryView query={query}>
+        {() => (
+          <>
+            <Body onRefresh={query.refetch}>
+              <TripHeadline trip={trip} />
+              <Divider />
+              <TruckRow trip={trip} />
+              <Divider />
+              <TripTimeline trip={trip} />
+              <TripRecords trip={trip} navigation={navigation} />
+            </Body>
+            <TripActionBar trip={trip} navigation={navigation} />
+          </>
+        )}
+      </QueryView>
+    </MapSheetLayout>
+  );
+}

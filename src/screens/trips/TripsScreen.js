@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/PagedList';
+import { TabScreen, Toolbar } from '../../components/Screen';
+import { TripCard } from '../../components/TripCard';
+import { Segments } from '../../components/choices';
+import { useTrips } from '../../hooks/trips';
+import { canCarryLoads } from '../../lib/roles';
+import { useUser } from '../../session/sessionStore';
+
+const PHASES = ['active', 'delivered', 'finished'];
+
+export function TripsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [phase, setPhase] = useState('active');
+  const trips = useTrips({ phase });
+  const nextStep = canCarryLoads(user)
+    ? {
+        message: t('trips.emptyProvider'),
+        action: {
+          label: t('market.title.loads'),
+          onPress: () => navigation.navigate('Market', { view: 'loads' }),
+        },
+      }
+    : {
+        message: t('trips.emptyShipper'),
+        action: { label: t('postLoad.title'), onPress: () => navigation.navigate('PostLoad') },
+      };
+  return (
+    <TabScreen eyebrow={user.org?.name} title={t('tabs.Trips')}>
+      <Toolbar>
+        <Segments
+          options={PHASES.map((value) => ({ value, label: t(`trips.phase.${value}`) }))}
+          value={phase}
+          onChange={setPhase}
+        />
+      </Toolbar>
+      <PagedList
+        query={trips}
+        renderItem={(trip) => <TripCard trip={trip} />}
+        empty={{ icon: 'navigate-outline', title: t(`trips.emptyTitle.${phase}`), ...nextStep }}
+      />
+    </TabScreen>
+  );
+}
