@@ -5,6 +5,7 @@ pub mod domain;
 pub mod features;
 pub mod http;
 pub mod jobs;
+pub mod pdf;
 pub mod providers;
 pub mod realtime;
 pub mod registry;

@@ -10,6 +10,7 @@ use haulyard_server::providers::Providers;
 use haulyard_server::providers::clock::{Clock, SystemClock};
 use haulyard_server::providers::files::FileStoreConfig;
 use haulyard_server::providers::mail::{SmtpConfig, SmtpMailer};
+use haulyard_server::providers::outbound::{AddressPolicy, OutboundClient};
 use haulyard_server::providers::payments::DirectTransferGateway;
 use haulyard_server::providers::sms::{HttpSmsConfig, HttpSmsGateway};
 use haulyard_server::server::{build_router, serve};
@@ -85,6 +86,7 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
         clock: Arc::new(SystemClock),
         files: config.files.open_store()?,
         mail: Arc::new(SmtpMailer::new(config.smtp)?),
+        outbound: OutboundClient::new(AddressPolicy::PublicOnly)?,
         payments: Arc::new(DirectTransferGateway),
         sms: Arc::new(HttpSmsGateway::new(config.sms)?),
     };

@@ -1,5 +1,7 @@
 //! What all routes share: errors, extractors, authentication, pagination, idempotency and limits.
 
+pub mod csv;
+pub mod download;
 pub mod error;
 pub mod extract;
 pub mod idempotency;

@@ -3,6 +3,7 @@
 pub mod clock;
 pub mod files;
 pub mod mail;
+pub mod outbound;
 pub mod payments;
 pub mod sms;
 
@@ -12,6 +13,7 @@ pub struct Providers {
     pub clock: Arc<dyn clock::Clock>,
     pub files: Arc<dyn object_store::ObjectStore>,
     pub mail: Arc<dyn mail::Mailer>,
+    pub outbound: outbound::OutboundClient,
     pub payments: Arc<dyn payments::PaymentGateway>,
     pub sms: Arc<dyn sms::SmsGateway>,
 }

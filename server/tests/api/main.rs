@@ -13,6 +13,7 @@ mod invoices;
 mod jobs;
 mod loads;
 mod orgs;
+mod outbound;
 mod payments;
 mod providers;
 mod realtime;

@@ -6,6 +6,7 @@ pub mod sms;
 use std::sync::Arc;
 
 use haulyard_server::providers::Providers;
+use haulyard_server::providers::outbound::{AddressPolicy, OutboundClient};
 use object_store::ObjectStore;
 
 #[derive(Clone, Default)]
@@ -22,6 +23,7 @@ impl Fakes {
             clock: self.clock.clone(),
             files,
             mail: self.mail.clone(),
+            outbound: OutboundClient::new(AddressPolicy::AllowLoopback).expect("TLS is available"),
             payments: self.payments.clone(),
             sms: self.sms.clone(),
         }
