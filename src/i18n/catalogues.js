@@ -4,7 +4,9 @@ export const catalogues = [
   { en: require('./en/account.json'), hi: require('./hi/account.json') },
   { en: require('./en/fleet.json'), hi: require('./hi/fleet.json') },
   { en: require('./en/home.json'), hi: require('./hi/home.json') },
+  { en: require('./en/imports.json'), hi: require('./hi/imports.json') },
   { en: require('./en/loads.json'), hi: require('./hi/loads.json') },
   { en: require('./en/money.json'), hi: require('./hi/money.json') },
   { en: require('./en/trips.json'), hi: require('./hi/trips.json') },
+  { en: require('./en/yard.json'), hi: require('./hi/yard.json') },
 ];

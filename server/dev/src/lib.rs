@@ -8,3 +8,4 @@ pub mod platform;
 pub mod routes;
 pub mod scenario;
 pub mod seed;
+pub mod yard_simulation;

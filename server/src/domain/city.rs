@@ -162,6 +162,24 @@ pub fn find_city(id: i32) -> Option<City> {
     CITIES_BY_ID.get(&id).copied()
 }
 
+/// The places that have exactly this name, or else this Hindi name, UN/LOCODE or alias.
+pub fn find_cities_named(name: &str) -> Vec<City> {
+    static ENTRIES_BY_KEY: LazyLock<HashMap<&str, Vec<&CityEntry>>> = LazyLock::new(|| {
+        let mut index: HashMap<&str, Vec<&CityEntry>> = HashMap::new();
+        for entry in CITIES.iter() {
+            entry.search_keys.iter().for_each(|key| index.entry(key).or_default().push(entry));
+        }
+        index
+    });
+    let key = fold_name(name);
+    let entries = ENTRIES_BY_KEY.get(key.as_str()).map_or(&[][..], Vec::as_slice);
+    let has_own_name = entries.iter().any(|entry| entry.search_keys[0] == key);
+    let matches = entries.iter().filter(|entry| !has_own_name || entry.search_keys[0] == key);
+    let mut cities: Vec<City> = matches.map(|entry| entry.city).collect();
+    cities.dedup();
+    cities
+}
+
 /// Whole-name matches first, then name prefixes, then alias and later-word prefixes; each by prominence.
 pub fn search_cities(search: &str, limit: usize) -> Vec<City> {
     let search = fold_name(search);

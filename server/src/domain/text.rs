@@ -45,11 +45,16 @@ pub fn compact_identifier(input: &str) -> String {
     input
         .chars()
         .filter(|&character| !is_separator(character))
-        .map(|character| match character {
-            '०'..='९' => char::from(b'0' + (character as u32 - '०' as u32) as u8),
-            _ => character.to_ascii_uppercase(),
-        })
+        .map(|character| to_ascii_digit(character).to_ascii_uppercase())
         .collect()
+}
+
+/// Converts a Devanagari digit, and returns any other character as it is.
+pub fn to_ascii_digit(character: char) -> char {
+    match character {
+        '०'..='९' => char::from(b'0' + (character as u32 - '०' as u32) as u8),
+        _ => character,
+    }
 }
 
 fn is_separator(character: char) -> bool {

@@ -4,8 +4,10 @@ pub mod auth;
 pub mod bids;
 pub mod bookings;
 pub mod cities;
+pub mod containers;
 pub mod drivers;
 pub mod home;
+pub mod imports;
 pub mod invitations;
 pub mod invoices;
 pub mod loads;
@@ -19,6 +21,8 @@ pub mod uploads;
 pub mod users;
 pub mod vehicles;
 pub mod wallet;
+pub mod yard_insights;
+pub mod yards;
 
 use crate::registry::Registry;
 
@@ -28,8 +32,10 @@ pub fn build_registry() -> Registry {
     bids::register(&mut registry);
     bookings::register(&mut registry);
     cities::register(&mut registry);
+    containers::register(&mut registry);
     drivers::register(&mut registry);
     home::register(&mut registry);
+    imports::register(&mut registry);
     invitations::register(&mut registry);
     invoices::register(&mut registry);
     loads::register(&mut registry);
@@ -42,5 +48,7 @@ pub fn build_registry() -> Registry {
     users::register(&mut registry);
     vehicles::register(&mut registry);
     wallet::register(&mut registry);
+    yard_insights::register(&mut registry);
+    yards::register(&mut registry);
     registry
 }

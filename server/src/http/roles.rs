@@ -44,6 +44,9 @@ org_role_extractor!(
     Trader,
     TRADER_ROLES
 );
+org_role_extractor!(YardOperator, &[Role::YardOperator]);
+org_role_extractor!(GateOperator, &[Role::GateOperator]);
+org_role_extractor!(YardStaff, &[Role::YardOperator, Role::GateOperator]);
 org_role_extractor!(OrgOwner, &[Role::OrgOwner]);
 
 pub fn build_role_error(roles: &[Role]) -> ApiError {

@@ -33,6 +33,12 @@ export type TrackingStatus =
   | "waiting"
   | "signal_lost"
   | "not_tracking";
+export type SuggestionReason =
+  | "ground"
+  | "same_bill_of_lading"
+  | "below_leave_later"
+  | "rehandle_likely";
+export type SlotStrategy = "lowest_tier" | "min_rehandles";
 export type Role =
   | "org_owner"
   | "shipper"
@@ -60,6 +66,8 @@ export type LoadStatus =
   | "booked"
   | "cancelled"
   | "expired";
+/** How a block's shipping line suits a container, best first. */
+export type LineFit = "same_line" | "no_line" | "other_line";
 export type Language = "en" | "hi";
 export type InvoiceStatus =
   | "draft"
@@ -68,7 +76,16 @@ export type InvoiceStatus =
   | "paid"
   | "disputed";
 export type InvitationKind = "staff" | "driver";
+export type Examination = "none" | "pending" | "done";
 export type ContainerType = "dry" | "reefer" | "open_top" | "flat_rack";
+export type ContainerEventKind =
+  | "gate_in"
+  | "placed"
+  | "moved"
+  | "hold_set"
+  | "hold_released"
+  | "examination_changed"
+  | "gate_out";
 export type CityKind =
   | "city"
   | "port"
@@ -85,6 +102,14 @@ export type BidStatus =
 export type AlertChannel = "sms" | "email" | "none";
 /** A bank account number of 9 to 18 digits. */
 export type AccountNumber = string;
+export interface AgeingBand {
+  /** @format int64 */
+  containerCount: number;
+  /** @format int32 */
+  maxDays?: number | null;
+  /** @format int32 */
+  minDays: number;
+}
 export interface Assignment {
   /**
    * The vehicle's own driver, by default.
@@ -145,6 +170,54 @@ export interface BidInput {
    */
   vehicleId?: string | null;
 }
+export interface Block {
+  /** @format int32 */
+  bayCount: number;
+  /** @format int32 */
+  containerSize: number;
+  hasReeferPlugs: boolean;
+  /** @format uuid */
+  id: string;
+  /** @format int32 */
+  maxTier: number;
+  name: string;
+  /** @format int32 */
+  rowCount: number;
+  shippingLine?: string | null;
+}
+export interface BlockInput {
+  /** A row or a bay, or a count of them: 1 to 100. */
+  bayCount: GridIndex;
+  /** Length in feet: 20, 40 or 45. */
+  containerSize: ContainerSize;
+  hasReeferPlugs?: boolean;
+  /** 1 is the ground and 5 the highest. */
+  maxTier: Tier;
+  /** 1 to 20 characters, unique in the yard in any letter case. */
+  name: BlockName;
+  /** A row or a bay, or a count of them: 1 to 100. */
+  rowCount: GridIndex;
+  shippingLine?: ShortText | null;
+}
+export interface BlockMap {
+  block: Block;
+  containers: MapContainer[];
+}
+/** 1 to 20 characters, unique in the yard in any letter case. */
+export type BlockName = string;
+export interface BlockUsage {
+  /** @format int64 */
+  containerCount: number;
+  /** @format int32 */
+  containerSize: number;
+  hasReeferPlugs: boolean;
+  /** @format uuid */
+  id: string;
+  name: string;
+  shippingLine?: string | null;
+  /** @format int64 */
+  slotCount: number;
+}
 export interface BookNowInput {
   /** All that remain, by default. */
   containerCount?: ContainerCount | null;
@@ -189,6 +262,8 @@ export interface City {
  * @format int32
  */
 export type CityId = number;
+/** @format int32 */
+export type ClosingHour = number;
 export interface CodeRequest {
   language?: Language | null;
   /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
@@ -203,11 +278,89 @@ export interface CodeVerification {
   /** Needed after a `tax_id_required` error: the tax ID of an org that the account works for. */
   taxId?: TaxId | null;
 }
+export interface Container {
+  billOfLading?: string | null;
+  /** @format uuid */
+  blockId?: string | null;
+  /**
+   * The number of containers that stand on it.
+   * @format int64
+   */
+  blockerCount: number;
+  cargoType: string;
+  customer: string;
+  examination: Examination;
+  /** @format date-time */
+  gateInAt: string;
+  /** @format date-time */
+  gateOutAt?: string | null;
+  holdReason?: string | null;
+  /** @format uuid */
+  id: string;
+  isLaden: boolean;
+  number: string;
+  /**
+   * The start of the next pickup appointment for it.
+   * @format date-time
+   */
+  pickupAt?: string | null;
+  shippingLine: string;
+  /** @format int32 */
+  size: number;
+  slot?: YardSlot | null;
+  type: ContainerType;
+  /** @format uuid */
+  yardId: string;
+}
 /**
  * A number of containers, from 1 to 100.
  * @format int32
  */
 export type ContainerCount = number;
+export interface ContainerDetails {
+  /** The bill of lading or booking number. Containers that share one are expected to leave together. */
+  billOfLading?: ShortText | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  cargoType: ShortText;
+  /** One line of 1 to 120 characters, trimmed. */
+  customer: ShortText;
+  /** True by default. */
+  isLaden?: boolean | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  shippingLine: ShortText;
+  /** Length in feet: 20, 40 or 45. */
+  size: ContainerSize;
+  type: ContainerType;
+}
+export interface ContainerEvent {
+  actorName?: string | null;
+  /** @format uuid */
+  id: string;
+  kind: ContainerEventKind;
+  /** A hold's reason, the new examination status, or the plate of the truck at the gate. */
+  note?: string | null;
+  /** @format date-time */
+  occurredAt: string;
+  /** Where the container was put. */
+  slot?: YardSlot | null;
+}
+export interface ContainerInput {
+  billOfLading?: ShortText | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  cargoType: ShortText;
+  /** One line of 1 to 120 characters, trimmed. */
+  customer: ShortText;
+  examination?: Examination;
+  /** True by default. */
+  isLaden?: boolean | null;
+  /** An ISO 6346 number with a correct check digit, stored as `CSQU3054383`. */
+  number: ContainerNumber;
+  /** One line of 1 to 120 characters, trimmed. */
+  shippingLine: ShortText;
+  /** Length in feet: 20, 40 or 45. */
+  size: ContainerSize;
+  type: ContainerType;
+}
 /** An ISO 6346 number with a correct check digit, stored as `CSQU3054383`. */
 export type ContainerNumber = string;
 /**
@@ -215,6 +368,12 @@ export type ContainerNumber = string;
  * @format int32
  */
 export type ContainerSize = number;
+export interface DailyTeu {
+  /** @format date */
+  date: string;
+  /** @format int64 */
+  teu: number;
+}
 export interface Driver {
   facePhotoUrl?: string | null;
   /** @format uuid */
@@ -278,6 +437,9 @@ export interface EmailConfirmation {
 export type Empty = object;
 /** An e-way bill number: 12 digits. */
 export type EwayBillNumber = string;
+export interface ExaminationInput {
+  examination: Examination;
+}
 export interface Expense {
   /** An amount in paise, from 1 paisa to ₹10 crore. */
   amount: PositivePaise;
@@ -299,10 +461,19 @@ export interface FileForm {
   file: File;
 }
 /**
+ * A row or a bay, or a count of them: 1 to 100.
+ * @format int32
+ */
+export type GridIndex = number;
+/**
  * Days of halting, from 0 to 365.
  * @format int32
  */
 export type HaltingDays = number;
+export interface HoldInput {
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
+}
 export interface Home {
   counts: HomeCounts;
   /** The ten most pressing. */
@@ -345,6 +516,46 @@ export interface HomeTask {
 }
 /** A bank branch code, such as `HDFC0001234`. */
 export type Ifsc = string;
+export interface ImportProblem {
+  /** An error code, as in problem details. */
+  code: string;
+  /** The heading, as the file has it. */
+  column?: string | null;
+  /**
+   * As a spreadsheet program numbers it.
+   * @min 0
+   */
+  row: number;
+  value?: string | null;
+}
+export interface ImportReport {
+  /** @min 0 */
+  addedCount: number;
+  ignoredColumns: string[];
+  /** @min 0 */
+  problemCount: number;
+  /** The first 50. */
+  problems: ImportProblem[];
+  /** The first 5 rows to add, with their values as they were understood. */
+  samples: any[];
+  /**
+   * Rows that are already stored.
+   * @min 0
+   */
+  skippedCount: number;
+}
+export interface InsightGroup {
+  /** `customer`, `shippingLine`, `cargoType` or `examination`: the container list's filter for `name`. */
+  dimension: string;
+  /** @format double */
+  dwellDays: number;
+  name: string;
+  /**
+   * In the yard now.
+   * @format int64
+   */
+  teu: number;
+}
 export interface Invitation {
   /** @format date-time */
   expiresAt: string;
@@ -538,6 +749,23 @@ export interface LoadSummary {
 export type LongText = string;
 /** @format double */
 export type Longitude = number;
+export interface MapContainer {
+  /** @format int32 */
+  bay: number;
+  examination: Examination;
+  /** @format date-time */
+  gateInAt: string;
+  /** @format uuid */
+  id: string;
+  isHeld: boolean;
+  number: string;
+  /** @format int32 */
+  row: number;
+  shippingLine: string;
+  /** @format int32 */
+  tier: number;
+  type: ContainerType;
+}
 export interface Notification {
   /** @format date-time */
   createdAt: string;
@@ -553,6 +781,8 @@ export interface Notification {
   /** What the alert opens, such as `load` or `trip`. */
   recordType: string;
 }
+/** @format int32 */
+export type OpeningHour = number;
 /** An org as its own members see it. */
 export interface Org {
   docUrls: string[];
@@ -637,6 +867,60 @@ export interface PageCity {
     /** The country, for a foreign port. */
     state: string;
     stateCode: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageContainer {
+  items: {
+    billOfLading?: string | null;
+    /** @format uuid */
+    blockId?: string | null;
+    /**
+     * The number of containers that stand on it.
+     * @format int64
+     */
+    blockerCount: number;
+    cargoType: string;
+    customer: string;
+    examination: Examination;
+    /** @format date-time */
+    gateInAt: string;
+    /** @format date-time */
+    gateOutAt?: string | null;
+    holdReason?: string | null;
+    /** @format uuid */
+    id: string;
+    isLaden: boolean;
+    number: string;
+    /**
+     * The start of the next pickup appointment for it.
+     * @format date-time
+     */
+    pickupAt?: string | null;
+    shippingLine: string;
+    /** @format int32 */
+    size: number;
+    slot?: YardSlot | null;
+    type: ContainerType;
+    /** @format uuid */
+    yardId: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageContainerEvent {
+  items: {
+    actorName?: string | null;
+    /** @format uuid */
+    id: string;
+    kind: ContainerEventKind;
+    /** A hold's reason, the new examination status, or the plate of the truck at the gate. */
+    note?: string | null;
+    /** @format date-time */
+    occurredAt: string;
+    /** Where the container was put. */
+    slot?: YardSlot | null;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -810,6 +1094,34 @@ export interface PagePostedLoad {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageRetrievalMove {
+  items: {
+    container: Container;
+    /** Absent when the yard has no room for it. */
+    to?: SlotSuggestion | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageSlotSuggestion {
+  items: (YardSlot & {
+    /** @format uuid */
+    blockId: string;
+    /** A laden reefer, for which no block with plugs has room. */
+    lacksReeferPlug: boolean;
+    /** How a block's shipping line suits a container, best first. */
+    lineFit: LineFit;
+    reason: SuggestionReason;
+    /**
+     * The probability that the container is still there when one below it leaves.
+     * @format double
+     */
+    rehandleRisk: number;
+    strategy: SlotStrategy;
+  })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageTripSummary {
   items: {
     /**
@@ -880,6 +1192,40 @@ export interface PageVehicle {
     /** @format uuid */
     orgId: string;
     plate: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageYard {
+  items: {
+    blocks: BlockUsage[];
+    city: City;
+    /** @format int32 */
+    closingHour: number;
+    counts: YardCounts;
+    /** @format uuid */
+    id: string;
+    name: string;
+    /** @format int32 */
+    openingHour: number;
+    /** @format int32 */
+    slotCapacity: number;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageYardListing {
+  items: {
+    city: City;
+    /** @format int32 */
+    closingHour: number;
+    /** @format uuid */
+    id: string;
+    name: string;
+    /** @format int32 */
+    openingHour: number;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    org: OrgSummary;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -1036,12 +1382,44 @@ export interface ReportInput {
   /** @format date-time */
   occurredAt: string;
 }
+export interface RetrievalMove {
+  container: Container;
+  /** Absent when the yard has no room for it. */
+  to?: SlotSuggestion | null;
+}
 export interface Session {
   token: string;
   user: User;
 }
 /** One line of 1 to 120 characters, trimmed. */
 export type ShortText = string;
+/** @format int32 */
+export type SlotCapacity = number;
+export interface SlotInput {
+  /** A row or a bay, or a count of them: 1 to 100. */
+  bay: GridIndex;
+  /** The block's name. */
+  block: ShortText;
+  /** A row or a bay, or a count of them: 1 to 100. */
+  row: GridIndex;
+  /** 1 is the ground and 5 the highest. */
+  tier: Tier;
+}
+export type SlotSuggestion = YardSlot & {
+  /** @format uuid */
+  blockId: string;
+  /** A laden reefer, for which no block with plugs has room. */
+  lacksReeferPlug: boolean;
+  /** How a block's shipping line suits a container, best first. */
+  lineFit: LineFit;
+  reason: SuggestionReason;
+  /**
+   * The probability that the container is still there when one below it leaves.
+   * @format double
+   */
+  rehandleRisk: number;
+  strategy: SlotStrategy;
+};
 export interface StaffInvitationInput {
   /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
   phone: PhoneNumber;
@@ -1062,6 +1440,11 @@ export interface Stop {
 }
 /** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
 export type TaxId = string;
+/**
+ * 1 is the ground and 5 the highest.
+ * @format int32
+ */
+export type Tier = number;
 /**
  * A weight in tonnes, from 0.1 to 100.
  * @format double
@@ -1317,6 +1700,128 @@ export interface Wallet {
   /** @format int64 */
   receivableCount: number;
 }
+export interface Yard {
+  blocks: BlockUsage[];
+  city: City;
+  /** @format int32 */
+  closingHour: number;
+  counts: YardCounts;
+  /** @format uuid */
+  id: string;
+  name: string;
+  /** @format int32 */
+  openingHour: number;
+  /** @format int32 */
+  slotCapacity: number;
+}
+export interface YardCounts {
+  /** @format int64 */
+  capacityTeu: number;
+  /** @format int64 */
+  gateInTodayCount: number;
+  /** @format int64 */
+  gateOutTodayCount: number;
+  /** @format int64 */
+  heldCount: number;
+  /** @format int64 */
+  pendingExaminationCount: number;
+  /**
+   * Includes the containers that await a slot.
+   * @format int64
+   */
+  teu: number;
+  /** @format int64 */
+  unplacedCount: number;
+}
+export interface YardInput {
+  /** Blocks to add. */
+  blocks?: BlockInput[];
+  /** The id of a place from `GET /cities`. */
+  cityId: CityId;
+  /** 24 by default. A yard that closes at or before its opening hour is open past midnight. */
+  closingHour?: ClosingHour | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  /** 0 by default. */
+  openingHour?: OpeningHour | null;
+  /** Appointments an hour; 20 by default. */
+  slotCapacity?: SlotCapacity | null;
+}
+export interface YardInsights {
+  ageing: AgeingBand[];
+  /** @format int64 */
+  capacityTeu: number;
+  /**
+   * The mean over the visits that overlap the period. One that has not ended counts up to now.
+   * @format double
+   */
+  dwellDays?: number | null;
+  forecast: DailyTeu[];
+  /** The 20 largest groups of each dimension. */
+  groups: InsightGroup[];
+  isMinRehandlesOffered: boolean;
+  /** The TEU at this time of day, ending with today. */
+  occupancy: DailyTeu[];
+  /**
+   * The same figure as it stood 30 days ago.
+   * @format double
+   */
+  previousDwellDays?: number | null;
+  /**
+   * Recorded moves from one slot to another.
+   * @format int64
+   */
+  rehandleCount: number;
+  /** Absent until enough containers have left. */
+  replay?: YardReplay | null;
+  /**
+   * Recorded gate-outs.
+   * @format int64
+   */
+  retrievalCount: number;
+  /** @format int64 */
+  teu: number;
+}
+export interface YardListing {
+  city: City;
+  /** @format int32 */
+  closingHour: number;
+  /** @format uuid */
+  id: string;
+  name: string;
+  /** @format int32 */
+  openingHour: number;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+}
+/** It is stored as JSON in `yards.replay`. */
+export interface YardReplay {
+  /**
+   * @format int32
+   * @min 0
+   */
+  lowestTierRehandleCount: number;
+  /**
+   * @format int32
+   * @min 0
+   */
+  minRehandlesRehandleCount: number;
+  /**
+   * @format int32
+   * @min 0
+   */
+  retrievalCount: number;
+}
+export interface YardSlot {
+  /** @format int32 */
+  bay: number;
+  /** The block's name. */
+  block: string;
+  /** @format int32 */
+  row: number;
+  /** @format int32 */
+  tier: number;
+}
 import type {
   AxiosInstance,
   AxiosRequestConfig,
@@ -1551,6 +2056,160 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<PagePlacedBid>>;
   };
+  yards: {
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetBlockMap
+     * @summary A block with every container in it.
+     * @request GET:/blocks/{id}
+     * @secure
+     */
+    getBlockMap: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BlockMap>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name UpdateBlock
+     * @summary Replaces a block's settings, provided that every container in it still fits.
+     * @request PUT:/blocks/{id}
+     * @secure
+     */
+    updateBlock: (
+      id: string,
+      data: BlockInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Block>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name RemoveBlock
+     * @summary Removes an empty block.
+     * @request DELETE:/blocks/{id}
+     * @secure
+     */
+    removeBlock: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name SearchYards
+     * @request GET:/yard-directory
+     * @secure
+     */
+    searchYards: (
+      query?: {
+        /** Part of a yard's name, or the start of its city's. */
+        search?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageYardListing>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name ListYards
+     * @summary The caller's org's yards.
+     * @request GET:/yards
+     * @secure
+     */
+    listYards: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageYard>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name CreateYard
+     * @request POST:/yards
+     * @secure
+     */
+    createYard: (
+      data: YardInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Yard>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetYard
+     * @request GET:/yards/{id}
+     * @secure
+     */
+    getYard: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Yard>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name UpdateYard
+     * @summary Replaces a yard's settings. Appointments already booked stand.
+     * @request PUT:/yards/{id}
+     * @secure
+     */
+    updateYard: (
+      id: string,
+      data: YardInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Yard>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name CreateBlock
+     * @request POST:/yards/{id}/blocks
+     * @secure
+     */
+    createBlock: (
+      id: string,
+      data: BlockInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Block>>;
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetYardInsights
+     * @request GET:/yards/{id}/insights
+     * @secure
+     */
+    getYardInsights: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<YardInsights>>;
+  };
   cities: {
     /**
      * No description
@@ -1578,6 +2237,243 @@ export declare class Api<SecurityDataType extends unknown> {
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageCity>>;
+  };
+  containers: {
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name GetContainer
+     * @request GET:/containers/{id}
+     * @secure
+     */
+    getContainer: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name UpdateContainer
+     * @summary Corrects a container's details, provided that it still fits where it stands.
+     * @request PUT:/containers/{id}
+     * @secure
+     */
+    updateContainer: (
+      id: string,
+      data: ContainerDetails,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ListContainerEvents
+     * @summary The visit's history, newest first.
+     * @request GET:/containers/{id}/events
+     * @secure
+     */
+    listContainerEvents: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageContainerEvent>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SetExamination
+     * @request PUT:/containers/{id}/examination
+     * @secure
+     */
+    setExamination: (
+      id: string,
+      data: ExaminationInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name TakeOutContainer
+     * @summary Records a container's departure without a gate appointment.
+     * @request POST:/containers/{id}/gate-out
+     * @secure
+     */
+    takeOutContainer: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SetHold
+     * @summary Keeps a container from leaving.
+     * @request PUT:/containers/{id}/hold
+     * @secure
+     */
+    setHold: (
+      id: string,
+      data: HoldInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ReleaseHold
+     * @request DELETE:/containers/{id}/hold
+     * @secure
+     */
+    releaseHold: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name PlanRetrieval
+     * @summary The moves that uncover a container, in order. It is empty when nothing stands on it.
+     * @request GET:/containers/{id}/retrieval-moves
+     * @secure
+     */
+    planRetrieval: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageRetrievalMove>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name PlaceContainer
+     * @summary Places a container, or moves it from its slot.
+     * @request PUT:/containers/{id}/slot
+     * @secure
+     */
+    placeContainer: (
+      id: string,
+      data: SlotInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SuggestSlots
+     * @summary `lowest_tier` first, then `min_rehandles` where the yard's replay shows a gain and its slot differs. With no free slot for the container's size, the answer is 409 `yard_full`.
+     * @request GET:/containers/{id}/slot-suggestions
+     * @secure
+     */
+    suggestSlots: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSlotSuggestion>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ExportContainers
+     * @summary The same list as CSV, in the columns that the stock import reads. Times are India's.
+     * @request GET:/yards/{id}/container-export
+     * @secure
+     */
+    exportContainers: (
+      id: string,
+      query?: {
+        /** Any part of the number, such as its last digits. */
+        search?: string;
+        /**
+         * Also lists the containers that left within this many days.
+         * @format int64
+         */
+        leftWithinDays?: number;
+        /** @format uuid */
+        blockId?: string;
+        isPlaced?: boolean;
+        isHeld?: boolean;
+        customer?: string;
+        shippingLine?: string;
+        cargoType?: string;
+        examination?: "none" | "pending" | "done";
+        /**
+         * In the yard for at least this many days.
+         * @format int64
+         */
+        minDays?: number;
+        /**
+         * In the yard for less than this many days.
+         * @format int64
+         */
+        maxDays?: number;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<AccountNumber>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ListContainers
+     * @summary The containers in a yard, newest first.
+     * @request GET:/yards/{id}/containers
+     * @secure
+     */
+    listContainers: (
+      id: string,
+      query?: {
+        /** Any part of the number, such as its last digits. */
+        search?: string;
+        /**
+         * Also lists the containers that left within this many days.
+         * @format int64
+         */
+        leftWithinDays?: number;
+        /** @format uuid */
+        blockId?: string;
+        isPlaced?: boolean;
+        isHeld?: boolean;
+        customer?: string;
+        shippingLine?: string;
+        cargoType?: string;
+        examination?: "none" | "pending" | "done";
+        /**
+         * In the yard for at least this many days.
+         * @format int64
+         */
+        minDays?: number;
+        /**
+         * In the yard for less than this many days.
+         * @format int64
+         */
+        maxDays?: number;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageContainer>>;
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name CreateContainer
+     * @summary Records a container's arrival without a gate appointment.
+     * @request POST:/yards/{id}/containers
+     * @secure
+     */
+    createContainer: (
+      id: string,
+      data: ContainerInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Container>>;
   };
   drivers: {
     /**
@@ -1961,6 +2857,60 @@ export declare class Api<SecurityDataType extends unknown> {
       data: PaymentInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Payment>>;
+  };
+  imports: {
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportLoads
+     * @summary Posts loads from a CSV or XLSX file. A row that an earlier import posted is skipped.
+     * @request POST:/load-imports
+     * @secure
+     */
+    importLoads: (
+      data: FileForm,
+      query?: {
+        /** Reports what the import would do, problems included, and stores nothing. */
+        isPreview?: boolean;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ImportReport>>;
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportVehicles
+     * @summary Adds vehicles from a CSV or XLSX file. A plate that the fleet already has is skipped.
+     * @request POST:/vehicle-imports
+     * @secure
+     */
+    importVehicles: (
+      data: FileForm,
+      query?: {
+        /** Reports what the import would do, problems included, and stores nothing. */
+        isPreview?: boolean;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ImportReport>>;
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportStock
+     * @summary Adds a yard's opening stock, and any past visits, from a CSV or XLSX file. A container that is in the yard, or a visit with the same gate-in time, is skipped.
+     * @request POST:/yards/{id}/stock-imports
+     * @secure
+     */
+    importStock: (
+      id: string,
+      data: FileForm,
+      query?: {
+        /** Reports what the import would do, problems included, and stores nothing. */
+        isPreview?: boolean;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ImportReport>>;
   };
   loads: {
     /**

@@ -302,6 +302,183 @@ export class Api {
         ...params,
       }),
   };
+  yards = {
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetBlockMap
+     * @summary A block with every container in it.
+     * @request GET:/blocks/{id}
+     * @secure
+     */
+    getBlockMap: (id, params = {}) =>
+      this.http.request({
+        path: `/blocks/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name UpdateBlock
+     * @summary Replaces a block's settings, provided that every container in it still fits.
+     * @request PUT:/blocks/{id}
+     * @secure
+     */
+    updateBlock: (id, data, params = {}) =>
+      this.http.request({
+        path: `/blocks/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name RemoveBlock
+     * @summary Removes an empty block.
+     * @request DELETE:/blocks/{id}
+     * @secure
+     */
+    removeBlock: (id, params = {}) =>
+      this.http.request({
+        path: `/blocks/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name SearchYards
+     * @request GET:/yard-directory
+     * @secure
+     */
+    searchYards: (query, params = {}) =>
+      this.http.request({
+        path: `/yard-directory`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name ListYards
+     * @summary The caller's org's yards.
+     * @request GET:/yards
+     * @secure
+     */
+    listYards: (query, params = {}) =>
+      this.http.request({
+        path: `/yards`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name CreateYard
+     * @request POST:/yards
+     * @secure
+     */
+    createYard: (data, params = {}) =>
+      this.http.request({
+        path: `/yards`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetYard
+     * @request GET:/yards/{id}
+     * @secure
+     */
+    getYard: (id, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name UpdateYard
+     * @summary Replaces a yard's settings. Appointments already booked stand.
+     * @request PUT:/yards/{id}
+     * @secure
+     */
+    updateYard: (id, data, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name CreateBlock
+     * @request POST:/yards/{id}/blocks
+     * @secure
+     */
+    createBlock: (id, data, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/blocks`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags yards
+     * @name GetYardInsights
+     * @request GET:/yards/{id}/insights
+     * @secure
+     */
+    getYardInsights: (id, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/insights`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   cities = {
     /**
      * No description
@@ -318,6 +495,237 @@ export class Api {
         method: "GET",
         query: query,
         secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  containers = {
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name GetContainer
+     * @request GET:/containers/{id}
+     * @secure
+     */
+    getContainer: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name UpdateContainer
+     * @summary Corrects a container's details, provided that it still fits where it stands.
+     * @request PUT:/containers/{id}
+     * @secure
+     */
+    updateContainer: (id, data, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ListContainerEvents
+     * @summary The visit's history, newest first.
+     * @request GET:/containers/{id}/events
+     * @secure
+     */
+    listContainerEvents: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/events`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SetExamination
+     * @request PUT:/containers/{id}/examination
+     * @secure
+     */
+    setExamination: (id, data, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/examination`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name TakeOutContainer
+     * @summary Records a container's departure without a gate appointment.
+     * @request POST:/containers/{id}/gate-out
+     * @secure
+     */
+    takeOutContainer: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/gate-out`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SetHold
+     * @summary Keeps a container from leaving.
+     * @request PUT:/containers/{id}/hold
+     * @secure
+     */
+    setHold: (id, data, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/hold`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ReleaseHold
+     * @request DELETE:/containers/{id}/hold
+     * @secure
+     */
+    releaseHold: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/hold`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name PlanRetrieval
+     * @summary The moves that uncover a container, in order. It is empty when nothing stands on it.
+     * @request GET:/containers/{id}/retrieval-moves
+     * @secure
+     */
+    planRetrieval: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/retrieval-moves`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name PlaceContainer
+     * @summary Places a container, or moves it from its slot.
+     * @request PUT:/containers/{id}/slot
+     * @secure
+     */
+    placeContainer: (id, data, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/slot`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name SuggestSlots
+     * @summary `lowest_tier` first, then `min_rehandles` where the yard's replay shows a gain and its slot differs. With no free slot for the container's size, the answer is 409 `yard_full`.
+     * @request GET:/containers/{id}/slot-suggestions
+     * @secure
+     */
+    suggestSlots: (id, params = {}) =>
+      this.http.request({
+        path: `/containers/${id}/slot-suggestions`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ExportContainers
+     * @summary The same list as CSV, in the columns that the stock import reads. Times are India's.
+     * @request GET:/yards/{id}/container-export
+     * @secure
+     */
+    exportContainers: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/container-export`,
+        method: "GET",
+        query: query,
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name ListContainers
+     * @summary The containers in a yard, newest first.
+     * @request GET:/yards/{id}/containers
+     * @secure
+     */
+    listContainers: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/containers`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags containers
+     * @name CreateContainer
+     * @summary Records a container's arrival without a gate appointment.
+     * @request POST:/yards/{id}/containers
+     * @secure
+     */
+    createContainer: (id, data, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/containers`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
         format: "json",
         ...params,
       }),
@@ -801,6 +1209,68 @@ export class Api {
         body: data,
         secure: true,
         type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  imports = {
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportLoads
+     * @summary Posts loads from a CSV or XLSX file. A row that an earlier import posted is skipped.
+     * @request POST:/load-imports
+     * @secure
+     */
+    importLoads: (data, query, params = {}) =>
+      this.http.request({
+        path: `/load-imports`,
+        method: "POST",
+        query: query,
+        body: data,
+        secure: true,
+        type: "multipart/form-data",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportVehicles
+     * @summary Adds vehicles from a CSV or XLSX file. A plate that the fleet already has is skipped.
+     * @request POST:/vehicle-imports
+     * @secure
+     */
+    importVehicles: (data, query, params = {}) =>
+      this.http.request({
+        path: `/vehicle-imports`,
+        method: "POST",
+        query: query,
+        body: data,
+        secure: true,
+        type: "multipart/form-data",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags imports
+     * @name ImportStock
+     * @summary Adds a yard's opening stock, and any past visits, from a CSV or XLSX file. A container that is in the yard, or a visit with the same gate-in time, is skipped.
+     * @request POST:/yards/{id}/stock-imports
+     * @secure
+     */
+    importStock: (id, data, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/stock-imports`,
+        method: "POST",
+        query: query,
+        body: data,
+        secure: true,
+        type: "multipart/form-data",
         format: "json",
         ...params,
       }),

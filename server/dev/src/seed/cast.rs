@@ -9,7 +9,7 @@ use crate::scenario::{Account, Truck};
 #[derive(Serialize)]
 pub struct TestLogin {
     label: &'static str,
-    phone: &'static str,
+    pub phone: &'static str,
 }
 
 const FLEET: TestLogin = TestLogin { label: "Fleet owner", phone: "9820000001" };
@@ -17,6 +17,8 @@ const SHIPPER: TestLogin = TestLogin { label: "Shipper", phone: "9820000002" };
 const DRIVER: TestLogin = TestLogin { label: "Driver", phone: "9820000003" };
 const BROKER: TestLogin = TestLogin { label: "Broker", phone: "9820000004" };
 const TRANSPORTER: TestLogin = TestLogin { label: "Transport company", phone: "9820000005" };
+pub const YARD: TestLogin = TestLogin { label: "Yard operator", phone: "9820000031" };
+pub const GATE: TestLogin = TestLogin { label: "Gate operator", phone: "9820000032" };
 
 pub const TEST_LOGINS: &[TestLogin] = &[
     FLEET,
@@ -24,6 +26,8 @@ pub const TEST_LOGINS: &[TestLogin] = &[
     DRIVER,
     BROKER,
     TRANSPORTER,
+    YARD,
+    GATE,
     // One login a line.
 ];
 

@@ -2,11 +2,13 @@
 
 mod cast;
 mod freight;
+mod yard;
 
 use chrono::TimeDelta;
 use haulyard_server::providers::clock::{Clock, SystemClock};
 
 pub use self::cast::{Cast, TEST_LOGINS};
+pub use self::yard::seed_yard;
 use crate::platform::Platform;
 
 pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
@@ -19,6 +21,7 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     set_hours_ago(platform, 7 * 24);
     let cast = cast::create_cast(platform).await;
     freight::seed_freight(platform, &cast).await;
+    seed_yard(platform).await;
     platform.fakes.clock.reset();
     platform.run_jobs().await;
     Ok(())

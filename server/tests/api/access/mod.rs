@@ -2,6 +2,7 @@
 
 mod accounts;
 mod freight;
+mod yard;
 
 use std::collections::BTreeSet;
 
@@ -75,6 +76,7 @@ async fn build_walk(app: &TestApp) -> Walk {
     let mut walk = Walk::default();
     accounts::add_cases(app, &mut walk).await;
     freight::add_cases(app, &mut walk).await;
+    yard::add_cases(app, &mut walk).await;
     // Last, because it ends the outsider's session.
     walk.cases.push(Case::new("POST /auth/sign-out", Access::SignedIn));
     walk

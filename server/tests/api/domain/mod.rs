@@ -3,3 +3,5 @@
 mod cities;
 mod identifiers;
 mod money;
+mod spreadsheet;
+mod yard;

@@ -1,0 +1,144 @@
+//! A yard's occupancy, dwell and rehandles over the last 30 days, and its next 7.
+
+use chrono::Days;
+use utoipa_axum::routes;
+
+use crate::domain::yard::replay::Replay;
+use crate::domain::yard::to_epoch_days;
+use crate::features::containers::{fetch_learning, load_stock};
+use crate::features::yards::fetch_yard;
+use crate::http::prelude::*;
+use crate::http::roles::YardOperator;
+use crate::registry::Registry;
+
+const PERIOD_DAYS: i32 = 30;
+const FORECAST_DAYS: u32 = 7;
+const MAX_GROUP_COUNT: i64 = 20;
+/// The days at which each ageing band starts.
+const AGEING_BOUNDS: [i32; 5] = [0, 3, 7, 15, 30];
+
+pub fn register(registry: &mut Registry) {
+    registry.add_routes("yards", [routes!(get_yard_insights)]);
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct YardInsights {
+    teu: i64,
+    capacity_teu: i64,
+    /// The mean over the visits that overlap the period. One that has not ended counts up to now.
+    dwell_days: Option<f64>,
+    /// The same figure as it stood 30 days ago.
+    previous_dwell_days: Option<f64>,
+    /// The TEU at this time of day, ending with today.
+    occupancy: Vec<DailyTeu>,
+    forecast: Vec<DailyTeu>,
+    /// The 20 largest groups of each dimension.
+    groups: Vec<InsightGroup>,
+    ageing: Vec<AgeingBand>,
+    /// Recorded gate-outs.
+    retrieval_count: i64,
+    /// Recorded moves from one slot to another.
+    rehandle_count: i64,
+    /// Absent until enough containers have left.
+    replay: Option<Replay>,
+    is_min_rehandles_offered: bool,
+}
+
+#[derive(Serialize, ToSchema)]
+struct DailyTeu {
+    date: NaiveDate,
+    teu: i64,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct InsightGroup {
+    /// `customer`, `shippingLine`, `cargoType` or `examination`: the container list's filter for `name`.
+    dimension: String,
+    name: String,
+    /// In the yard now.
+    teu: i64,
+    dwell_days: f64,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AgeingBand {
+    min_days: i32,
+    max_days: Option<i32>,
+    container_count: i64,
+}
+
+#[utoipa::path(get, path = "/yards/{id}/insights", responses((status = OK, body = YardInsights)))]
+async fn get_yard_insights(
+    State(state): State<AppState>,
+    operator: YardOperator,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<YardInsights>> {
+    let mut connection = state.pool.acquire().await?;
+    let (now, today) = (state.now(), state.today());
+    let counts = fetch_yard(&mut connection, operator.org_id, id, today).await?.counts;
+    let period = TimeDelta::days(PERIOD_DAYS.into());
+    let totals =
+        sqlx::query_file!("src/features/yard_insights/totals.sql", id, now, now - period, now - period * 2)
+            .fetch_one(&mut *connection)
+            .await?;
+    let groups = sqlx::query_file_as!(
+        InsightGroup,
+        "src/features/yard_insights/groups.sql",
+        id,
+        now,
+        now - period,
+        MAX_GROUP_COUNT
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let occupancy = sqlx::query_file_as!(
+        DailyTeu,
+        "src/features/yard_insights/occupancy.sql",
+        id,
+        now,
+        PERIOD_DAYS,
+        today
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let learning = fetch_learning(&mut connection, id).await?;
+    let stock = load_stock(&mut connection, id, Vec::new(), &totals.stock_ids).await?.visits;
+
+    // A yard younger than the period has had fewer days for its arrivals.
+    let arrival_day_count =
+        totals.first_arrival_at.map_or(1, |first| (now - first).num_days() + 1).clamp(1, PERIOD_DAYS.into());
+    let now = to_epoch_days(now);
+    let forecast = learning.model.forecast_teu(
+        &stock,
+        totals.arrived_teu as f64 / arrival_day_count as f64,
+        now,
+        FORECAST_DAYS,
+    );
+    let ageing = AGEING_BOUNDS.iter().enumerate().map(|(index, &min_days)| {
+        let max_days = AGEING_BOUNDS.get(index + 1).copied();
+        let band = f64::from(min_days)..max_days.map_or(f64::INFINITY, f64::from);
+        let container_count =
+            stock.iter().filter(|visit| band.contains(&(now - visit.arrived_at))).count() as i64;
+        AgeingBand { min_days, max_days, container_count }
+    });
+    Ok(Json(YardInsights {
+        teu: counts.teu,
+        capacity_teu: counts.capacity_teu,
+        dwell_days: totals.dwell_days,
+        previous_dwell_days: totals.previous_dwell_days,
+        occupancy,
+        forecast: (1..)
+            .zip(forecast)
+            .map(|(days, teu)| DailyTeu { date: today + Days::new(days), teu: teu.round() as i64 })
+            .collect(),
+        groups,
+        ageing: ageing.collect(),
+        retrieval_count: totals.retrieval_count,
+        rehandle_count: totals.rehandle_count,
+        replay: Some(learning.replay).filter(Replay::has_enough_retrievals),
+        is_min_rehandles_offered: learning.replay.shows_gain(),
+    }))
+}
