@@ -1,3 +1,5 @@
+import { handlePositions } from '../../src/location/tracking';
+
 const PERMISSION_NAMES = { granted: 'granted', denied: 'denied', prompt: 'undetermined' };
 const INTERVAL_MS = 60_000;
 
@@ -23,8 +25,8 @@ export const location = {
   getPermission: async () =>
     PERMISSION_NAMES[(await navigator.permissions.query({ name: 'geolocation' })).state],
   requestPermission: readPosition,
-  async startUpdates({ onPositions }) {
-    const reportPosition = async () => onPositions([await readPosition()].filter(Boolean));
+  async startUpdates() {
+    const reportPosition = async () => handlePositions([await readPosition()].filter(Boolean));
     timer ??= setInterval(reportPosition, INTERVAL_MS);
     reportPosition();
   },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../hooks/time';
 import { formatDay, formatMoment } from '../lib/dates';
 import { formatDistance, formatLane } from '../lib/labels';
 import { formatMoney } from '../lib/money';
-import { computeProgress, isActive } from '../lib/trips';
+import { computeProgress, deriveTrackingStatus, isActive } from '../lib/trips';
 import { Text } from './Text';
 import { ProgressBar } from './figures';
 import { PlateLabel, StatusTag, Tag } from './labels';
@@ -17,8 +18,9 @@ import { Card, Row } from './layout';
  */
 export function TripTag({ trip }) {
   const { t } = useTranslation();
-  if (['signal_lost', 'not_tracking'].includes(trip.trackingStatus))
-    return <Tag tone="warning" label={t(`tracking.${trip.trackingStatus}`)} />;
+  const trackingStatus = deriveTrackingStatus(trip, useNow());
+  if (['signal_lost', 'not_tracking'].includes(trackingStatus))
+    return <Tag tone="warning" label={t(`tracking.${trackingStatus}`)} />;
   return <StatusTag type="trip" status={trip.status} />;
 }
 

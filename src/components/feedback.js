@@ -5,8 +5,9 @@ import { Dialog, Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { describeError } from '../api/errors';
-import { radii, spacing } from '../theme';
+import { colors, radii, spacing } from '../theme';
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Column, Row } from './layout';
 
@@ -19,12 +20,14 @@ const useFeedbackStore = create(() => ({ toast: null, question: null }));
 /** Confirms a finished action, by a short message and by touch. */
 export function showSuccess(message) {
   notificationAsync(NotificationFeedbackType.Success);
-  useFeedbackStore.setState({ toast: message });
+  useFeedbackStore.setState({ toast: { message, color: 'success', icon: 'checkmark-circle' } });
 }
 
 export function showError(error) {
   notificationAsync(NotificationFeedbackType.Error);
-  useFeedbackStore.setState({ toast: describeError(error) });
+  useFeedbackStore.setState({
+    toast: { message: describeError(error), color: 'error', icon: 'alert-circle' },
+  });
 }
 
 /**
@@ -90,16 +93,19 @@ export function FeedbackHost() {
       {toast && (
         <Portal>
           <Snackbar
-            key={toast}
+            key={toast.message}
             visible
             duration={TOAST_DURATION_MS}
             onDismiss={() => useFeedbackStore.setState({ toast: null })}
             wrapperStyle={{ bottom: insets.bottom + TOAST_OFFSET, paddingBottom: 0 }}
-            style={styles.toast}
+            style={[styles.toast, { backgroundColor: colors[toast.color] }]}
           >
-            <Text weight="medium" color="inverse">
-              {toast}
-            </Text>
+            <Row>
+              <Icon name={toast.icon} color="inverse" />
+              <Text weight="medium" color="inverse" isFlexible>
+                {toast.message}
+              </Text>
+            </Row>
           </Snackbar>
         </Portal>
       )}

@@ -1,9 +1,8 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { getDevice } from '../device/currentDevice';
 import { isActive, TRIP_STEPS } from '../lib/trips';
 import { enqueueActions, useOutboxStore } from '../outbox/outbox';
 import { applyWaitingItems } from '../outbox/pendingTrip';
-import { useApiQuery } from '../query/hooks';
 import { driverTripsQuery, buildTripQuery } from '../query/tripQueries';
 
 /**
@@ -11,7 +10,7 @@ import { driverTripsQuery, buildTripQuery } from '../query/tripQueries';
  * date. The result has the shape of one query.
  */
 export function useDriverTrips() {
-  const list = useApiQuery(driverTripsQuery.queryKey, driverTripsQuery.queryFn);
+  const list = useQuery(driverTripsQuery);
   const details = useQueries({ queries: (list.data?.items ?? []).map(({ id }) => buildTripQuery(id)) });
   const items = useOutboxStore((state) => state.items);
 

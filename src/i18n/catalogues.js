@@ -7,6 +7,7 @@ export const catalogues = [
   { en: require('./en/imports.json'), hi: require('./hi/imports.json') },
   { en: require('./en/loads.json'), hi: require('./hi/loads.json') },
   { en: require('./en/money.json'), hi: require('./hi/money.json') },
+  { en: require('./en/road.json'), hi: require('./hi/road.json') },
   { en: require('./en/trips.json'), hi: require('./hi/trips.json') },
   { en: require('./en/yard.json'), hi: require('./hi/yard.json') },
 ];

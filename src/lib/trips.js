@@ -30,6 +30,50 @@ export function computeProgress(trip) {
   return Math.max(0, 1 - (trip.remainingKm ?? trip.distanceKm) / Math.max(trip.distanceKm, 1));
 }
 
+const SIGNAL_TIMEOUT_MS = 15 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
+/** What one driver covers in a day, with rest stops. */
+const DAILY_DISTANCE_KM = 400;
+
+/**
+ * The server's tracking status, aged to `now`.
+ * @param {TripSummary} trip
+ */
+export function deriveTrackingStatus({ trackingStatus, lastPos, startedAt }, now) {
+  const isOverdue = now - Date.parse(lastPos?.at ?? startedAt) >= SIGNAL_TIMEOUT_MS;
+  return ['live', 'waiting'].includes(trackingStatus) && isOverdue ? 'signal_lost' : trackingStatus;
+}
+
+/**
+ * The arrival with rest stops, or null within one day's drive.
+ * @param {TripSummary} trip
+ */
+export function estimateRestedArrival({ remainingKm, lastPos, startedAt, mode }) {
+  if (mode !== 'road' || !(remainingKm > DAILY_DISTANCE_KM)) return null;
+  return new Date(Date.parse(lastPos?.at ?? startedAt) + (remainingKm / DAILY_DISTANCE_KM) * DAY_MS);
+}
+
+/** @param {import('../api/generated/client').Trip} trip */
+export function isEwayBillAtRisk({ etaAt, ewayBillExpiresAt }) {
+  return Date.parse(etaAt) > Date.parse(ewayBillExpiresAt);
+}
+
+/** `position`, then the points of `route` after the segment that it is closest to. */
+export function listRouteAhead(route, position) {
+  const measure = (from, to) => Math.hypot(to.lat - from.lat, to.lng - from.lng);
+  const detours = route
+    .slice(1)
+    .map(
+      (end, index) => measure(route[index], position) + measure(position, end) - measure(route[index], end),
+    );
+  return [position, ...route.slice(detours.indexOf(Math.min(...detours)) + 1)];
+}
+
+/** Whether `user` drives the trip's current leg. */
+export function isDrivenBy(trip, user) {
+  return getCurrentLeg(trip).driverPhone === user.phone;
+}
+
 export const DOCUMENT_NAMES = ['containerNo', 'sealNo', 'lorryReceiptNo', 'ewayBillNo'];
 
 /** @param {import('../api/generated/client').Trip} trip */

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useTextStyle } from '../components/Text';
+import { hasAnyRole } from '../lib/roles';
+import { TripTracker } from '../location/TripTracker';
 import { useUser } from '../session/sessionStore';
 import { colors } from '../theme';
 import { TABS } from './tabs';
+import { useAlertTaps } from './useAlertTaps';
 import { useWorkspaces } from './workspaces';
 
 const Tab = createBottomTabNavigator();
@@ -17,6 +20,7 @@ export function TabNavigator() {
   const { current: workspace } = useWorkspaces();
   const insets = useSafeAreaInsets();
   const { fontFamily, fontSize, lineHeight } = useTextStyle({ variant: 'label', weight: 'semibold' });
+  useAlertTaps();
   if (!workspace) return null;
 
   const buildOptions = ({ route: { name } }) => ({
@@ -37,10 +41,13 @@ export function TabNavigator() {
     ),
   });
   return (
-    <Tab.Navigator key={workspace.name} screenOptions={buildOptions}>
-      {workspace.listTabs(user).map((name) => (
-        <Tab.Screen key={name} name={name} component={TABS[name].component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      {hasAnyRole(user, 'driver') && <TripTracker />}
+      <Tab.Navigator key={workspace.name} screenOptions={buildOptions}>
+        {workspace.listTabs(user).map((name) => (
+          <Tab.Screen key={name} name={name} component={TABS[name].component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

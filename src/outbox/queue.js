@@ -108,6 +108,8 @@ export function createQueue({ storage, uploadFile, sendItem, deleteFile, onChang
   }
 
   return {
+    /** Resolves once the stored items have been read. */
+    loading,
     flush,
     /** Resolves once the items are stored, all or none. */
     async enqueue(...newItems) {

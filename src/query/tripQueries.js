@@ -7,6 +7,10 @@ export const driverTripsQuery = {
   queryFn: () => api.trips.listTrips({ side: 'driver', phase: 'active' }),
 };
 
+export function buildTrailQuery(id) {
+  return { queryKey: ['trail', id], queryFn: () => api.positions.getTrail(id) };
+}
+
 export function buildTripQuery(id) {
   return { queryKey: ['trips', 'detail', id], queryFn: () => api.trips.getTrip(id) };
 }

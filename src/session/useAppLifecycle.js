@@ -2,9 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../api/client';
+import { getDevice } from '../device/currentDevice';
+import { trackTrips } from '../location/tracking';
 import { startOutbox } from '../outbox/outbox';
 import { watchConnectivity } from '../query/connectivity';
 import { clearQueryCache, persistQueryCache, restoreQueryCache } from '../query/persistence';
+import { startLivePositions } from '../realtime/livePositions';
+import { startPhoneAlerts } from '../realtime/phoneAlerts';
 import { startRealtime } from '../realtime/realtime';
 import { restorePreferences } from './preferences';
 import { refreshSession } from './refreshSession';
@@ -23,11 +27,18 @@ function startUserServices(userId) {
     focusManager.subscribe((isFocused) => isFocused && refreshSession()),
     persistQueryCache(userId),
     startOutbox(userId),
+    startLivePositions(),
+    startPhoneAlerts(userId),
     startRealtime(),
   ];
   return () => {
     stopFunctions.forEach((stop) => stop());
-    if (selectSignedInUserId(useSessionStore.getState()) !== userId) clearQueryCache();
+    const session = useSessionStore.getState();
+    if (selectSignedInUserId(session) === userId) return;
+    clearQueryCache();
+    getDevice().notifications.dismissAlerts();
+    // After an expired token the trip goes on, and its positions wait for the next sign-in.
+    if (!session.hasExpired) trackTrips(userId, []);
   };
 }
 

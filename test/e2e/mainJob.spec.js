@@ -67,6 +67,7 @@ async function deliverContainer({ shipper, driver }) {
   await shipper.expectText('has received this payment');
 
   await takeDriverSteps(driver, 'Start trip');
+  await driver.confirm('Not now');
   await driver.tap('Delivered');
   await capturePod(driver, 'Manoj Tiwari');
 }

@@ -2,6 +2,7 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/linking';
 import { queryClient } from '../../src/query/queryClient';
+import { usePreferences } from '../../src/session/preferences';
 import { useSessionStore } from '../../src/session/sessionStore';
 import { installFakeApi } from './fakeApi';
 import { createFakeDevice } from './fakeDevice';
@@ -23,6 +24,7 @@ export function advanceTime(milliseconds = 100) {
 export async function renderApp({ user = null, routes = {}, route, device: deviceOverrides }) {
   const device = createFakeDevice(deviceOverrides);
   const requests = installFakeApi(routes);
+  usePreferences.setState(usePreferences.getInitialState());
   useSessionStore.setState({ token: user && 'token', user, hasExpired: false });
   render(<App device={device} />);
   await advanceTime();

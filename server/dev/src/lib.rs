@@ -9,3 +9,4 @@ pub mod routes;
 pub mod scenario;
 pub mod seed;
 pub mod yard_simulation;
+pub mod traffic;

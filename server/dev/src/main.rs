@@ -4,7 +4,7 @@ use std::path::PathBuf;
 use clap::Parser;
 use haulyard_dev::database::{DEFAULT_DATABASE_URL, create_database_if_absent, drop_database};
 use haulyard_dev::platform::Platform;
-use haulyard_dev::{routes, seed};
+use haulyard_dev::{routes, seed, traffic};
 use haulyard_server::database::connect_database;
 use haulyard_server::providers::files::FileStoreConfig;
 use haulyard_server::server::serve;
@@ -52,6 +52,7 @@ async fn main() -> anyhow::Result<()> {
     let platform = Platform::new(pool, files, &format!("http://localhost:{}", config.port));
     if !config.no_seed {
         seed::seed_if_empty(&platform).await?;
+        tokio::spawn(traffic::drive_seeded_trucks(platform.clone()));
     }
     platform.fakes.sms.enable_logging();
     serve(platform.state.clone(), routes::build_dev_router(&platform), listener).await

@@ -10,6 +10,8 @@ use utoipa::ToSchema;
 use super::geo::Point;
 use super::value::InvalidValue;
 
+const MIN_TOWN_POPULATION: u32 = 20_000;
+
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum CityKind {
@@ -178,6 +180,16 @@ pub fn find_cities_named(name: &str) -> Vec<City> {
     let mut cities: Vec<City> = matches.map(|entry| entry.city).collect();
     cities.dedup();
     cities
+}
+
+/// The nearest place that is large enough for people to know it.
+pub fn find_nearest_town(point: Point) -> City {
+    let lng_scale = point.lat.to_radians().cos();
+    let compute_distance =
+        |city: &City| (city.lat - point.lat).powi(2) + ((city.lng - point.lng) * lng_scale).powi(2);
+    let towns = CITIES.iter().take_while(|entry| compute_prominence(entry) >= MIN_TOWN_POPULATION);
+    let distances = towns.map(|entry| (compute_distance(&entry.city), &entry.city));
+    *distances.min_by(|first, second| first.0.total_cmp(&second.0)).expect("the list has towns").1
 }
 
 /// Whole-name matches first, then name prefixes, then alias and later-word prefixes; each by prominence.

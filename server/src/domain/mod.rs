@@ -16,6 +16,7 @@ pub mod position;
 pub mod spreadsheet;
 pub mod tax_id;
 pub mod text;
+pub mod track;
 pub mod trip;
 pub mod value;
 pub mod vehicle;

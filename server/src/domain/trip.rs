@@ -1,5 +1,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 
+use super::geo::Point;
+use super::load::{LegPlan, compute_distance_km};
 use super::text::compact_identifier;
 use super::value::{InvalidValue, database_enum, string_value};
 
@@ -62,6 +64,11 @@ pub fn clamp_event_time(
     now: DateTime<Utc>,
 ) -> DateTime<Utc> {
     occurred_at.min(now).max(previous_at)
+}
+
+/// From `position`, on the first of `legs`, to the end of the last.
+pub fn compute_remaining_km(position: Point, legs: &[LegPlan]) -> i32 {
+    legs[0].compute_km_from(position).round() as i32 + compute_distance_km(&legs[1..])
 }
 
 pub fn compute_eta(from: DateTime<Utc>, remaining_km: i32) -> DateTime<Utc> {

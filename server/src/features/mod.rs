@@ -15,6 +15,8 @@ pub mod notifications;
 pub mod one_time_codes;
 pub mod orgs;
 pub mod payments;
+pub mod positions;
+pub mod share_links;
 pub mod system;
 pub mod trips;
 pub mod uploads;
@@ -42,6 +44,8 @@ pub fn build_registry() -> Registry {
     notifications::register(&mut registry);
     orgs::register(&mut registry);
     payments::register(&mut registry);
+    positions::register(&mut registry);
+    share_links::register(&mut registry);
     system::register(&mut registry);
     trips::register(&mut registry);
     uploads::register(&mut registry);

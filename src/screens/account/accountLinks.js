@@ -10,4 +10,5 @@ export const ACCOUNT_LINKS = [
     isShown: (user) => canCarryLoads(user) || canPostLoads(user),
   },
   { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
+  { route: 'AlertSettings', icon: 'mail-outline', isShown: () => true },
 ];

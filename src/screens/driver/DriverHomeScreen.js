@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '../../components/InboxButton';
+import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, TabScreen } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
 import { Section } from '../../components/rows';
@@ -7,6 +8,7 @@ import { EmptyState, QueryView } from '../../components/states';
 import { useDriverTrips } from '../../hooks/driving';
 import { formatGreeting } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
+import { useOutboxStore } from '../../outbox/outbox';
 import { useUser } from '../../session/sessionStore';
 import { Invitations } from '../account/Invitations';
 import { DriverTrip } from './DriverTrip';
@@ -15,6 +17,7 @@ export function DriverHomeScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const query = useDriverTrips();
+  const hasUnsentItems = useOutboxStore((state) => state.items.length > 0);
   const [trip, ...laterTrips] = query.data ?? [];
 
   const renderTrip = () => (
@@ -34,6 +37,7 @@ export function DriverHomeScreen({ navigation }) {
   );
   const renderEmpty = () => (
     <Body onRefresh={query.refetch}>
+      <OutboxNotice />
       <Invitations />
       <EmptyState icon="navigate-outline" title={t('driver.emptyTitle')} message={t('driver.emptyMessage')} />
     </Body>
@@ -44,7 +48,9 @@ export function DriverHomeScreen({ navigation }) {
       title={trip ? formatLane(trip) : formatGreeting()}
       actions={<InboxButton />}
     >
-      <QueryView query={query}>{trip ? renderTrip : renderEmpty}</QueryView>
+      <QueryView query={query} hasStaleNotice={!hasUnsentItems}>
+        {trip ? renderTrip : renderEmpty}
+      </QueryView>
     </TabScreen>
   );
 }

@@ -6,10 +6,11 @@ import { TripTag } from '../../components/TripCard';
 import { ProgressBar } from '../../components/figures';
 import { ContainerLabel, PlateLabel } from '../../components/labels';
 import { Column, Row } from '../../components/layout';
-import { formatDay, formatDayAndTime, formatTime } from '../../lib/dates';
-import { formatDistance, formatLane } from '../../lib/labels';
+import { useNow } from '../../hooks/time';
+import { formatAge, formatDay, formatDayAndTime, formatTime } from '../../lib/dates';
+import { formatDistance, formatLane, getCityName } from '../../lib/labels';
 import { callNumber } from '../../lib/links';
-import { computeProgress, getCurrentLeg, isActive } from '../../lib/trips';
+import { computeProgress, estimateRestedArrival, getCurrentLeg, isActive } from '../../lib/trips';
 
 /** @typedef {import('../../api/generated/client').Trip} Trip */
 
@@ -23,24 +24,29 @@ function describeHeadline(t, trip) {
 /** @param {{ trip: Trip }} props */
 export function TripHeadline({ trip }) {
   const { t } = useTranslation();
+  const now = useNow();
   const [label, value] = describeHeadline(t, trip);
+  const restedArrival = estimateRestedArrival(trip);
   return (
     <Column gap="sm">
       <Column>
         <Row>
           <Text variant="label" isFlexible>
-            {label}
+            {label} · {trip.reference}
           </Text>
           <TripTag trip={trip} />
         </Row>
         <Text role="heading" variant="title">
           {value}
         </Text>
+        {restedArrival && <Text variant="caption">{t('trips.withRest', { arrival: restedArrival })}</Text>}
       </Column>
       {trip.etaAt && <ProgressBar fraction={computeProgress(trip)} />}
       <Row align="flex-start">
         <Text variant="caption" isFlexible>
-          {trip.reference} · {formatLane(trip)}
+          {trip.nearestTown
+            ? t('trips.near', { town: getCityName(trip.nearestTown), age: formatAge(trip.lastPos.at, now) })
+            : formatLane(trip)}
         </Text>
         <Text variant="caption">
           {trip.etaAt

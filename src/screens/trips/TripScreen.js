@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { EwayBillNotice } from '../../components/EwayBillNotice';
 import { MapSheetLayout } from '../../components/MapSheetLayout';
+import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, Screen } from '../../components/Screen';
 import { TripTimeline } from '../../components/TripTimeline';
 import { Divider } from '../../components/layout';
 import { QueryView } from '../../components/states';
 import { useTrip } from '../../hooks/trips';
 import { DriverTripScreen } from '../driver/DriverTripScreen';
+import { ShareButton } from './ShareButton';
 import { TripActionBar } from './TripActionBar';
 import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
@@ -27,13 +30,20 @@ export function TripScreen({ navigation, route }) {
   return (
     <MapSheetLayout
       renderMap={(props) => <TripMap trip={trip} {...props} />}
-      actions={<TripMenu trip={trip} navigation={navigation} />}
+      actions={
+        <>
+          <ShareButton trip={trip} />
+          <TripMenu trip={trip} navigation={navigation} />
+        </>
+      }
     >
       <QueryView query={query}>
         {() => (
           <>
             <Body onRefresh={query.refetch}>
               <TripHeadline trip={trip} />
+              <OutboxNotice />
+              <EwayBillNotice trip={trip} />
               <Divider />
               <TruckRow trip={trip} />
               <Divider />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { TabScreen, Toolbar } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
@@ -28,7 +29,17 @@ export function TripsScreen({ navigation }) {
         action: { label: t('postLoad.title'), onPress: () => navigation.navigate('PostLoad') },
       };
   return (
-    <TabScreen eyebrow={user.org?.name} title={t('tabs.Trips')}>
+    <TabScreen
+      eyebrow={user.org?.name}
+      title={t('tabs.Trips')}
+      actions={
+        <IconButton
+          icon="map-outline"
+          label={t('liveMap.title')}
+          onPress={() => navigation.navigate('LiveMap')}
+        />
+      }
+    >
       <Toolbar>
         <Segments
           options={PHASES.map((value) => ({ value, label: t(`trips.phase.${value}`) }))}

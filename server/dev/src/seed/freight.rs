@@ -9,6 +9,7 @@ use super::set_hours_ago;
 use crate::client::JsonExt;
 use crate::platform::Platform;
 use crate::scenario::{Account, Deal, find_city_id, to_paise};
+use crate::traffic::report_progress;
 
 /// Origin, destination, cargo, and the price in rupees.
 type Lane = (&'static str, &'static str, &'static str, i64);
@@ -102,6 +103,7 @@ async fn seed_active_trips(platform: &Platform, cast: &Cast) {
         start_trip(platform, &book_lane(shipper, fleet, truck_index, lane).await).await;
     }
     set_hours_ago(platform, 2);
+    report_progress(&cast.sahyadri.trucks[2].driver).await;
     book_lane(&cast.malwa, &cast.sahyadri, 0, PITHAMPUR).await.drive_to("at_pickup").await;
 }
 

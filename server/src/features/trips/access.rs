@@ -43,6 +43,18 @@ impl TripViewer {
     pub fn can_see_trip(self) -> bool {
         self.can_see_prices() || self.is_driver
     }
+
+    /// 403 for a caller who can see the trip, and 404 for any other.
+    pub fn build_access_error(self, trip_id: Uuid) -> ApiError {
+        if self.can_see_trip() {
+            ApiError::forbidden(
+                "role_required",
+                format!("the caller's part in trip {trip_id} does not allow this"),
+            )
+        } else {
+            ApiError::not_found("trip", trip_id)
+        }
+    }
 }
 
 pub struct LockedTrip {
@@ -111,14 +123,7 @@ impl LockedTrip {
     }
 
     pub fn build_access_error(&self, viewer: TripViewer) -> ApiError {
-        if viewer.can_see_trip() {
-            ApiError::forbidden(
-                "role_required",
-                format!("the caller's part in trip {} does not allow this", self.id),
-            )
-        } else {
-            ApiError::not_found("trip", self.id)
-        }
+        viewer.build_access_error(self.id)
     }
 
     /// Whether the user was one of the trip's drivers at `instant`. A replaced driver's unsent work still counts.

@@ -113,7 +113,10 @@ pub async fn fetch_trip(
     )
     .fetch_one(&mut *connection)
     .await?;
-    let legs = list_legs(connection, id).await?;
+    let mut legs = list_legs(connection, id).await?;
+    if !viewer.can_see_trip() {
+        legs.iter_mut().for_each(|leg| leg.driver_phone = None);
+    }
     let mut expenses = list_expenses(connection, id).await?;
     expenses.retain(|expense| viewer.is_provider || expense.author_user_id == principal.user_id);
     Ok(Trip {

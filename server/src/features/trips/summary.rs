@@ -2,7 +2,7 @@ use sqlx::types::Json as SqlJson;
 
 use super::access::TripViewer;
 use crate::domain::account::{PROVIDER_ROLES, SHIPPER_ROLES};
-use crate::domain::city::City;
+use crate::domain::city::{City, find_nearest_town};
 use crate::domain::container::ContainerType;
 use crate::domain::invoice::InvoiceStatus;
 use crate::domain::load::TransportMode;
@@ -41,7 +41,9 @@ pub struct TripSummary {
     pub agreed_price: Option<i64>,
     /// Null for a driver, and for the shipper until the invoice is submitted.
     pub invoice_status: Option<InvoiceStatus>,
+    pub started_at: Option<DateTime<Utc>>,
     pub last_pos: Option<Position>,
+    pub nearest_town: Option<City>,
     /// Null unless the trip is in transit by road.
     pub tracking_status: Option<TrackingStatus>,
     pub remaining_km: Option<i32>,
@@ -81,6 +83,9 @@ pub async fn fetch_trip_summaries(
     let summaries = rows.into_iter().map(|row| {
         let viewer = TripViewer::new(principal, row.shipper.id, row.provider.id, &row.driver_user_ids);
         let is_on_road = row.status == TripStatus::InTransit && row.leg_mode == TransportMode::Road;
+        // A replaced driver gets the trip in reply to a late step, and must not follow the truck by it.
+        let last_pos = Position::from_columns(row.last_lat, row.last_lng, row.last_position_at)
+            .filter(|_| viewer.can_see_trip());
         let tracking_start = row.started_at.filter(|_| is_on_road);
         TripSummary {
             id: row.id,
@@ -107,7 +112,11 @@ pub async fn fetch_trip_summaries(
             invoice_status: row.invoice_status.filter(|status| {
                 viewer.is_provider || (viewer.can_see_prices() && *status != InvoiceStatus::Draft)
             }),
-            last_pos: Position::from_columns(row.last_lat, row.last_lng, row.last_position_at),
+            started_at: row.started_at,
+            last_pos,
+            nearest_town: last_pos
+                .filter(|_| is_on_road)
+                .map(|position| find_nearest_town(position.to_point())),
             tracking_status: tracking_start.map(|start| {
                 derive_tracking_status(row.is_location_refused, start, row.last_position_at, now)
             }),
@@ -117,6 +126,17 @@ pub async fn fetch_trip_summaries(
         }
     });
     Ok(summaries.collect())
+}
+
+/// The trip, or 404 if `principal` may not see it.
+pub async fn fetch_visible_trip_summary(
+    connection: &mut PgConnection,
+    principal: &Principal,
+    id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<TripSummary> {
+    let trip = fetch_trip_summaries(connection, principal, &[id], now).await?.pop();
+    trip.filter(|trip| trip.viewer.can_see_trip()).or_not_found("trip", id)
 }
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]

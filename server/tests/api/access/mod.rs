@@ -3,6 +3,7 @@
 mod accounts;
 mod freight;
 mod yard;
+mod tracking;
 
 use std::collections::BTreeSet;
 
@@ -74,6 +75,7 @@ pub struct Walk {
 
 async fn build_walk(app: &TestApp) -> Walk {
     let mut walk = Walk::default();
+    tracking::add_cases(app, &mut walk).await;
     accounts::add_cases(app, &mut walk).await;
     freight::add_cases(app, &mut walk).await;
     yard::add_cases(app, &mut walk).await;

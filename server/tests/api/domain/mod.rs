@@ -5,3 +5,4 @@ mod identifiers;
 mod money;
 mod spreadsheet;
 mod yard;
+mod track;
