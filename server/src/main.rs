@@ -1,4 +1,5 @@
 use std::net::IpAddr;
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use clap::{Args, Parser};
@@ -12,6 +13,7 @@ use haulyard_server::providers::files::FileStoreConfig;
 use haulyard_server::providers::mail::{SmtpConfig, SmtpMailer};
 use haulyard_server::providers::outbound::{AddressPolicy, OutboundClient};
 use haulyard_server::providers::payments::DirectTransferGateway;
+use haulyard_server::providers::recognition::ModelRecognizer;
 use haulyard_server::providers::sms::{HttpSmsConfig, HttpSmsGateway};
 use haulyard_server::server::{build_router, serve};
 use haulyard_server::state::{AppState, Settings};
@@ -50,6 +52,9 @@ struct ServeConfig {
     host: IpAddr,
     #[arg(long, env, default_value_t = 8080)]
     port: u16,
+    /// Holds the recognition models. Without them, the gate falls back to typing.
+    #[arg(long, env)]
+    model_directory: Option<PathBuf>,
     #[command(flatten)]
     database: DatabaseConfig,
     #[command(flatten)]
@@ -88,6 +93,7 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
         mail: Arc::new(SmtpMailer::new(config.smtp)?),
         outbound: OutboundClient::new(AddressPolicy::PublicOnly)?,
         payments: Arc::new(DirectTransferGateway),
+        recognizer: Arc::new(ModelRecognizer::load(config.model_directory.as_slice())?),
         sms: Arc::new(HttpSmsGateway::new(config.sms)?),
     };
     let pool =

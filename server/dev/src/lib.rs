@@ -8,5 +8,5 @@ pub mod platform;
 pub mod routes;
 pub mod scenario;
 pub mod seed;
-pub mod yard_simulation;
 pub mod traffic;
+pub mod yard_simulation;

@@ -27,6 +27,9 @@ struct Config {
     port: u16,
     #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/files"))]
     file_directory: PathBuf,
+    /// Holds the face models. Without them, every face matches.
+    #[arg(long, env)]
+    model_directory: Option<PathBuf>,
     /// Leaves a new database empty.
     #[arg(long)]
     no_seed: bool,
@@ -54,6 +57,8 @@ async fn main() -> anyhow::Result<()> {
         seed::seed_if_empty(&platform).await?;
         tokio::spawn(traffic::drive_seeded_trucks(platform.clone()));
     }
+    // After the seed, whose drawn photos have no faces.
+    platform.fakes.recognizer.load_models(config.model_directory)?;
     platform.fakes.sms.enable_logging();
     serve(platform.state.clone(), routes::build_dev_router(&platform), listener).await
 }

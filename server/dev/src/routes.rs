@@ -16,6 +16,7 @@ use tower_http::cors::CorsLayer;
 use uuid::Uuid;
 
 use crate::fakes::payments::FakeOutcome;
+use crate::fakes::recognition::ScriptedReadings;
 use crate::platform::Platform;
 use crate::seed::TEST_LOGINS;
 
@@ -26,6 +27,7 @@ pub fn build_dev_router(platform: &Platform) -> Router {
         .route("/dev/clock", post(advance_clock))
         .route("/dev/orgs/{id}/verify", post(verify_org))
         .route("/dev/payment-outcome", put(set_payment_outcome))
+        .route("/dev/recognition", put(set_readings))
         .route("/dev/logins", get(list_logins).post(sign_in))
         .with_state(platform.clone())
         .merge(build_router(&platform.state))
@@ -95,6 +97,14 @@ async fn set_payment_outcome(
     Json(input): Json<OutcomeInput>,
 ) -> Json<Value> {
     platform.fakes.payments.set_outcome(input.outcome);
+    Json(json!({}))
+}
+
+async fn set_readings(
+    State(platform): State<Platform>,
+    Json(readings): Json<ScriptedReadings>,
+) -> Json<Value> {
+    platform.fakes.recognizer.set_readings(readings);
     Json(json!({}))
 }
 

@@ -5,6 +5,7 @@ pub mod files;
 pub mod mail;
 pub mod outbound;
 pub mod payments;
+pub mod recognition;
 pub mod sms;
 
 use std::sync::Arc;
@@ -15,5 +16,6 @@ pub struct Providers {
     pub mail: Arc<dyn mail::Mailer>,
     pub outbound: outbound::OutboundClient,
     pub payments: Arc<dyn payments::PaymentGateway>,
+    pub recognizer: Arc<dyn recognition::Recognizer>,
     pub sms: Arc<dyn sms::SmsGateway>,
 }

@@ -745,6 +745,9 @@ export interface LoadSummary {
    */
   weightT: number;
 }
+export interface LocationPermission {
+  isRefused: boolean;
+}
 /** 1 to 1,000 characters, trimmed. It may have line breaks. */
 export type LongText = string;
 /** @format double */
@@ -1153,6 +1156,7 @@ export interface PageTripSummary {
     /** @format uuid */
     loadId: string;
     mode: TransportMode;
+    nearestTown?: City | null;
     origin: City;
     /** @format date */
     pickupDate: string;
@@ -1164,6 +1168,8 @@ export interface PageTripSummary {
     remainingKm?: number | null;
     /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
     shipper: OrgSummary;
+    /** @format date-time */
+    startedAt?: string | null;
     /** Declared in the order in which a trip passes through them. */
     status: TripStatus;
     /** Null unless the trip is in transit by road. */
@@ -1347,6 +1353,18 @@ export interface Position {
   /** @format double */
   lng: number;
 }
+export interface PositionBatch {
+  /** Up to 500, in any order. */
+  positions: Position[];
+}
+export interface PositionReceipt {
+  /** @min 0 */
+  acceptedCount: number;
+  /** False once the trip has ended or has another driver; the phone should then stop tracking it. */
+  isTracking: boolean;
+  /** @min 0 */
+  rejectedCount: number;
+}
 /**
  * An amount in paise, from 1 paisa to ₹10 crore.
  * @format int64
@@ -1390,6 +1408,11 @@ export interface RetrievalMove {
 export interface Session {
   token: string;
   user: User;
+}
+export interface ShareLink {
+  /** @format date-time */
+  expiresAt: string;
+  url: string;
 }
 /** One line of 1 to 120 characters, trimmed. */
 export type ShortText = string;
@@ -1450,6 +1473,10 @@ export type Tier = number;
  * @format double
  */
 export type Tonnes = number;
+export interface Trail {
+  /** Oldest first, thinned evenly to at most 400, and always with the latest. */
+  positions: Position[];
+}
 export interface TransferInstructions {
   account: PayoutAccount;
   upiLink: string;
@@ -1571,6 +1598,10 @@ export interface TripLeg {
   vehicleId?: string | null;
   vehiclePlate?: string | null;
 }
+export interface TripSharing {
+  /** Null while the trip is not shared. */
+  link?: ShareLink | null;
+}
 /** A trip as lists show it. The vehicle and driver are those of the current leg. */
 export interface TripSummary {
   /**
@@ -1602,6 +1633,7 @@ export interface TripSummary {
   /** @format uuid */
   loadId: string;
   mode: TransportMode;
+  nearestTown?: City | null;
   origin: City;
   /** @format date */
   pickupDate: string;
@@ -1613,6 +1645,8 @@ export interface TripSummary {
   remainingKm?: number | null;
   /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
   shipper: OrgSummary;
+  /** @format date-time */
+  startedAt?: string | null;
   /** Declared in the order in which a trip passes through them. */
   status: TripStatus;
   /** Null unless the trip is in transit by road. */
@@ -3143,6 +3177,58 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<Org>>;
   };
+  shareLinks: {
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name OpenSharedTrip
+     * @summary The consignee's page: status, ETA and last town, with no prices, names or phone numbers.
+     * @request GET:/share/{token}
+     * @secure
+     */
+    openSharedTrip: (
+      token: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name GetShareLink
+     * @request GET:/trips/{id}/share-link
+     * @secure
+     */
+    getShareLink: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TripSharing>>;
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name CreateShareLink
+     * @summary Shares the trip for 7 days from now. A link that is still valid keeps its URL.
+     * @request POST:/trips/{id}/share-link
+     * @secure
+     */
+    createShareLink: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TripSharing>>;
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name RevokeShareLink
+     * @request DELETE:/trips/{id}/share-link
+     * @secure
+     */
+    revokeShareLink: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TripSharing>>;
+  };
   trips: {
     /**
      * No description
@@ -3296,6 +3382,49 @@ export declare class Api<SecurityDataType extends unknown> {
       data: ReportInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Trip>>;
+  };
+  positions: {
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name ReportLocationPermission
+     * @summary The driver's phone reports whether it may share its location. If not, the trip shows "Not tracking".
+     * @request PUT:/trips/{id}/location-permission
+     * @secure
+     */
+    reportLocationPermission: (
+      id: string,
+      data: LocationPermission,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name GetTrail
+     * @summary The way that the truck has come.
+     * @request GET:/trips/{id}/positions
+     * @secure
+     */
+    getTrail: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trail>>;
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name RecordPositions
+     * @summary Stores a driver's positions. A bad point is discarded without failing the batch.
+     * @request POST:/trips/{id}/positions
+     * @secure
+     */
+    recordPositions: (
+      id: string,
+      data: PositionBatch,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PositionReceipt>>;
   };
   uploads: {
     /**

@@ -1533,6 +1533,73 @@ export class Api {
         ...params,
       }),
   };
+  shareLinks = {
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name OpenSharedTrip
+     * @summary The consignee's page: status, ETA and last town, with no prices, names or phone numbers.
+     * @request GET:/share/{token}
+     * @secure
+     */
+    openSharedTrip: (token, params = {}) =>
+      this.http.request({
+        path: `/share/${token}`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name GetShareLink
+     * @request GET:/trips/{id}/share-link
+     * @secure
+     */
+    getShareLink: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/share-link`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name CreateShareLink
+     * @summary Shares the trip for 7 days from now. A link that is still valid keeps its URL.
+     * @request POST:/trips/{id}/share-link
+     * @secure
+     */
+    createShareLink: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/share-link`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shareLinks
+     * @name RevokeShareLink
+     * @request DELETE:/trips/{id}/share-link
+     * @secure
+     */
+    revokeShareLink: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/share-link`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   trips = {
     /**
      * No description
@@ -1710,6 +1777,63 @@ export class Api {
     recordReport: (id, data, params = {}) =>
       this.http.request({
         path: `/trips/${id}/reports`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  positions = {
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name ReportLocationPermission
+     * @summary The driver's phone reports whether it may share its location. If not, the trip shows "Not tracking".
+     * @request PUT:/trips/{id}/location-permission
+     * @secure
+     */
+    reportLocationPermission: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/location-permission`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name GetTrail
+     * @summary The way that the truck has come.
+     * @request GET:/trips/{id}/positions
+     * @secure
+     */
+    getTrail: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/positions`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags positions
+     * @name RecordPositions
+     * @summary Stores a driver's positions. A bad point is discarded without failing the batch.
+     * @request POST:/trips/{id}/positions
+     * @secure
+     */
+    recordPositions: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/positions`,
         method: "POST",
         body: data,
         secure: true,

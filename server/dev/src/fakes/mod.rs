@@ -1,6 +1,7 @@
 pub mod clock;
 pub mod mail;
 pub mod payments;
+pub mod recognition;
 pub mod sms;
 
 use std::sync::Arc;
@@ -14,6 +15,7 @@ pub struct Fakes {
     pub clock: Arc<clock::FakeClock>,
     pub mail: Arc<mail::FakeMailer>,
     pub payments: Arc<payments::FakePaymentGateway>,
+    pub recognizer: Arc<recognition::FakeRecognizer>,
     pub sms: Arc<sms::FakeSmsGateway>,
 }
 
@@ -25,6 +27,7 @@ impl Fakes {
             mail: self.mail.clone(),
             outbound: OutboundClient::new(AddressPolicy::AllowLoopback).expect("TLS is available"),
             payments: self.payments.clone(),
+            recognizer: self.recognizer.clone(),
             sms: self.sms.clone(),
         }
     }

@@ -2,8 +2,8 @@
 
 mod accounts;
 mod freight;
-mod yard;
 mod tracking;
+mod yard;
 
 use std::collections::BTreeSet;
 

@@ -4,5 +4,5 @@ mod cities;
 mod identifiers;
 mod money;
 mod spreadsheet;
-mod yard;
 mod track;
+mod yard;
