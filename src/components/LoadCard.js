@@ -44,10 +44,10 @@ export function LoadOverview({ load, caption, extraFacts = [] }) {
 
 /**
  * Opens the load. Its last line is `footer`, the poster by default, with `trailing` at the right.
- * `action` holds the props of a `Button` under it.
+ * `action` holds the props of a `Button` under it, and `children` go above it.
  * @param {{ load: LoadSummary }} props
  */
-export function LoadCard({ load, footer, trailing, action }) {
+export function LoadCard({ load, footer, trailing, action, children }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -57,6 +57,7 @@ export function LoadCard({ load, footer, trailing, action }) {
         style={{ gap: spacing.md }}
       >
         <LoadOverview load={load} />
+        {children}
         <Divider />
         <Row justify="space-between">
           {footer ?? <OrgLabel org={load.poster} />}

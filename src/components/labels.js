@@ -20,6 +20,10 @@ export function Tag({ label, tone = 'neutral' }) {
 
 const STATUS_TONES = {
   load: { open: 'info', matched: 'warning', booked: 'success' },
+  commission: { due: 'warning', received: 'success' },
+  contract: { proposed: 'warning', active: 'success', declined: 'error' },
+  fleetPost: { available: 'success', booked: 'info' },
+  leg: { moving: 'info', done: 'success' },
   bid: { active: 'info', accepted: 'success', rejected: 'error' },
   trip: {
     assigned: 'warning',

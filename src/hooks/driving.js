@@ -1,9 +1,11 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { getDevice } from '../device/currentDevice';
+import { findOwnLeg, getNextLegStep } from '../lib/legs';
 import { isActive, TRIP_STEPS } from '../lib/trips';
 import { enqueueActions, useOutboxStore } from '../outbox/outbox';
 import { applyWaitingItems } from '../outbox/pendingTrip';
 import { driverTripsQuery, buildTripQuery } from '../query/tripQueries';
+import { useUser } from '../session/sessionStore';
 
 /**
  * The driver's active trips in full, so that each opens offline: the furthest along first, then by pickup
@@ -14,11 +16,14 @@ export function useDriverTrips() {
   const details = useQueries({ queries: (list.data?.items ?? []).map(({ id }) => buildTripQuery(id)) });
   const items = useOutboxStore((state) => state.items);
 
+  const user = useUser();
   const refetch = () => Promise.all([list, ...details].map((query) => query.refetch()));
   const loaded = details.filter((detail) => detail.data);
   if (!list.data) return list;
   if (loaded.length === 0 && details.length > 0) return { ...details[0], refetch };
-  const trips = loaded.map((detail) => applyWaitingItems(detail.data, items)).filter(isActive);
+  const trips = loaded
+    .map((detail) => applyWaitingItems(detail.data, items))
+    .filter((trip) => isActive(trip) && findOwnLeg(trip, user.id));
   const compareTrips = (first, second) =>
     TRIP_STEPS.indexOf(second.status) - TRIP_STEPS.indexOf(first.status) ||
     first.pickupDate.localeCompare(second.pickupDate) ||
@@ -53,5 +58,10 @@ export async function recordPod(trip, { photoUris, signatureUri, ...fields }) {
     fields: { ...fields, lat: position?.lat, lng: position?.lng },
     fileUris: [signatureUri, ...photoUris],
   };
-  return enqueueActions(trip, isDriver ? [pod, { type: 'step', fields: { status: 'delivered' } }] : [pod]);
+  return enqueueActions(
+    trip,
+    isDriver && getNextLegStep(trip) === 'delivered'
+      ? [pod, { type: 'step', fields: { status: 'delivered' } }]
+      : [pod],
+  );
 }

@@ -7,8 +7,10 @@ export function useMarketplace(filter) {
   );
 }
 
-export function usePostedLoads() {
-  return usePagedQuery(['loads', 'posted'], (page) => api.loads.listPostedLoads(page));
+export function usePostedLoads(filter) {
+  return usePagedQuery(['loads', 'posted', filter], (page) =>
+    api.loads.listPostedLoads({ ...filter, ...page }),
+  );
 }
 
 export function useLoad(id, options) {

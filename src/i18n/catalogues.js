@@ -6,6 +6,7 @@ export const catalogues = [
   { en: require('./en/home.json'), hi: require('./hi/home.json') },
   { en: require('./en/imports.json'), hi: require('./hi/imports.json') },
   { en: require('./en/loads.json'), hi: require('./hi/loads.json') },
+  { en: require('./en/marketplace.json'), hi: require('./hi/marketplace.json') },
   { en: require('./en/money.json'), hi: require('./hi/money.json') },
   { en: require('./en/road.json'), hi: require('./hi/road.json') },
   { en: require('./en/trips.json'), hi: require('./hi/trips.json') },

@@ -12,6 +12,14 @@ export function isListed(load) {
   return ['open', 'matched'].includes(load.status) && load.pickupDate >= toIndiaDate();
 }
 
+/**
+ * The price of a Book now: the rate of the viewer's contract if one fits, else the posted price.
+ * @param {import('../api/generated/client').Load} load
+ */
+export function getBookNowPrice(load) {
+  return load.viewerContract?.ratePerContainer ?? load.targetPrice;
+}
+
 /** @param {LoadSummary} load */
 export function countRemaining(load) {
   return load.count - load.bookedCount;

@@ -1,10 +1,13 @@
 /** For each `recordType` of an alert or a task: the arguments of `navigate` that open it, and its icon. */
 export const RECORD_TYPES = {
+  contract: { icon: 'document-text-outline', getRoute: (contractId) => ['Contract', { contractId }] },
   invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },
   invoice: { icon: 'receipt-outline', getRoute: (tripId) => ['Invoice', { tripId }] },
   load: { icon: 'pricetags-outline', getRoute: (loadId) => ['Load', { loadId }] },
+  load_matches: { icon: 'bus-outline', getRoute: (loadId) => ['Load', { loadId, view: 'matches' }] },
   payment: { icon: 'wallet-outline', getRoute: (paymentId) => ['Payment', { paymentId }] },
   payout_account: { icon: 'business-outline', getRoute: () => ['PayoutAccount'] },
+  profile: { icon: 'star-outline', getRoute: (orgId) => ['Profile', { orgId }] },
   trip: { icon: 'navigate-outline', getRoute: (tripId) => ['Trip', { tripId }] },
 };
 

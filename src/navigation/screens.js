@@ -1,7 +1,11 @@
 import { accountScreens } from '../screens/account';
+import { brokerScreens } from '../screens/brokers';
+import { communityScreens } from '../screens/community';
+import { contractScreens } from '../screens/contracts';
 import { driverScreens } from '../screens/driver';
 import { fleetScreens } from '../screens/fleet';
 import { loadScreens } from '../screens/loads';
+import { matchScreens } from '../screens/matches';
 import { moneyScreens } from '../screens/money';
 import { notificationScreens } from '../screens/notifications';
 import { tripScreens } from '../screens/trips';
@@ -9,9 +13,13 @@ import { tripScreens } from '../screens/trips';
 /** Every screen that opens over the tabs, by route name. Params are strings, so that each has a link. */
 export const STACK_SCREENS = {
   ...accountScreens,
+  ...brokerScreens,
+  ...communityScreens,
+  ...contractScreens,
   ...driverScreens,
   ...fleetScreens,
   ...loadScreens,
+  ...matchScreens,
   ...moneyScreens,
   ...notificationScreens,
   ...tripScreens,

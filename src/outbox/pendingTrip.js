@@ -1,3 +1,4 @@
+import { applyLegStep } from '../lib/legs';
 import { hasReached } from '../lib/trips';
 
 /** @typedef {import('../api/generated/client').Trip} Trip */
@@ -8,6 +9,8 @@ function applyItem(trip, { id, type, fields, occurredAt }) {
     case 'step':
       if (trip.status === 'cancelled' || hasReached(trip, fields.status)) return trip;
       return { ...trip, status: fields.status, events: [...trip.events, { ...record, kind: 'status' }] };
+    case 'leg':
+      return applyLegStep(trip, record);
     case 'report':
       return { ...trip, events: [...trip.events, record] };
     case 'expense':

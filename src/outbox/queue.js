@@ -6,7 +6,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 /**
  * @typedef {object} OutboxItem
  * @property {string} id Also its idempotency key.
- * @property {'step' | 'report' | 'expense' | 'pod'} type
+ * @property {'step' | 'leg' | 'report' | 'expense' | 'pod'} type
  * @property {string} tripId
  * @property {string} tripReference
  * @property {string} occurredAt

@@ -4,6 +4,8 @@ import { api, withIdempotencyKey } from '../api/client';
 const SENDERS = {
   step: ({ tripId, fields, occurredAt }, options) =>
     api.trips.recordStep(tripId, { ...fields, occurredAt }, options),
+  leg: ({ tripId, fields: { seq, step }, occurredAt }, options) =>
+    api.trips.recordLegStep(tripId, seq, { step, occurredAt }, options),
   report: ({ tripId, fields, occurredAt }, options) =>
     api.trips.recordReport(tripId, { ...fields, occurredAt }, options),
   expense: ({ tripId, fields, occurredAt, uploadedUrls: [receiptUrl] }, options) =>

@@ -2,6 +2,7 @@
 export const EVENT_SCOPES = {
   'bid.created': ['bids', 'loads', 'home'],
   'bid.status': ['bids', 'loads', 'home'],
+  'contract.status': ['contracts', 'loads', 'home'],
   'invitation.answered': ['fleet'],
   'load.status': ['loads', 'bids', 'home'],
   'notification.created': ['notifications', 'invitations'],

@@ -8,6 +8,8 @@ pub mod container;
 pub mod gate;
 pub mod geo;
 pub mod invoice;
+pub mod lane;
+pub mod lane_rate;
 pub mod load;
 pub mod money;
 pub mod payment;

@@ -29,12 +29,16 @@ database_enum!(VehicleKind = "vehicle_kind" {
 });
 
 impl VehicleKind {
-    pub fn can_carry(self, container_size: i16) -> bool {
+    pub fn get_max_container_size(self) -> i16 {
         match self {
-            Self::Trailer20 => container_size == 20,
-            Self::Trailer40 => container_size <= 40,
-            Self::MultiAxle => true,
+            Self::Trailer20 => 20,
+            Self::Trailer40 => 40,
+            Self::MultiAxle => 45,
         }
+    }
+
+    pub fn can_carry(self, container_size: i16) -> bool {
+        container_size <= self.get_max_container_size()
     }
 }
 

@@ -47,6 +47,7 @@ org_role_extractor!(
 org_role_extractor!(YardOperator, &[Role::YardOperator]);
 org_role_extractor!(GateOperator, &[Role::GateOperator]);
 org_role_extractor!(YardStaff, &[Role::YardOperator, Role::GateOperator]);
+org_role_extractor!(Broker, &[Role::Broker]);
 org_role_extractor!(OrgOwner, &[Role::OrgOwner]);
 
 pub fn build_role_error(roles: &[Role]) -> ApiError {

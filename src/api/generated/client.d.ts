@@ -26,7 +26,9 @@ export type TripEventKind =
   | "loading_confirmed"
   | "reached_destination"
   | "delay"
-  | "reassigned";
+  | "reassigned"
+  | "leg_started"
+  | "leg_completed";
 export type TransportMode = "road" | "rail" | "sea" | "multimodal";
 export type TrackingStatus =
   | "live"
@@ -49,6 +51,8 @@ export type Role =
   | "driver"
   | "admin";
 export type ReportKind = "reached_destination" | "delay";
+/** Which bookings a range comes from, closest first. */
+export type RateBasis = "lane" | "nearby_lanes" | "region" | "distance";
 export type PaymentStatus = "created" | "captured" | "failed" | "refunded";
 export type PaymentKind = "advance" | "balance";
 /** `out` for the payer and `in` for the payee. */
@@ -68,6 +72,7 @@ export type LoadStatus =
   | "expired";
 /** How a block's shipping line suits a container, best first. */
 export type LineFit = "same_line" | "no_line" | "other_line";
+export type LegStep = "started" | "completed";
 export type Language = "en" | "hi";
 export type InvoiceStatus =
   | "draft"
@@ -76,7 +81,9 @@ export type InvoiceStatus =
   | "paid"
   | "disputed";
 export type InvitationKind = "staff" | "driver";
+export type FleetPostStatus = "available" | "booked" | "withdrawn";
 export type Examination = "none" | "pending" | "done";
+export type ContractStatus = "proposed" | "active" | "declined" | "ended";
 export type ContainerType = "dry" | "reefer" | "open_top" | "flat_rack";
 export type ContainerEventKind =
   | "gate_in"
@@ -100,6 +107,17 @@ export type BidStatus =
   | "expired";
 /** Where an urgent alert goes, besides the app. */
 export type AlertChannel = "sms" | "email" | "none";
+export interface AbuseReportInput {
+  /** @format uuid */
+  loadId?: string | null;
+  /**
+   * Required without `loadId`.
+   * @format uuid
+   */
+  orgId?: string | null;
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
+}
 /** A bank account number of 9 to 18 digits. */
 export type AccountNumber = string;
 export interface AgeingBand {
@@ -155,6 +173,8 @@ export interface Bid {
 export interface BidInput {
   /** Per container. */
   amount: PositivePaise;
+  /** For a broker. */
+  brokerage?: Brokerage | null;
   /** All that remain, by default. */
   containerCount?: ContainerCount | null;
   /**
@@ -169,6 +189,10 @@ export interface BidInput {
    * @format uuid
    */
   vehicleId?: string | null;
+}
+export interface BidInvitationInput {
+  /** @format uuid */
+  fleetId: string;
 }
 export interface Block {
   /** @format int32 */
@@ -219,8 +243,15 @@ export interface BlockUsage {
   slotCount: number;
 }
 export interface BookNowInput {
+  /** For a broker. */
+  brokerage?: Brokerage | null;
   /** All that remain, by default. */
   containerCount?: ContainerCount | null;
+  /**
+   * The price that the caller saw, which a contract may have changed since.
+   * @format int64
+   */
+  expectedPrice?: number | null;
   /**
    * The `version` of the load that the caller saw.
    * @format int32
@@ -236,6 +267,35 @@ export interface Booking {
   /** @format uuid */
   id: string;
   trips: TripSummary[];
+}
+/** Someone for whom a broker books. A client needs no account. */
+export interface BrokerClient {
+  /**
+   * Commission earned and not yet received.
+   * @format int64
+   */
+  dueAmount: number;
+  /** @format uuid */
+  id: string;
+  name: string;
+  phone?: string | null;
+  /**
+   * The client's trucks that are attached to the broker's fleet.
+   * @format int64
+   */
+  vehicleCount: number;
+}
+export interface BrokerClientInput {
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  phone?: PhoneNumber | null;
+}
+/** The client for whom a broker acts, and the commission per container: flat or a percentage, not both. */
+export interface Brokerage {
+  /** @format uuid */
+  clientId: string;
+  flatAmount?: Paise | null;
+  percent?: CommissionPercent | null;
 }
 export interface Cancellation {
   /** 1 to 1,000 characters, trimmed. It may have line breaks. */
@@ -278,6 +338,25 @@ export interface CodeVerification {
   /** Needed after a `tax_id_required` error: the tax ID of an org that the account works for. */
   taxId?: TaxId | null;
 }
+export interface Commission {
+  /** @format int64 */
+  amount: number;
+  /** @format uuid */
+  clientId: string;
+  clientName: string;
+  destination: City;
+  origin: City;
+  /** `booked` until the trip closes, then `due`, then `received`. */
+  status: string;
+  /** @format uuid */
+  tripId: string;
+  tripReference: string;
+}
+/**
+ * A percentage of the agreed price, from 0 to 100, kept to two decimals.
+ * @format double
+ */
+export type CommissionPercent = number;
 export interface Container {
   billOfLading?: string | null;
   /** @format uuid */
@@ -368,6 +447,65 @@ export type ContainerNumber = string;
  * @format int32
  */
 export type ContainerSize = number;
+export interface Contract {
+  /** @format int32 */
+  containerSize: number;
+  destination: City;
+  /** @format uuid */
+  id: string;
+  origin: City;
+  /** @format uuid */
+  proposerOrgId: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  provider: OrgSummary;
+  /** @format uuid */
+  providerOrgId: string;
+  /** @format int64 */
+  ratePerContainer: number;
+  /** Such as `C-3001`. */
+  reference: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  shipper: OrgSummary;
+  /** @format uuid */
+  shipperOrgId: string;
+  status: ContractStatus;
+  /**
+   * The trips booked under it and not cancelled.
+   * @format int64
+   */
+  tripCount: number;
+  /** @format date */
+  validFrom: string;
+  /** @format date */
+  validTo: string;
+}
+export interface ContractInput {
+  /** Length in feet: 20, 40 or 45. */
+  containerSize: ContainerSize;
+  /** The id of a place from `GET /cities`. */
+  destinationCityId: CityId;
+  /** The id of a place from `GET /cities`. */
+  originCityId: CityId;
+  /** @format uuid */
+  providerOrgId: string;
+  /** An amount in paise, from 1 paisa to ₹10 crore. */
+  ratePerContainer: PositivePaise;
+  /**
+   * The caller's org is one of the two.
+   * @format uuid
+   */
+  shipperOrgId: string;
+  /** @format date */
+  validFrom: string;
+  /** @format date */
+  validTo: string;
+}
+export interface ContractRate {
+  /** @format uuid */
+  id: string;
+  /** @format int64 */
+  ratePerContainer: number;
+}
 export interface DailyTeu {
   /** @format date */
   date: string;
@@ -460,6 +598,42 @@ export interface FileForm {
   /** @format binary */
   file: File;
 }
+export type FleetMatch = MatchRank & {
+  fleet: FleetPost;
+  isInvited: boolean;
+};
+export interface FleetPost {
+  /** @format int64 */
+  askingRatePerKm?: number | null;
+  /** @format date */
+  availableFrom: string;
+  /** @format double */
+  capacityT: number;
+  city: City;
+  /** @format uuid */
+  id: string;
+  lanes: Lane[];
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+  /** @format uuid */
+  orgId: string;
+  status: FleetPostStatus;
+  /** @format uuid */
+  vehicleId: string;
+  vehicleKind: VehicleKind;
+  vehiclePlate: string;
+}
+export interface FleetPostInput {
+  askingRatePerKm?: PositivePaise | null;
+  /** @format date */
+  availableFrom: string;
+  /** The id of a place from `GET /cities`. */
+  cityId: CityId;
+  /** Up to 10 preferred lanes. */
+  lanes?: LaneInput[];
+  /** @format uuid */
+  vehicleId: string;
+}
 /**
  * A row or a bay, or a count of them: 1 to 100.
  * @format int32
@@ -503,8 +677,8 @@ export interface HomeTask {
   amount: number;
   destination: City;
   /**
-   * `assign_truck`, `confirm_payment`, `review_bids`, `confirm_loading`, `approve_invoice`, `pay_balance`,
-   * `pay_advance` or `send_invoice`.
+   * `assign_truck`, `confirm_payment`, `review_bids`, `review_contract`, `confirm_loading`,
+   * `approve_invoice`, `pay_balance`, `pay_advance` or `send_invoice`.
    */
   kind: string;
   origin: City;
@@ -621,6 +795,22 @@ export interface InvoiceInput {
   /** An amount in paise, from 0 to ₹10 crore. */
   unloadingFee?: Paise;
 }
+export interface Lane {
+  destination: City;
+  origin: City;
+}
+export interface LaneIds {
+  /** The id of a place from `GET /cities`. */
+  destinationCityId: CityId;
+  /** The id of a place from `GET /cities`. */
+  originCityId: CityId;
+}
+/** City ids, or two names such as `Nhava Sheva - Pithampur`. */
+export type LaneInput = LaneIds | ShortText;
+export interface LaneRate {
+  /** Null with fewer than five comparable bookings, or fewer than three orgs on either side. */
+  range?: RateRange | null;
+}
 /** @format double */
 export type Latitude = number;
 export interface Leg {
@@ -637,9 +827,25 @@ export interface LegPlan {
   /** The id of a place from `GET /cities`. */
   toCityId: CityId;
 }
+export interface LegReferenceInput {
+  /** The railway receipt, or the vessel and voyage. */
+  reference?: ShortText | null;
+}
+export interface LegStepInput {
+  /** @format date-time */
+  occurredAt: string;
+  step: LegStep;
+}
 export type Load = LoadSummary & {
   /** @format int32 */
   advancePercent: number;
+  /** The viewer's own client and commission, for a broker. */
+  brokerage?: Brokerage | null;
+  /**
+   * The contract under which the load was posted.
+   * @format uuid
+   */
+  contractId?: string | null;
   /** For the poster only. */
   delivery?: Stop | null;
   /** @format date */
@@ -658,17 +864,26 @@ export type Load = LoadSummary & {
   /** The bill of lading or booking number. For the poster only. */
   shipmentReference?: string | null;
   shippingLine?: string | null;
+  /** The viewer's contract that fits the load. It rules out a bid, and sets the price of a Book now. */
+  viewerContract?: ContractRate | null;
 };
 export interface LoadInput {
   /** 70 by default. */
   advancePercent?: Percent | null;
   /** Opens the load to bids. */
   broadcast: boolean;
+  /** For a broker. */
+  brokerage?: Brokerage | null;
   /** One line of 1 to 120 characters, trimmed. */
   cargoType: ShortText;
   /** Length in feet: 20, 40 or 45. */
   containerSize: ContainerSize;
   containerType: ContainerType;
+  /**
+   * Books the load under this contract, whose rate replaces `targetPrice`. Only when posting.
+   * @format uuid
+   */
+  contractId?: string | null;
   /** A number of containers, from 1 to 100. */
   count: ContainerCount;
   delivery?: Stop | null;
@@ -698,6 +913,10 @@ export interface LoadInput {
   /** Per container, the container included. */
   weightT: Tonnes;
 }
+export type LoadMatch = MatchRank & {
+  /** A load as lists show it. */
+  load: LoadSummary;
+};
 /** A load as lists show it. */
 export interface LoadSummary {
   /** @format int32 */
@@ -768,6 +987,40 @@ export interface MapContainer {
   /** @format int32 */
   tier: number;
   type: ContainerType;
+}
+/** A score from 0 to 1, and its reasons. */
+export interface MatchRank {
+  /**
+   * The fleet's active bid, else its asking rate for the distance, else the target price.
+   * @format int64
+   */
+  amount: number;
+  /**
+   * From the trailer to the pickup.
+   * @format int32
+   */
+  distanceKm: number;
+  hasBid: boolean;
+  /**
+   * The matched fleet post or load.
+   * @format uuid
+   */
+  id: string;
+  isPreferredLane: boolean;
+  /**
+   * The target price over `amount`, at most 1.
+   * @format double
+   */
+  priceFit: number;
+  /** @format double */
+  proximity: number;
+  /**
+   * The matched org's stars; 3 if it has no reviews.
+   * @format double
+   */
+  rating: number;
+  /** @format double */
+  score: number;
 }
 export interface Notification {
   /** @format date-time */
@@ -854,6 +1107,26 @@ export interface PageBid {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageBrokerClient {
+  items: {
+    /**
+     * Commission earned and not yet received.
+     * @format int64
+     */
+    dueAmount: number;
+    /** @format uuid */
+    id: string;
+    name: string;
+    phone?: string | null;
+    /**
+     * The client's trucks that are attached to the broker's fleet.
+     * @format int64
+     */
+    vehicleCount: number;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageCity {
   items: {
     /** The same as `name`; a load's `origin` and `destination` are read as `{ lat, lng, city }`. */
@@ -870,6 +1143,24 @@ export interface PageCity {
     /** The country, for a foreign port. */
     state: string;
     stateCode: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageCommission {
+  items: {
+    /** @format int64 */
+    amount: number;
+    /** @format uuid */
+    clientId: string;
+    clientName: string;
+    destination: City;
+    origin: City;
+    /** `booked` until the trip closes, then `due`, then `received`. */
+    status: string;
+    /** @format uuid */
+    tripId: string;
+    tripReference: string;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -928,6 +1219,42 @@ export interface PageContainerEvent {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageContract {
+  items: {
+    /** @format int32 */
+    containerSize: number;
+    destination: City;
+    /** @format uuid */
+    id: string;
+    origin: City;
+    /** @format uuid */
+    proposerOrgId: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    provider: OrgSummary;
+    /** @format uuid */
+    providerOrgId: string;
+    /** @format int64 */
+    ratePerContainer: number;
+    /** Such as `C-3001`. */
+    reference: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    shipper: OrgSummary;
+    /** @format uuid */
+    shipperOrgId: string;
+    status: ContractStatus;
+    /**
+     * The trips booked under it and not cancelled.
+     * @format int64
+     */
+    tripCount: number;
+    /** @format date */
+    validFrom: string;
+    /** @format date */
+    validTo: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageDriver {
   items: {
     facePhotoUrl?: string | null;
@@ -966,6 +1293,39 @@ export interface PageDue {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageFleetMatch {
+  items: (MatchRank & {
+    fleet: FleetPost;
+    isInvited: boolean;
+  })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageFleetPost {
+  items: {
+    /** @format int64 */
+    askingRatePerKm?: number | null;
+    /** @format date */
+    availableFrom: string;
+    /** @format double */
+    capacityT: number;
+    city: City;
+    /** @format uuid */
+    id: string;
+    lanes: Lane[];
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    org: OrgSummary;
+    /** @format uuid */
+    orgId: string;
+    status: FleetPostStatus;
+    /** @format uuid */
+    vehicleId: string;
+    vehicleKind: VehicleKind;
+    vehiclePlate: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageInvitation {
   items: {
     /** @format date-time */
@@ -977,6 +1337,14 @@ export interface PageInvitation {
     org: OrgSummary;
     roles: Role[];
   }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageLoadMatch {
+  items: (MatchRank & {
+    /** A load as lists show it. */
+    load: LoadSummary;
+  })[];
   /** @format uuid */
   nextCursor?: string | null;
 }
@@ -1049,6 +1417,21 @@ export interface PageNotification {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageOrgSummary {
+  items: {
+    /** @format uuid */
+    id: string;
+    name: string;
+    /** @format double */
+    ratingAvg: number;
+    /** @format int32 */
+    ratingCount: number;
+    type: OrgType;
+    verifyStatus: VerifyStatus;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PagePayment {
   items: {
     /** @format int64 */
@@ -1102,6 +1485,72 @@ export interface PageRetrievalMove {
     container: Container;
     /** Absent when the yard has no room for it. */
     to?: SlotSuggestion | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageReturnLoad {
+  items: {
+    /**
+     * From the trip's destination to the load's pickup.
+     * @format int32
+     */
+    approachKm: number;
+    /** A load as lists show it. */
+    load: LoadSummary;
+    /**
+     * Against driving back empty.
+     * @format int32
+     */
+    savedKm: number;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageReuseOption {
+  items: {
+    /** Where the import is emptied, or the export is stuffed. */
+    city: City;
+    /**
+     * The export's pickup date.
+     * @format date
+     */
+    handoverDate: string;
+    /** @format uuid */
+    loadId: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    org: OrgSummary;
+    reference: string;
+    /** @format int32 */
+    savedKm: number;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageReview {
+  items: {
+    /** Null once the author's profile is hidden. */
+    author?: OrgSummary | null;
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    /** @format int32 */
+    stars: number;
+    text?: string | null;
+    /** @format uuid */
+    toOrgId: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageSavedLane {
+  items: {
+    /** Null for anywhere. */
+    destination?: City | null;
+    /** @format uuid */
+    id: string;
+    origin: City;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -1187,6 +1636,11 @@ export interface PageVehicle {
   items: {
     /** @format double */
     capacityT: number;
+    /**
+     * The broker's client who owns the vehicle.
+     * @format uuid
+     */
+    clientId?: string | null;
     /** @format uuid */
     driverId?: string | null;
     driverName?: string | null;
@@ -1387,6 +1841,42 @@ export interface Problem {
   status: number;
   title: string;
 }
+export type Profile = OrgSummary & {
+  /** Whether the caller's org has a delivered trip with this one. */
+  canRecommend: boolean;
+  hasRecommended: boolean;
+  /** @format date-time */
+  joinedAt: string;
+  /** The five with the most delivered trips. */
+  lanes: Lane[];
+  /** The ten most recent. */
+  recommendedBy: OrgSummary[];
+  /**
+   * Delivered, on either side.
+   * @format int64
+   */
+  tripCount: number;
+  /**
+   * The median time from an invoice's submission to its payment. Null with fewer than three invoices.
+   * @format int32
+   */
+  usualDaysToPay?: number | null;
+  /** @format int64 */
+  vehicleCount: number;
+};
+/** Per container. `low` and `high` are the weighted 20th and 80th percentiles. */
+export interface RateRange {
+  /** Which bookings a range comes from, closest first. */
+  basis: RateBasis;
+  /** @format int64 */
+  high: number;
+  /** @format int64 */
+  low: number;
+  /** @format int64 */
+  median: number;
+  /** @min 0 */
+  tripCount: number;
+}
 export interface ReadReceipt {
   /**
    * The notification to mark. Without it, all are marked.
@@ -1404,6 +1894,69 @@ export interface RetrievalMove {
   container: Container;
   /** Absent when the yard has no room for it. */
   to?: SlotSuggestion | null;
+}
+export interface ReturnLoad {
+  /**
+   * From the trip's destination to the load's pickup.
+   * @format int32
+   */
+  approachKm: number;
+  /** A load as lists show it. */
+  load: LoadSummary;
+  /**
+   * Against driving back empty.
+   * @format int32
+   */
+  savedKm: number;
+}
+/** The other load of an import and export that could share a container, if the shipping line approves. */
+export interface ReuseOption {
+  /** Where the import is emptied, or the export is stuffed. */
+  city: City;
+  /**
+   * The export's pickup date.
+   * @format date
+   */
+  handoverDate: string;
+  /** @format uuid */
+  loadId: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+  reference: string;
+  /** @format int32 */
+  savedKm: number;
+}
+export interface Review {
+  /** Null once the author's profile is hidden. */
+  author?: OrgSummary | null;
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  /** @format int32 */
+  stars: number;
+  text?: string | null;
+  /** @format uuid */
+  toOrgId: string;
+}
+export interface ReviewInput {
+  /** From 1 to 5. */
+  stars: Stars;
+  text?: LongText | null;
+  /** @format uuid */
+  tripId: string;
+}
+export interface SavedLane {
+  /** Null for anywhere. */
+  destination?: City | null;
+  /** @format uuid */
+  id: string;
+  origin: City;
+}
+export interface SavedLaneInput {
+  destinationCityId?: CityId | null;
+  /** The id of a place from `GET /cities`. */
+  originCityId: CityId;
 }
 export interface Session {
   token: string;
@@ -1449,6 +2002,11 @@ export interface StaffInvitationInput {
   /** One or more of the roles that the org's type has. */
   roles: Role[];
 }
+/**
+ * From 1 to 5.
+ * @format int32
+ */
+export type Stars = number;
 export interface StepInput {
   /** @format date-time */
   occurredAt: string;
@@ -1585,14 +2143,28 @@ export interface TripExpenseInput {
   receiptUrl?: UploadUrl | null;
 }
 export interface TripLeg {
+  /**
+   * Null on the last leg, which ends with `delivered`.
+   * @format date-time
+   */
+  completedAt?: string | null;
   /** @format uuid */
   driverId?: string | null;
   driverName?: string | null;
   driverPhone?: string | null;
+  /** @format uuid */
+  driverUserId?: string | null;
   from: City;
   mode: TransportMode;
+  /** The railway receipt, or the vessel and voyage. */
+  reference?: string | null;
   /** @format int32 */
   seq: number;
+  /**
+   * Null on the first leg until its hand-over: that leg starts with `in_transit`.
+   * @format date-time
+   */
+  startedAt?: string | null;
   to: City;
   /** @format uuid */
   vehicleId?: string | null;
@@ -1703,6 +2275,11 @@ export interface UserUpdate {
 export interface Vehicle {
   /** @format double */
   capacityT: number;
+  /**
+   * The broker's client who owns the vehicle.
+   * @format uuid
+   */
+  clientId?: string | null;
   /** @format uuid */
   driverId?: string | null;
   driverName?: string | null;
@@ -1718,6 +2295,11 @@ export interface Vehicle {
 export interface VehicleInput {
   /** A weight in tonnes, from 0.1 to 100. */
   capacityT: Tonnes;
+  /**
+   * The broker's client who owns the vehicle.
+   * @format uuid
+   */
+  clientId?: string | null;
   /** @format uuid */
   driverId?: string | null;
   kind: VehicleKind;
@@ -1934,6 +2516,135 @@ export declare class HttpClient<SecurityDataType = unknown> {
 export declare class Api<SecurityDataType extends unknown> {
   http: HttpClient<SecurityDataType>;
   constructor(http: HttpClient<SecurityDataType>);
+  community: {
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ReportAbuse
+     * @summary Reports a profile or a load to the admins. Reporting it again replaces the reason.
+     * @request POST:/abuse-reports
+     * @secure
+     */
+    reportAbuse: (
+      data: AbuseReportInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListProfiles
+     * @summary The directory of orgs, longest-standing first.
+     * @request GET:/profiles
+     * @secure
+     */
+    listProfiles: (
+      query?: {
+        /** Part of the name, in any case. */
+        search?: ShortText;
+        type?: OrgType;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageOrgSummary>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name GetProfile
+     * @request GET:/profiles/{id}
+     * @secure
+     */
+    getProfile: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Profile>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name RecommendOrg
+     * @summary Recommends an org with which the caller's has a delivered trip.
+     * @request PUT:/profiles/{id}/recommendation
+     * @secure
+     */
+    recommendOrg: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name WithdrawRecommendation
+     * @request DELETE:/profiles/{id}/recommendation
+     * @secure
+     */
+    withdrawRecommendation: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListProfileReviews
+     * @request GET:/profiles/{id}/reviews
+     * @secure
+     */
+    listProfileReviews: (
+      id: string,
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageReview>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name CreateReview
+     * @summary Reviews the other party of a delivered trip, once.
+     * @request POST:/reviews
+     * @secure
+     */
+    createReview: (
+      data: ReviewInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Review>>;
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListTripReviews
+     * @summary The reviews that the two parties of a trip have written.
+     * @request GET:/trips/{id}/reviews
+     * @secure
+     */
+    listTripReviews: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageReview>>;
+  };
   auth: {
     /**
      * No description
@@ -2001,7 +2712,7 @@ export declare class Api<SecurityDataType extends unknown> {
      *
      * @tags bookings
      * @name BookLoad
-     * @summary Book now: takes containers at the posted price.
+     * @summary Book now: takes containers at the posted price, or at the rate of the caller's contract that fits the load.
      * @request POST:/loads/{id}/bookings
      * @secure
      */
@@ -2272,6 +2983,110 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageCity>>;
   };
+  brokers: {
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name ListClients
+     * @request GET:/clients
+     * @secure
+     */
+    listClients: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageBrokerClient>>;
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name CreateClient
+     * @request POST:/clients
+     * @secure
+     */
+    createClient: (
+      data: BrokerClientInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BrokerClient>>;
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name UpdateClient
+     * @request PUT:/clients/{id}
+     * @secure
+     */
+    updateClient: (
+      id: string,
+      data: BrokerClientInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BrokerClient>>;
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name RemoveClient
+     * @summary Removes a client who has no trucks attached. Past commissions keep the record.
+     * @request DELETE:/clients/{id}
+     * @secure
+     */
+    removeClient: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name ListCommissions
+     * @summary The broker's commissions on trips that are not cancelled, newest first.
+     * @request GET:/commissions
+     * @secure
+     */
+    listCommissions: (
+      query?: {
+        /** @format uuid */
+        clientId?: string;
+        /** @format uuid */
+        tripId?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCommission>>;
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name MarkCommissionReceived
+     * @summary Records that the client has paid the commission on a closed trip.
+     * @request POST:/trips/{id}/commission-receipt
+     * @secure
+     */
+    markCommissionReceived: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
   containers: {
     /**
      * No description
@@ -2509,6 +3324,95 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<Container>>;
   };
+  contracts: {
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name ListContracts
+     * @summary The contracts of the caller's org, newest first.
+     * @request GET:/contracts
+     * @secure
+     */
+    listContracts: (
+      query?: {
+        status?: ContractStatus;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageContract>>;
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name ProposeContract
+     * @summary Proposes a contract, which the other org accepts or declines.
+     * @request POST:/contracts
+     * @secure
+     */
+    proposeContract: (
+      data: ContractInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Contract>>;
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name GetContract
+     * @request GET:/contracts/{id}
+     * @secure
+     */
+    getContract: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Contract>>;
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name AcceptContract
+     * @request POST:/contracts/{id}/accept
+     * @secure
+     */
+    acceptContract: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Contract>>;
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name DeclineContract
+     * @request POST:/contracts/{id}/decline
+     * @secure
+     */
+    declineContract: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Contract>>;
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name EndContract
+     * @summary Ends an active contract, or withdraws the caller's proposal. Trips already booked keep their rate.
+     * @request POST:/contracts/{id}/end
+     * @secure
+     */
+    endContract: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Contract>>;
+  };
   drivers: {
     /**
      * No description
@@ -2573,6 +3477,244 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
+  };
+  fleets: {
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name ListFleetPosts
+     * @summary The trailers on offer, newest first.
+     * @request GET:/fleets
+     * @secure
+     */
+    listFleetPosts: (
+      query?: {
+        /** Where the trailer is. */
+        cityId?: CityId;
+        /**
+         * Widens `cityId` to the places within this distance.
+         * @format int32
+         */
+        radiusKm?: number;
+        /** Keeps the posts with a preferred lane that ends here, and those with no preference. */
+        destinationCityId?: CityId;
+        /** Length in feet: 20, 40 or 45. */
+        containerSize?: ContainerSize;
+        /** @format date */
+        availableBy?: string;
+        /** Keeps the posts that ask at most this, and those that name no rate. */
+        maxRatePerKm?: Paise;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageFleetPost>>;
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name CreateFleetPost
+     * @summary Offers a trailer, and alerts the shippers whose loads match it. A vehicle has one available post at a time.
+     * @request POST:/fleets
+     * @secure
+     */
+    createFleetPost: (
+      data: FleetPostInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<FleetPost>>;
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name GetFleetPost
+     * @request GET:/fleets/{id}
+     * @secure
+     */
+    getFleetPost: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<FleetPost>>;
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name WithdrawFleetPost
+     * @request POST:/fleets/{id}/withdraw
+     * @secure
+     */
+    withdrawFleetPost: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<FleetPost>>;
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name ListOwnFleetPosts
+     * @summary The posts of the caller's org that are not withdrawn, newest first.
+     * @request GET:/me/fleets
+     * @secure
+     */
+    listOwnFleetPosts: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageFleetPost>>;
+  };
+  matches: {
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListMatchingLoads
+     * @summary The ten best loads for one of the caller's fleet posts.
+     * @request GET:/fleets/{id}/matches
+     * @secure
+     */
+    listMatchingLoads: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageLoadMatch>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name GetLaneRate
+     * @request GET:/lane-rate
+     * @secure
+     */
+    getLaneRate: (
+      query: {
+        /** The id of a place from `GET /cities`. */
+        originCityId: CityId;
+        /** The id of a place from `GET /cities`. */
+        destinationCityId: CityId;
+        /** Length in feet: 20, 40 or 45. */
+        containerSize: ContainerSize;
+        containerType: ContainerType;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<LaneRate>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name InviteFleet
+     * @summary Invites the org of a fleet post to bid on or book the caller's load. An org is told once for each load.
+     * @request POST:/loads/{id}/invitations
+     * @secure
+     */
+    inviteFleet: (
+      id: string,
+      data: BidInvitationInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListMatchingFleets
+     * @summary The ten best trailers for a load. For its poster only, since the scores reveal bids.
+     * @request GET:/loads/{id}/matches
+     * @secure
+     */
+    listMatchingFleets: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageFleetMatch>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListReuseOptions
+     * @summary For the caller's import, the exports that could take its empty container; for an export, the imports that could supply one. They have the same line, size and type, within 100 km and before the empty is due back.
+     * @request GET:/loads/{id}/reuse-options
+     * @secure
+     */
+    listReuseOptions: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageReuseOption>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListOwnMatches
+     * @summary The loads near the caller's five newest fleet posts, each once with its best score.
+     * @request GET:/me/matches
+     * @secure
+     */
+    listOwnMatches: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageLoadMatch>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListSavedLanes
+     * @request GET:/saved-lanes
+     * @secure
+     */
+    listSavedLanes: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSavedLane>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name SaveLane
+     * @summary Saves a lane, up to 20, and returns all of the caller's.
+     * @request POST:/saved-lanes
+     * @secure
+     */
+    saveLane: (
+      data: SavedLaneInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSavedLane>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name RemoveSavedLane
+     * @request DELETE:/saved-lanes/{id}
+     * @secure
+     */
+    removeSavedLane: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListReturnLoads
+     * @summary For a trip under way, up to ten loads that start within 150 km of its destination in the three days from its arrival and fit its truck, by empty kilometres saved.
+     * @request GET:/trips/{id}/return-loads
+     * @secure
+     */
+    listReturnLoads: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageReturnLoad>>;
   };
   system: {
     /**
@@ -2962,6 +4104,11 @@ export declare class Api<SecurityDataType extends unknown> {
         originCityId?: CityId;
         /** The id of a place from `GET /cities`. */
         destinationCityId?: CityId;
+        /**
+         * Widens both cities to the places within this distance.
+         * @format int32
+         */
+        radiusKm?: number;
         /** Length in feet: 20, 40 or 45. */
         containerSize?: ContainerSize;
         /** @format date */
@@ -2990,6 +4137,7 @@ export declare class Api<SecurityDataType extends unknown> {
      *
      * @tags loads
      * @name CreateLoad
+     * @summary Posts a load. With `contractId` it is booked at once at the contract's rate, and is never listed.
      * @request POST:/loads
      * @secure
      */
@@ -3339,6 +4487,36 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       seq: number,
       data: Assignment,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordLegStep
+     * @summary Starts the current leg, or completes it with a hand-over to the next.
+     * @request POST:/trips/{id}/legs/{seq}/events
+     * @secure
+     */
+    recordLegStep: (
+      id: string,
+      seq: number,
+      data: LegStepInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name SetLegReference
+     * @summary Sets or clears the reference of a rail or sea leg.
+     * @request PUT:/trips/{id}/legs/{seq}/reference
+     * @secure
+     */
+    setLegReference: (
+      id: string,
+      seq: number,
+      data: LegReferenceInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Trip>>;
     /**

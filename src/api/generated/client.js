@@ -117,6 +117,147 @@ export class Api {
   constructor(http) {
     this.http = http;
   }
+  community = {
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ReportAbuse
+     * @summary Reports a profile or a load to the admins. Reporting it again replaces the reason.
+     * @request POST:/abuse-reports
+     * @secure
+     */
+    reportAbuse: (data, params = {}) =>
+      this.http.request({
+        path: `/abuse-reports`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListProfiles
+     * @summary The directory of orgs, longest-standing first.
+     * @request GET:/profiles
+     * @secure
+     */
+    listProfiles: (query, params = {}) =>
+      this.http.request({
+        path: `/profiles`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name GetProfile
+     * @request GET:/profiles/{id}
+     * @secure
+     */
+    getProfile: (id, params = {}) =>
+      this.http.request({
+        path: `/profiles/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name RecommendOrg
+     * @summary Recommends an org with which the caller's has a delivered trip.
+     * @request PUT:/profiles/{id}/recommendation
+     * @secure
+     */
+    recommendOrg: (id, params = {}) =>
+      this.http.request({
+        path: `/profiles/${id}/recommendation`,
+        method: "PUT",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name WithdrawRecommendation
+     * @request DELETE:/profiles/{id}/recommendation
+     * @secure
+     */
+    withdrawRecommendation: (id, params = {}) =>
+      this.http.request({
+        path: `/profiles/${id}/recommendation`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListProfileReviews
+     * @request GET:/profiles/{id}/reviews
+     * @secure
+     */
+    listProfileReviews: (id, query, params = {}) =>
+      this.http.request({
+        path: `/profiles/${id}/reviews`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name CreateReview
+     * @summary Reviews the other party of a delivered trip, once.
+     * @request POST:/reviews
+     * @secure
+     */
+    createReview: (data, params = {}) =>
+      this.http.request({
+        path: `/reviews`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags community
+     * @name ListTripReviews
+     * @summary The reviews that the two parties of a trip have written.
+     * @request GET:/trips/{id}/reviews
+     * @secure
+     */
+    listTripReviews: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/reviews`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   auth = {
     /**
      * No description
@@ -214,7 +355,7 @@ export class Api {
      *
      * @tags bookings
      * @name BookLoad
-     * @summary Book now: takes containers at the posted price.
+     * @summary Book now: takes containers at the posted price, or at the rate of the caller's contract that fits the load.
      * @request POST:/loads/{id}/bookings
      * @secure
      */
@@ -499,6 +640,113 @@ export class Api {
         ...params,
       }),
   };
+  brokers = {
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name ListClients
+     * @request GET:/clients
+     * @secure
+     */
+    listClients: (query, params = {}) =>
+      this.http.request({
+        path: `/clients`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name CreateClient
+     * @request POST:/clients
+     * @secure
+     */
+    createClient: (data, params = {}) =>
+      this.http.request({
+        path: `/clients`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name UpdateClient
+     * @request PUT:/clients/{id}
+     * @secure
+     */
+    updateClient: (id, data, params = {}) =>
+      this.http.request({
+        path: `/clients/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name RemoveClient
+     * @summary Removes a client who has no trucks attached. Past commissions keep the record.
+     * @request DELETE:/clients/{id}
+     * @secure
+     */
+    removeClient: (id, params = {}) =>
+      this.http.request({
+        path: `/clients/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name ListCommissions
+     * @summary The broker's commissions on trips that are not cancelled, newest first.
+     * @request GET:/commissions
+     * @secure
+     */
+    listCommissions: (query, params = {}) =>
+      this.http.request({
+        path: `/commissions`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags brokers
+     * @name MarkCommissionReceived
+     * @summary Records that the client has paid the commission on a closed trip.
+     * @request POST:/trips/{id}/commission-receipt
+     * @secure
+     */
+    markCommissionReceived: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/commission-receipt`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   containers = {
     /**
      * No description
@@ -730,6 +978,110 @@ export class Api {
         ...params,
       }),
   };
+  contracts = {
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name ListContracts
+     * @summary The contracts of the caller's org, newest first.
+     * @request GET:/contracts
+     * @secure
+     */
+    listContracts: (query, params = {}) =>
+      this.http.request({
+        path: `/contracts`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name ProposeContract
+     * @summary Proposes a contract, which the other org accepts or declines.
+     * @request POST:/contracts
+     * @secure
+     */
+    proposeContract: (data, params = {}) =>
+      this.http.request({
+        path: `/contracts`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name GetContract
+     * @request GET:/contracts/{id}
+     * @secure
+     */
+    getContract: (id, params = {}) =>
+      this.http.request({
+        path: `/contracts/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name AcceptContract
+     * @request POST:/contracts/{id}/accept
+     * @secure
+     */
+    acceptContract: (id, params = {}) =>
+      this.http.request({
+        path: `/contracts/${id}/accept`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name DeclineContract
+     * @request POST:/contracts/{id}/decline
+     * @secure
+     */
+    declineContract: (id, params = {}) =>
+      this.http.request({
+        path: `/contracts/${id}/decline`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags contracts
+     * @name EndContract
+     * @summary Ends an active contract, or withdraws the caller's proposal. Trips already booked keep their rate.
+     * @request POST:/contracts/{id}/end
+     * @secure
+     */
+    endContract: (id, params = {}) =>
+      this.http.request({
+        path: `/contracts/${id}/end`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   drivers = {
     /**
      * No description
@@ -799,6 +1151,269 @@ export class Api {
       this.http.request({
         path: `/drivers/${id}`,
         method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  fleets = {
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name ListFleetPosts
+     * @summary The trailers on offer, newest first.
+     * @request GET:/fleets
+     * @secure
+     */
+    listFleetPosts: (query, params = {}) =>
+      this.http.request({
+        path: `/fleets`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name CreateFleetPost
+     * @summary Offers a trailer, and alerts the shippers whose loads match it. A vehicle has one available post at a time.
+     * @request POST:/fleets
+     * @secure
+     */
+    createFleetPost: (data, params = {}) =>
+      this.http.request({
+        path: `/fleets`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name GetFleetPost
+     * @request GET:/fleets/{id}
+     * @secure
+     */
+    getFleetPost: (id, params = {}) =>
+      this.http.request({
+        path: `/fleets/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name WithdrawFleetPost
+     * @request POST:/fleets/{id}/withdraw
+     * @secure
+     */
+    withdrawFleetPost: (id, params = {}) =>
+      this.http.request({
+        path: `/fleets/${id}/withdraw`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags fleets
+     * @name ListOwnFleetPosts
+     * @summary The posts of the caller's org that are not withdrawn, newest first.
+     * @request GET:/me/fleets
+     * @secure
+     */
+    listOwnFleetPosts: (query, params = {}) =>
+      this.http.request({
+        path: `/me/fleets`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  matches = {
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListMatchingLoads
+     * @summary The ten best loads for one of the caller's fleet posts.
+     * @request GET:/fleets/{id}/matches
+     * @secure
+     */
+    listMatchingLoads: (id, params = {}) =>
+      this.http.request({
+        path: `/fleets/${id}/matches`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name GetLaneRate
+     * @request GET:/lane-rate
+     * @secure
+     */
+    getLaneRate: (query, params = {}) =>
+      this.http.request({
+        path: `/lane-rate`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name InviteFleet
+     * @summary Invites the org of a fleet post to bid on or book the caller's load. An org is told once for each load.
+     * @request POST:/loads/{id}/invitations
+     * @secure
+     */
+    inviteFleet: (id, data, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/invitations`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListMatchingFleets
+     * @summary The ten best trailers for a load. For its poster only, since the scores reveal bids.
+     * @request GET:/loads/{id}/matches
+     * @secure
+     */
+    listMatchingFleets: (id, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/matches`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListReuseOptions
+     * @summary For the caller's import, the exports that could take its empty container; for an export, the imports that could supply one. They have the same line, size and type, within 100 km and before the empty is due back.
+     * @request GET:/loads/{id}/reuse-options
+     * @secure
+     */
+    listReuseOptions: (id, params = {}) =>
+      this.http.request({
+        path: `/loads/${id}/reuse-options`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListOwnMatches
+     * @summary The loads near the caller's five newest fleet posts, each once with its best score.
+     * @request GET:/me/matches
+     * @secure
+     */
+    listOwnMatches: (params = {}) =>
+      this.http.request({
+        path: `/me/matches`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListSavedLanes
+     * @request GET:/saved-lanes
+     * @secure
+     */
+    listSavedLanes: (params = {}) =>
+      this.http.request({
+        path: `/saved-lanes`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name SaveLane
+     * @summary Saves a lane, up to 20, and returns all of the caller's.
+     * @request POST:/saved-lanes
+     * @secure
+     */
+    saveLane: (data, params = {}) =>
+      this.http.request({
+        path: `/saved-lanes`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name RemoveSavedLane
+     * @request DELETE:/saved-lanes/{id}
+     * @secure
+     */
+    removeSavedLane: (id, params = {}) =>
+      this.http.request({
+        path: `/saved-lanes/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags matches
+     * @name ListReturnLoads
+     * @summary For a trip under way, up to ten loads that start within 150 km of its destination in the three days from its arrival and fit its truck, by empty kilometres saved.
+     * @request GET:/trips/{id}/return-loads
+     * @secure
+     */
+    listReturnLoads: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/return-loads`,
+        method: "GET",
         secure: true,
         format: "json",
         ...params,
@@ -1299,6 +1914,7 @@ export class Api {
      *
      * @tags loads
      * @name CreateLoad
+     * @summary Posts a load. With `contractId` it is booked at once at the contract's rate, and is never listed.
      * @request POST:/loads
      * @secure
      */
@@ -1722,6 +2338,44 @@ export class Api {
     assignLeg: (id, seq, data, params = {}) =>
       this.http.request({
         path: `/trips/${id}/legs/${seq}/assignment`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name RecordLegStep
+     * @summary Starts the current leg, or completes it with a hand-over to the next.
+     * @request POST:/trips/{id}/legs/{seq}/events
+     * @secure
+     */
+    recordLegStep: (id, seq, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/legs/${seq}/events`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name SetLegReference
+     * @summary Sets or clears the reference of a rail or sea leg.
+     * @request PUT:/trips/{id}/legs/{seq}/reference
+     * @secure
+     */
+    setLegReference: (id, seq, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/legs/${seq}/reference`,
         method: "PUT",
         body: data,
         secure: true,

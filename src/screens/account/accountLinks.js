@@ -4,6 +4,8 @@ import { canCarryLoads, canPostLoads } from '../../lib/roles';
 export const ACCOUNT_LINKS = [
   { route: 'ProfileSetup', icon: 'briefcase-outline', isShown: (user) => !user.org },
   { route: 'Fleet', icon: 'bus-outline', isShown: canCarryLoads },
+  { route: 'FleetPosts', icon: 'megaphone-outline', isShown: canCarryLoads },
+  { route: 'Profile', icon: 'star-outline', isShown: (user) => Boolean(user.org) },
   {
     route: 'PayoutAccount',
     icon: 'business-outline',

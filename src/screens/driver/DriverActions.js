@@ -6,6 +6,7 @@ import { ReasonSheet } from '../../components/ReasonSheet';
 import { showError, showSuccess } from '../../components/feedback';
 import { ListRow, RowGroup } from '../../components/rows';
 import { recordExpense, recordReport } from '../../hooks/driving';
+import { getNextLegStep } from '../../lib/legs';
 import { callNumber } from '../../lib/links';
 import { describeDocuments, isActive } from '../../lib/trips';
 
@@ -18,7 +19,8 @@ export function DriverActions({ trip }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const canReportArrival =
-    trip.status === 'in_transit' && !trip.events.some((event) => event.kind === 'reached_destination');
+    getNextLegStep(trip) === 'delivered' &&
+    !trip.events.some((event) => event.kind === 'reached_destination');
   const expenseTotal = trip.expenses.reduce((sum, expense) => sum + expense.amount, 0);
   const reportArrival = () =>
     recordReport(trip, 'reached_destination').then(

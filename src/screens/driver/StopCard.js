@@ -6,8 +6,9 @@ import { ContainerLabel, PlateLabel } from '../../components/labels';
 import { Card, Column, Divider, Row } from '../../components/layout';
 import { formatDay } from '../../lib/dates';
 import { formatDistance, formatEquipment, getCityName } from '../../lib/labels';
+import { findNextStop } from '../../lib/legs';
 import { callNumber, openDirections } from '../../lib/links';
-import { hasReached } from '../../lib/trips';
+import { useUser } from '../../session/sessionStore';
 
 /**
  * Where the driver goes next: the pickup until the container is loaded, then the delivery.
@@ -15,13 +16,13 @@ import { hasReached } from '../../lib/trips';
  */
 export function StopCard({ trip }) {
   const { t } = useTranslation();
-  const isLoaded = hasReached(trip, 'loaded');
-  const [stop, city] = isLoaded ? [trip.delivery, trip.destination] : [trip.pickup, trip.origin];
+  const { isLoaded, stop, city } = findNextStop(trip, useUser().id);
   const phone = stop.contactPhone ?? trip.shipperPhone;
   const details = [
     stop.address && getCityName(city),
     stop.contactName,
-    isLoaded ? formatDistance(trip.remainingKm ?? trip.distanceKm) : formatDay(trip.pickupDate),
+    stop === trip.delivery && formatDistance(trip.remainingKm ?? trip.distanceKm),
+    stop === trip.pickup && formatDay(trip.pickupDate),
   ];
   return (
     <Card>

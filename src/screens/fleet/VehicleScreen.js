@@ -7,9 +7,11 @@ import { ChoiceField, SelectField } from '../../components/form/choiceFields';
 import { IdentifierField, NumberField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { QueryView } from '../../components/states';
+import { useIsBroker } from '../../hooks/brokers';
 import { useDrivers, useRemoveVehicle, useSaveVehicle, useVehicles } from '../../hooks/fleet';
 import { formatPhone, formatPlate } from '../../lib/identifiers';
 import { parseDecimal } from '../../lib/money';
+import { ClientField } from '../brokers/BrokerageFields';
 import { RemoveButton } from './RemoveButton';
 
 const KINDS = ['trailer_20', 'trailer_40', 'multi_axle'];
@@ -18,6 +20,7 @@ const KINDS = ['trailer_20', 'trailer_40', 'multi_axle'];
 function VehicleForm({ vehicle, navigation }) {
   const { t } = useTranslation();
   const drivers = useDrivers().data ?? [];
+  const isBroker = useIsBroker();
   const saveVehicle = useSaveVehicle(vehicle?.id);
   const form = useApiForm({
     defaultValues: {
@@ -25,6 +28,7 @@ function VehicleForm({ vehicle, navigation }) {
       kind: vehicle?.kind ?? 'trailer_40',
       capacityT: String(vehicle?.capacityT ?? ''),
       driverId: vehicle?.driverId ?? null,
+      clientId: vehicle?.clientId ?? null,
     },
     onSubmit: (values) => saveVehicle.mutateAsync({ ...values, capacityT: parseDecimal(values.capacityT) }),
     onSuccess(saved) {
@@ -47,6 +51,7 @@ function VehicleForm({ vehicle, navigation }) {
         options={KINDS.map((value) => ({ value, label: t(`vehicleKind.${value}`) }))}
       />
       <NumberField form={form} name="capacityT" label={t('fleet.capacity')} suffix={t('units.tonnesLong')} />
+      {isBroker && <ClientField form={form} name="clientId" label={t('clients.truckOwner')} />}
       <SelectField
         form={form}
         name="driverId"

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FigureTile } from '../../components/figures';
 import { Row } from '../../components/layout';
+import { useOwnMatches } from '../../hooks/matches';
 import { formatMoney } from '../../lib/money';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
 
 /** @param {import('../../api/generated/client').Home} home */
-function buildTiles(t, { counts, wallet }) {
+function buildTiles(t, { counts, wallet }, matchCount) {
   return {
     trips: {
       label: t('home.activeTrips'),
@@ -64,6 +65,11 @@ function buildTiles(t, { counts, wallet }) {
       value: counts.freeVehicleCount,
       note: t('home.ofFleet', { count: counts.vehicleCount }),
       route: ['Fleet'],
+      ...(matchCount > 0 && {
+        note: t('matches.loadCount', { count: matchCount }),
+        noteColor: 'success',
+        route: ['FleetPosts'],
+      }),
     },
   };
 }
@@ -88,8 +94,9 @@ function listTileRows(user) {
 
 export function HomeFigures({ home, navigation }) {
   const { t } = useTranslation();
-  const tiles = buildTiles(t, home);
-  return listTileRows(useUser()).map((names) => (
+  const user = useUser();
+  const tiles = buildTiles(t, home, useOwnMatches({ enabled: canCarryLoads(user) }).items.length);
+  return listTileRows(user).map((names) => (
     <Row key={names[0]} gap="md" align="stretch">
       {names.map((name) => (
         <FigureTile key={name} {...tiles[name]} onPress={() => navigation.navigate(...tiles[name].route)} />

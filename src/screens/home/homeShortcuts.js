@@ -1,7 +1,11 @@
-import { canCarryLoads, canPostLoads } from '../../lib/roles';
+import { canCarryLoads, canPostLoads, hasAnyRole } from '../../lib/roles';
 
 /** The shortcuts on Home, most important first. */
 export const HOME_SHORTCUTS = [
   { route: 'PostLoad', icon: 'add', isShown: canPostLoads },
+  { route: 'PostFleet', icon: 'add-circle-outline', isShown: canCarryLoads },
   { route: 'Fleet', icon: 'bus-outline', isShown: canCarryLoads },
+  { route: 'Contracts', icon: 'document-text-outline', isShown: () => true },
+  { route: 'Clients', icon: 'people-outline', isShown: (user) => hasAnyRole(user, 'broker') },
+  { route: 'Directory', icon: 'search-outline', isShown: () => true },
 ];

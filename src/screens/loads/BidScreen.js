@@ -12,6 +12,8 @@ import { Card } from '../../components/layout';
 import { QueryView } from '../../components/states';
 import { useLoadBids, usePlaceBid } from '../../hooks/bids';
 import { formatAmount, parseAmount } from '../../lib/money';
+import { toBrokerageInput } from '../brokers/BrokerageFields';
+import { LaneRateCard } from './LaneRateCard';
 import { buildOfferValues, OfferFields, WithOfferData } from './OfferFields';
 
 const VALIDITY_HOURS = [3, 12, 24, 48];
@@ -34,6 +36,7 @@ function BidForm({ load, vehicles, activeBid, navigation }) {
       const validUntil = firstAttemptAt.current.add(validityHours, 'hour').toISOString();
       return placeBid.mutateAsync({
         ...offer,
+        brokerage: toBrokerageInput(offer.brokerage),
         amount: parseAmount(amount),
         validUntil,
         expectedVersion: load.version,
@@ -61,6 +64,7 @@ function BidForm({ load, vehicles, activeBid, navigation }) {
         isPositive
         selectTextOnFocus
       />
+      <LaneRateCard load={load} amount={parseAmount(form.watch('amount'))} />
       <OfferFields form={form} load={load} vehicles={vehicles} />
       <ChoiceField form={form} name="validityHours" label={t('bids.validity')} options={validityOptions} />
     </FormBody>

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Avatar, OrgLabel } from '../../components/OrgLabel';
 import { Body, Footer } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
 import { Card, Row } from '../../components/layout';
 import { Section } from '../../components/rows';
 import { useLoadBids, useWithdrawBid } from '../../hooks/bids';
-import { isListed } from '../../lib/loads';
+import { getBookNowPrice, isListed } from '../../lib/loads';
 import { canCarryLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
+import { OrgLink } from '../matches/matchParts';
 import { BidCard } from './BidCard';
 import { LoadCharges, LoadHeader, LoadTrips } from './loadParts';
 
@@ -46,12 +46,12 @@ export function BidderView({ load, navigation }) {
       <Body onRefresh={bids.refetch}>
         <LoadHeader load={load} />
         <Card>
-          <Row gap="md">
-            <Avatar name={load.poster.name} />
-            <OrgLabel org={load.poster} isProminent />
-          </Row>
+          <OrgLink org={load.poster} />
         </Card>
-        {canOffer && !load.broadcast && <Notice message={t('loads.fixedPrice')} />}
+        {canOffer && load.viewerContract && (
+          <Notice message={t('contracts.setsPrice', { amount: getBookNowPrice(load) })} />
+        )}
+        {canOffer && !load.broadcast && !load.viewerContract && <Notice message={t('loads.fixedPrice')} />}
         {ownBid && <OwnBid bid={ownBid} load={load} />}
         <LoadTrips load={load} />
         <Section title={t('loads.view.charges')}>
@@ -61,7 +61,7 @@ export function BidderView({ load, navigation }) {
       {canOffer && (
         <Footer>
           <Row align="stretch">
-            {load.broadcast && (
+            {load.broadcast && !load.viewerContract && (
               <Button
                 flex={2}
                 variant="secondary"
@@ -71,7 +71,7 @@ export function BidderView({ load, navigation }) {
             )}
             <Button
               flex={3}
-              label={t('booking.bookNow', { amount: load.targetPrice })}
+              label={t('booking.bookNow', { amount: getBookNowPrice(load) })}
               onPress={() => navigation.navigate('BookNow', { loadId: load.id })}
             />
           </Row>

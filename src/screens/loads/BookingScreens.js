@@ -12,7 +12,9 @@ import { useAcceptBid, useLoadBids } from '../../hooks/bids';
 import { useBookNow, useLoad } from '../../hooks/loads';
 import { formatDay } from '../../lib/dates';
 import { formatEquipment, formatLane } from '../../lib/labels';
+import { getBookNowPrice } from '../../lib/loads';
 import { applyPercent, formatMoney } from '../../lib/money';
+import { toBrokerageInput } from '../brokers/BrokerageFields';
 import { buildOfferValues, OfferFields, WithOfferData } from './OfferFields';
 
 /** A form whose success opens the booked trip, or the load when there are several. */
@@ -127,15 +129,22 @@ export function AcceptBidScreen({ navigation, route }) {
 function BookNowForm({ load, vehicles, navigation }) {
   const { t } = useTranslation();
   const bookNow = useBookNow(load.id);
+  const price = getBookNowPrice(load);
   const form = useBookingForm({
     load,
     defaultValues: buildOfferValues(load, vehicles),
-    onSubmit: (values) => bookNow.mutateAsync({ ...values, expectedVersion: load.version }),
+    onSubmit: (values) =>
+      bookNow.mutateAsync({
+        ...values,
+        brokerage: toBrokerageInput(values.brokerage),
+        expectedVersion: load.version,
+        expectedPrice: price,
+      }),
     navigation,
   });
   return (
     <FormBody form={form} submitLabel={t('booking.confirm')}>
-      <BookingTerms load={load} price={load.targetPrice} count={form.watch('containerCount')}>
+      <BookingTerms load={load} price={price} count={form.watch('containerCount')}>
         <OfferFields form={form} load={load} vehicles={vehicles} />
       </BookingTerms>
     </FormBody>

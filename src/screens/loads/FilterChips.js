@@ -12,6 +12,8 @@ import { formatDay, toIndiaDate } from '../../lib/dates';
 import { CONTAINER_SIZES } from '../../lib/loads';
 import { formatMoney, parseAmount } from '../../lib/money';
 
+const RADII_KM = [50, 100, 200];
+
 function SizeFilter({ onApply }) {
   const { t } = useTranslation();
   const options = CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }));
@@ -67,6 +69,43 @@ function PriceFilter({ onApply }) {
   );
 }
 
+function RadiusFilter({ onApply }) {
+  const { t } = useTranslation();
+  const options = RADII_KM.map((distance) => ({ value: distance, label: t('market.within', { distance }) }));
+  return <OptionList options={options} onChange={(radiusKm) => onApply({ radiusKm })} />;
+}
+
+function AvailabilityFilter({ onApply }) {
+  const { t } = useTranslation();
+  const form = useApiForm({ defaultValues: { availableBy: toIndiaDate() }, onSubmit: onApply });
+  return (
+    <>
+      <DateField form={form} name="availableBy" label={t('market.freeBy')} minDate={toIndiaDate()} />
+      <SubmitButton form={form} label={t('market.applyFilter')} />
+    </>
+  );
+}
+
+function RateFilter({ onApply }) {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    defaultValues: { rate: '' },
+    onSubmit: ({ rate }) => onApply({ maxRatePerKm: parseAmount(rate) }),
+  });
+  return (
+    <>
+      <AmountField
+        form={form}
+        name="rate"
+        label={t('market.maxPrice')}
+        suffix={t('fleetPosts.perKm')}
+        isPositive
+      />
+      <SubmitButton form={form} label={t('market.applyFilter')} />
+    </>
+  );
+}
+
 function describePriceRange(t, { minPrice, maxPrice }) {
   if (minPrice && maxPrice) return `${formatMoney(minPrice)} – ${formatMoney(maxPrice)}`;
   if (minPrice) return t('market.priceFrom', { amount: minPrice });
@@ -87,10 +126,25 @@ const FILTERS = {
       pickupFrom && [...new Set([pickupFrom, pickupTo])].map(formatDay).join(' – '),
   },
   price: { Editor: PriceFilter, keys: ['minPrice', 'maxPrice'], describe: describePriceRange },
+  radius: {
+    Editor: RadiusFilter,
+    keys: ['radiusKm'],
+    describe: (t, { radiusKm }) => radiusKm && t('market.within', { distance: radiusKm }),
+  },
+  availability: {
+    Editor: AvailabilityFilter,
+    keys: ['availableBy'],
+    describe: (_, { availableBy }) => availableBy && formatDay(availableBy),
+  },
+  rate: {
+    Editor: RateFilter,
+    keys: ['maxRatePerKm'],
+    describe: (t, { maxRatePerKm }) => describePriceRange(t, { maxPrice: maxRatePerKm }),
+  },
 };
 
 /** A chip a filter: pressing one opens its sheet, or clears it if it is set. `children` are further chips. */
-export function FilterChips({ filter, names = Object.keys(FILTERS), onChange, children }) {
+export function FilterChips({ filter, names, onChange, children }) {
   const { t } = useTranslation();
   const [openName, setOpenName] = useState(null);
   const Editor = FILTERS[openName]?.Editor;

@@ -10,6 +10,7 @@ import { formatDay } from '../../lib/dates';
 import { isListed } from '../../lib/loads';
 import { canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
+import { ReportButton } from '../community/communityParts';
 import { BidderView } from './BidderView';
 import { PosterView } from './PosterView';
 
@@ -71,9 +72,17 @@ export function LoadScreen({ navigation, route }) {
     <Screen
       title={t('loads.title', { reference: load?.reference ?? '' })}
       subtitle={load && t('trips.pickupOn', { day: formatDay(load.pickupDate) })}
-      actions={isPoster && <PosterMenu load={load} navigation={navigation} />}
+      actions={
+        isPoster ? (
+          <PosterMenu load={load} navigation={navigation} />
+        ) : (
+          load && <ReportButton loadId={load.id} />
+        )
+      }
     >
-      <QueryView query={query}>{() => <View load={load} navigation={navigation} />}</QueryView>
+      <QueryView query={query}>
+        {() => <View load={load} chosenView={route.params.view} navigation={navigation} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,14 +4,15 @@ import { TabScreen, Toolbar } from '../../components/Screen';
 import { Segments } from '../../components/choices';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
+import { MarketplaceFleets } from '../matches/FleetPostLists';
 import { MarketplaceLoads } from './MarketplaceLoads';
 import { PlacedBids, PostedLoads } from './ownLists';
 
-const VIEWS = { loads: MarketplaceLoads, posted: PostedLoads, bids: PlacedBids };
+const VIEWS = { loads: MarketplaceLoads, fleets: MarketplaceFleets, posted: PostedLoads, bids: PlacedBids };
 
 function listViewNames(user) {
-  if (!canCarryLoads(user)) return ['posted', 'loads'];
-  return canPostLoads(user) ? ['loads', 'posted', 'bids'] : ['loads', 'bids'];
+  if (!canCarryLoads(user)) return ['posted', 'fleets', 'loads'];
+  return canPostLoads(user) ? ['loads', 'fleets', 'posted', 'bids'] : ['loads', 'fleets', 'bids'];
 }
 
 export function MarketScreen({ navigation, route }) {
@@ -20,18 +21,17 @@ export function MarketScreen({ navigation, route }) {
   const viewNames = listViewNames(user);
   const viewName = viewNames.includes(route.params?.view) ? route.params.view : viewNames[0];
   const View = VIEWS[viewName];
+  const postsTrailer = canCarryLoads(user) && (viewName === 'fleets' || !canPostLoads(user));
   return (
     <TabScreen
       eyebrow={t('market.eyebrow')}
       title={t(`market.title.${viewName}`)}
       actions={
-        canPostLoads(user) && (
-          <IconButton
-            icon="add"
-            label={t('postLoad.title')}
-            onPress={() => navigation.navigate('PostLoad')}
-          />
-        )
+        <IconButton
+          icon="add"
+          label={t(postsTrailer ? 'fleetPosts.postTitle' : 'postLoad.title')}
+          onPress={() => navigation.navigate(postsTrailer ? 'PostFleet' : 'PostLoad')}
+        />
       }
     >
       <Toolbar>

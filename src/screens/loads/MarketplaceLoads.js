@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { LoadCard } from '../../components/LoadCard';
 import { PagedList } from '../../components/PagedList';
 import { Toolbar } from '../../components/Screen';
+import { Chip } from '../../components/choices';
 import { useMarketplace } from '../../hooks/loads';
+import { useOwnMatches } from '../../hooks/matches';
+import { canCarryLoads } from '../../lib/roles';
+import { useUser } from '../../session/sessionStore';
+import { MatchTag } from '../matches/matchParts';
 import { FilterChips } from './FilterChips';
 import { LaneFilter } from './LaneFilter';
 
-export function MarketplaceLoads() {
+export function MarketplaceLoads({ navigation }) {
   const { t } = useTranslation();
+  const isCarrier = canCarryLoads(useUser());
+  const matches = useOwnMatches({ enabled: isCarrier }).items;
   const [filter, setFilter] = useState({});
   const { origin, destination, ...rest } = filter;
   const loads = useMarketplace({ ...rest, originCityId: origin?.id, destinationCityId: destination?.id });
@@ -20,17 +27,33 @@ export function MarketplaceLoads() {
         action: { label: t('market.clearFilters'), variant: 'secondary', onPress: () => setFilter({}) },
       }
     : { title: t('market.emptyTitle'), message: t('market.emptyMessage') };
+  function renderLoad(load) {
+    const match = matches.find(({ id }) => id === load.id);
+    return <LoadCard load={load} trailing={match && <MatchTag score={match.score} />} />;
+  }
+
   return (
     <>
       <Toolbar>
         <LaneFilter origin={origin} destination={destination} onChange={changeFilter} />
-        <FilterChips filter={filter} onChange={changeFilter} />
+        <FilterChips
+          filter={filter}
+          names={[(origin || destination) && 'radius', 'size', 'date', 'price'].filter(Boolean)}
+          onChange={changeFilter}
+        >
+          {isCarrier && (
+            <Chip label={t('returnLoads.title')} onPress={() => navigation.navigate('ReturnLoads')} />
+          )}
+          {isCarrier && (
+            <Chip
+              label={t('savedLanes.title')}
+              icon="notifications-outline"
+              onPress={() => navigation.navigate('SavedLanes')}
+            />
+          )}
+        </FilterChips>
       </Toolbar>
-      <PagedList
-        query={loads}
-        renderItem={(load) => <LoadCard load={load} />}
-        empty={{ icon: 'storefront-outline', ...empty }}
-      />
+      <PagedList query={loads} renderItem={renderLoad} empty={{ icon: 'storefront-outline', ...empty }} />
     </>
   );
 }

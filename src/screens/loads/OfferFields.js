@@ -4,6 +4,7 @@ import { StepperField } from '../../components/form/choiceFields';
 import { QueryView } from '../../components/states';
 import { useLoad } from '../../hooks/loads';
 import { countRemaining, suggestVehicle } from '../../lib/loads';
+import { BrokerageFields, toBrokerageValues } from '../brokers/BrokerageFields';
 
 const startsByRoad = (load) => load.legs[0].mode === 'road';
 
@@ -21,19 +22,25 @@ export function WithOfferData({ loadId, children }) {
 }
 
 export function buildOfferValues(load, vehicles) {
+  const vehicle = startsByRoad(load) ? suggestVehicle(vehicles, load) : null;
   return {
-    vehicleId: startsByRoad(load) ? (suggestVehicle(vehicles, load)?.id ?? null) : null,
+    vehicleId: vehicle?.id ?? null,
+    brokerage: toBrokerageValues(load.brokerage ?? vehicle),
     containerCount: countRemaining(load),
   };
 }
 
-/** The truck for the first container, and how many containers the offer covers. */
+/** The truck for the first container, how many containers the offer covers, and a broker's client. */
 export function OfferFields({ form, load, vehicles }) {
   const { t } = useTranslation();
   const remainingCount = countRemaining(load);
+  const selectOwner = (vehicleId) =>
+    form.setValue('brokerage.clientId', vehicles.find(({ id }) => id === vehicleId).clientId ?? null);
   return (
     <>
-      {startsByRoad(load) && <VehicleField form={form} vehicles={vehicles} cargo={load} />}
+      {startsByRoad(load) && (
+        <VehicleField form={form} vehicles={vehicles} cargo={load} onSelect={selectOwner} />
+      )}
       {(remainingCount > 1 || form.watch('containerCount') > 1) && (
         <StepperField
           form={form}
@@ -44,6 +51,7 @@ export function OfferFields({ form, load, vehicles }) {
           max={remainingCount}
         />
       )}
+      <BrokerageFields form={form} />
     </>
   );
 }

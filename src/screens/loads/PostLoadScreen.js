@@ -4,16 +4,21 @@ import { Screen } from '../../components/Screen';
 import { showSuccess } from '../../components/feedback';
 import { DateField } from '../../components/form/DateField';
 import { FormBody } from '../../components/form/FormBody';
-import { ChoiceField, SelectField, StepperField, SwitchField } from '../../components/form/choiceFields';
-import { AmountField, NumberField, TextField } from '../../components/form/textFields';
+import { ChoiceField, SelectField, StepperField } from '../../components/form/choiceFields';
+import { NumberField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { Row } from '../../components/layout';
 import { QueryView } from '../../components/states';
+import { useActiveContracts, useContract } from '../../hooks/contracts';
 import { useLoad, useSaveLoad } from '../../hooks/loads';
 import { toIndiaDate } from '../../lib/dates';
 import { CONTAINER_SIZES, CONTAINER_TYPES } from '../../lib/loads';
+import { useUser } from '../../session/sessionStore';
+import { BrokerageFields } from '../brokers/BrokerageFields';
 import { LaneField } from './LaneField';
+import { ModeFields } from './LegEditor';
 import { LoadDetailFields } from './LoadDetailFields';
+import { listFittingContracts, PriceFields } from './PriceFields';
 import { toFormValues, toLoadInput } from './loadFormValues';
 
 const MAX_CONTAINER_COUNT = 100;
@@ -21,22 +26,32 @@ const MAX_CONTAINER_COUNT = 100;
 function LoadForm({ defaultValues, editedId, navigation }) {
   const { t } = useTranslation();
   const saveLoad = useSaveLoad(editedId);
+  const { orgId } = useUser();
+  const activeContracts = useActiveContracts().data ?? [];
+  const listContracts = (values) => (editedId ? [] : listFittingContracts(activeContracts, orgId, values));
+  const findContract = (values) => listContracts(values).find(({ id }) => id === values.contractId);
   const form = useApiForm({
     defaultValues,
-    fieldNames: { originCityId: 'origin', destinationCityId: 'destination' },
-    onSubmit: (values) => saveLoad.mutateAsync(toLoadInput(values)),
-    onSuccess({ id, reference }) {
-      showSuccess(t(editedId ? 'postLoad.updated' : 'postLoad.posted', { reference }));
+    fieldNames: { originCityId: 'origin', destinationCityId: 'destination', contractId: 'origin' },
+    onSubmit: (values) => saveLoad.mutateAsync(toLoadInput(values, findContract(values))),
+    onSuccess({ id, reference, contractId }) {
+      const postedKey = contractId ? 'contracts.booked' : 'postLoad.posted';
+      showSuccess(t(editedId ? 'postLoad.updated' : postedKey, { reference }));
       if (editedId) navigation.goBack();
       else navigation.replace('Load', { loadId: id });
     },
   });
   const sizeOptions = CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }));
   const typeOptions = CONTAINER_TYPES.map((value) => ({ value, label: t(`containerType.${value}`) }));
+  const contract = findContract(form.watch());
+  const submitLabel = contract
+    ? t('contracts.bookAt', { amount: contract.ratePerContainer })
+    : t(editedId ? 'common.saveChanges' : 'postLoad.submit');
   return (
-    <FormBody form={form} submitLabel={t(editedId ? 'common.saveChanges' : 'postLoad.submit')}>
+    <FormBody form={form} submitLabel={submitLabel}>
       {editedId && <Notice message={t('postLoad.editNote')} />}
       <LaneField form={form} />
+      <ModeFields form={form} />
       <Row gap="md" align="flex-start">
         <ChoiceField
           form={form}
@@ -81,35 +96,37 @@ function LoadForm({ defaultValues, editedId, navigation }) {
           isFlexible
         />
       </Row>
-      <AmountField form={form} name="targetPrice" label={t('loads.targetPrice')} isPositive />
-      <SwitchField
-        form={form}
-        name="broadcast"
-        label={t('postLoad.broadcast')}
-        hint={t('postLoad.broadcastHint')}
-      />
+      <PriceFields form={form} contracts={listContracts(form.watch())} contract={contract} />
+      <BrokerageFields form={form} />
       <LoadDetailFields form={form} />
     </FormBody>
   );
 }
 
-/** Posts a new load, edits `loadId`, or posts a copy of `repostId`. */
+/** @param {import('../../api/generated/client').Contract} contract */
+function toContractValues({ id, origin, destination, containerSize, validFrom, validTo }) {
+  const [, pickupDate] = [validFrom, toIndiaDate(new Date(), 1), validTo].sort();
+  return toFormValues({ contractId: id, origin, destination, containerSize, pickupDate });
+}
+
+/** Posts a new load, edits `loadId`, posts a copy of `repostId`, or books under `contractId`. */
 export function PostLoadScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { loadId, repostId } = route.params ?? {};
+  const { loadId, repostId, contractId } = route.params ?? {};
+  const contract = useContract(contractId, { enabled: Boolean(contractId) });
   const sourceId = loadId ?? repostId;
-  const source = useLoad(sourceId, { enabled: Boolean(sourceId) });
-  const renderForm = (load) => (
+  const load = useLoad(sourceId, { enabled: Boolean(sourceId) });
+  const renderForm = (source) => (
     <LoadForm
-      defaultValues={toFormValues(load, { isRepost: !loadId })}
+      defaultValues={contractId ? toContractValues(source) : toFormValues(source, { isRepost: !loadId })}
       editedId={loadId}
       navigation={navigation}
     />
   );
   return (
     <Screen title={t(loadId ? 'postLoad.editTitle' : 'postLoad.title')}>
-      {sourceId ? (
-        <QueryView query={source} isFreshRequired>
+      {sourceId || contractId ? (
+        <QueryView query={contractId ? contract : load} isFreshRequired>
           {renderForm}
         </QueryView>
       ) : (

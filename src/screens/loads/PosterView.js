@@ -5,7 +5,9 @@ import { Body, Footer } from '../../components/Screen';
 import { Segments } from '../../components/choices';
 import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { useLoadBids } from '../../hooks/bids';
+import { useMatchingFleets } from '../../hooks/matches';
 import { isListed } from '../../lib/loads';
+import { LoadMatches, ReuseOptions } from '../matches/LoadMatches';
 import { BidCard } from './BidCard';
 import { LoadCharges, LoadHeader, LoadTrips } from './loadParts';
 
@@ -38,30 +40,38 @@ function BidList({ load, bids, selectedBid, onSelect }) {
 }
 
 /** @param {{ load: import('../../api/generated/client').Load }} props */
-export function PosterView({ load, navigation }) {
+export function PosterView({ load, chosenView, navigation }) {
   const { t } = useTranslation();
   const bids = useLoadBids(load.id);
-  const [chosenView, setChosenView] = useState(null);
+  const matches = useMatchingFleets(load.id);
   const [selectedBidId, setSelectedBidId] = useState(null);
-  const view = chosenView ?? (load.status === 'booked' ? 'trips' : 'bids');
   const activeBids = bids.data?.filter((bid) => bid.status === 'active') ?? [];
   const selectedBid = activeBids.find((bid) => bid.id === selectedBidId) ?? activeBids[0];
 
   const views = [
     { value: 'bids', label: t('loads.view.bids', { number: activeBids.length }) },
+    isListed(load) &&
+      load.legs[0].mode === 'road' && {
+        value: 'matches',
+        label: t('matches.tab', { number: matches.items.length }),
+      },
     load.bookedCount > 0 && { value: 'trips', label: t('loads.view.trips', { number: load.bookedCount }) },
     { value: 'charges', label: t('loads.view.charges') },
-  ];
+  ].filter(Boolean);
+  const defaultView = load.status === 'booked' ? 'trips' : 'bids';
+  const view = views.some(({ value }) => value === chosenView) ? chosenView : defaultView;
   return (
     <>
-      <Body onRefresh={bids.refetch}>
+      <Body onRefresh={() => Promise.all([bids.refetch(), matches.refetch()])}>
         <LoadHeader load={load} />
-        <Segments options={views.filter(Boolean)} value={view} onChange={setChosenView} />
+        <Segments options={views} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+        {view === 'matches' && <LoadMatches load={load} query={matches} />}
         {view === 'bids' && (
           <BidList load={load} bids={bids} selectedBid={selectedBid} onSelect={setSelectedBidId} />
         )}
         {view === 'trips' && <LoadTrips load={load} />}
         {view === 'charges' && <LoadCharges load={load} />}
+        <ReuseOptions load={load} />
       </Body>
       {view === 'bids' && selectedBid && (
         <Footer>

@@ -1,8 +1,19 @@
 import { omitBlank } from '../../components/form/useApiForm';
 import { toIndiaDate } from '../../lib/dates';
 import { formatAmount, parseAmount, parseDecimal } from '../../lib/money';
+import { toBrokerageInput, toBrokerageValues } from '../brokers/BrokerageFields';
 
 const DEFAULT_ADVANCE_PERCENT = 70;
+const DEFAULT_LEGS = ['road', 'rail', 'road'].map((mode) => ({ mode, to: null }));
+
+function toLegsInput(legs, origin, destination) {
+  const cities = [origin, ...legs.slice(0, -1).map((leg) => leg.to), destination];
+  return legs.map(({ mode }, index) => ({
+    mode,
+    fromCityId: cities[index].id,
+    toCityId: cities[index + 1].id,
+  }));
+}
 
 const toStopValues = (stop) => ({
   address: stop?.address ?? '',
@@ -22,7 +33,10 @@ export function toFormValues(load = {}, { isRepost } = {}) {
   return {
     origin: load.origin ?? null,
     destination: load.destination ?? null,
-    mode: load.mode ?? 'road',
+    mode: load.legs?.length > 1 ? 'multimodal' : (load.mode ?? 'road'),
+    legs: load.legs?.length > 1 ? load.legs.map(({ mode, to }) => ({ mode, to })) : DEFAULT_LEGS,
+    contractId: load.contractId ?? null,
+    brokerage: toBrokerageValues(load.brokerage),
     containerSize: load.containerSize ?? 40,
     containerType: load.containerType ?? 'dry',
     isHighCube: load.isHighCube ?? false,
@@ -44,14 +58,20 @@ export function toFormValues(load = {}, { isRepost } = {}) {
   };
 }
 
-/** @returns {import('../../api/generated/client').LoadInput} */
-export function toLoadInput({ origin, destination, ...values }) {
+/**
+ * @param {import('../../api/generated/client').Contract} [contract] The one to book under.
+ * @returns {import('../../api/generated/client').LoadInput}
+ */
+export function toLoadInput({ origin, destination, ...values }, contract) {
   return {
     ...values,
+    legs: values.mode === 'multimodal' ? toLegsInput(values.legs, origin, destination) : [],
+    contractId: contract?.id,
+    brokerage: toBrokerageInput(values.brokerage),
     originCityId: origin.id,
     destinationCityId: destination.id,
     weightT: parseDecimal(values.weightT),
-    targetPrice: parseAmount(values.targetPrice),
+    targetPrice: contract?.ratePerContainer ?? parseAmount(values.targetPrice),
     haltingRate: parseAmount(values.haltingRate) ?? 0,
     shippingLine: omitBlank(values.shippingLine),
     shipmentReference: omitBlank(values.shipmentReference),

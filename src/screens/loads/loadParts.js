@@ -4,9 +4,11 @@ import { LoadOverview } from '../../components/LoadCard';
 import { TripCard } from '../../components/TripCard';
 import { StatusTag } from '../../components/labels';
 import { RouteMap } from '../../components/map/RouteMap';
-import { RowGroup, ValueRow } from '../../components/rows';
+import { ListRow, RowGroup, ValueRow } from '../../components/rows';
 import { useTrips } from '../../hooks/trips';
 import { formatDay } from '../../lib/dates';
+import { formatLane } from '../../lib/labels';
+import { MODE_ICONS } from '../../lib/legs';
 import { applyPercent, formatMoney } from '../../lib/money';
 import { spacing } from '../../theme';
 
@@ -23,6 +25,18 @@ export function LoadHeader({ load }) {
         caption={<StatusTag type="load" status={load.status} />}
         extraFacts={[t('loads.advanceShare', { percent: load.advancePercent })]}
       />
+      {load.legs.length > 1 && (
+        <RowGroup>
+          {load.legs.map((leg) => (
+            <ListRow
+              key={leg.seq}
+              icon={MODE_ICONS[leg.mode]}
+              title={formatLane({ origin: leg.from, destination: leg.to })}
+              subtitle={t(`mode.${leg.mode}`)}
+            />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { LegStepButton } from '../../components/LegStepButton';
 import { Footer } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
 import { useConfirmLoading } from '../../hooks/trips';
@@ -16,6 +17,7 @@ function findNextAction(trip) {
   const leg = getCurrentLeg(trip);
   if (viewer.isProvider && isActive(trip) && leg.mode === 'road' && !leg.driverId)
     return { name: 'assignTruck', screen: 'AssignTruck' };
+  if (viewer.isProvider && isActive(trip) && leg.mode !== 'road') return { name: 'legStep' };
   if (viewer.isDriver && isActive(trip)) return { name: 'drive', screen: 'DriverTrip' };
   if (viewer.isProvider && trip.status === 'delivered' && [null, 'draft'].includes(invoiceStatus))
     return { name: 'makeInvoice', screen: 'Invoice' };
@@ -39,6 +41,12 @@ export function TripActionBar({ trip, navigation }) {
   const confirmLoading = useConfirmLoading(trip.id);
   const action = findNextAction(trip);
   if (!action) return null;
+  if (action.name === 'legStep')
+    return (
+      <Footer>
+        <LegStepButton trip={trip} />
+      </Footer>
+    );
 
   function runAction() {
     if (action.screen) return navigation.navigate(action.screen, { tripId: trip.id });

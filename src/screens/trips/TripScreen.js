@@ -10,6 +10,8 @@ import { useTrip } from '../../hooks/trips';
 import { DriverTripScreen } from '../driver/DriverTripScreen';
 import { ShareButton } from './ShareButton';
 import { TripActionBar } from './TripActionBar';
+import { TripFollowUps } from './TripFollowUps';
+import { TripLegs } from './TripLegs';
 import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
 import { TripHeadline, TruckRow } from './TripOverview';
@@ -47,7 +49,9 @@ export function TripScreen({ navigation, route }) {
               <Divider />
               <TruckRow trip={trip} />
               <Divider />
+              <TripLegs trip={trip} />
               <TripTimeline trip={trip} />
+              <TripFollowUps trip={trip} />
               <TripRecords trip={trip} navigation={navigation} />
             </Body>
             <TripActionBar trip={trip} navigation={navigation} />

@@ -2,12 +2,14 @@
 
 mod accounts;
 mod freight;
+mod marketplace;
 mod yard;
 
 use haulyard_server::domain::city::search_cities;
 
 pub use self::accounts::{Account, Truck};
 pub use self::freight::Deal;
+pub use self::marketplace::build_legs;
 pub use self::yard::{TestYard, build_block, build_container_details, build_container_number};
 
 pub const fn to_paise(rupees: i64) -> i64 {

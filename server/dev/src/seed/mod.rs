@@ -2,6 +2,7 @@
 
 mod cast;
 mod freight;
+mod marketplace;
 mod yard;
 
 use chrono::TimeDelta;
@@ -20,8 +21,10 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     tracing::info!("seeding the database");
     set_hours_ago(platform, 7 * 24);
     let cast = cast::create_cast(platform).await;
+    marketplace::seed_history(platform, &cast).await;
     freight::seed_freight(platform, &cast).await;
     seed_yard(platform).await;
+    marketplace::seed_offers(platform, &cast).await;
     platform.fakes.clock.reset();
     platform.run_jobs().await;
     Ok(())

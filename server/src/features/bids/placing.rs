@@ -4,6 +4,8 @@ use super::view::{Bid, fetch_bid};
 use crate::domain::account::SHIPPER_ROLES;
 use crate::domain::load::{BidStatus, ContainerCount, TransportMode};
 use crate::domain::money::{PositivePaise, format_rupees};
+use crate::features::brokers::{Brokerage, save_brokerage};
+use crate::features::contracts::find_load_contract;
 use crate::features::loads::{LockedLoad, lock_load};
 use crate::features::notifications::Alert;
 use crate::features::orgs::OpenItemQuota;
@@ -30,6 +32,8 @@ pub struct BidInput {
     container_count: Option<ContainerCount>,
     /// The `version` of the load that the bidder saw.
     expected_version: Option<i32>,
+    /// For a broker.
+    brokerage: Option<Brokerage>,
 }
 
 /// Checks that an org may offer to carry `load`, and returns the vehicle for its first leg, if that is by road.
@@ -39,12 +43,7 @@ pub async fn check_offer(
     org_id: Uuid,
     vehicle_id: Option<Uuid>,
 ) -> ApiResult<Option<Vehicle>> {
-    if load.poster_org_id == org_id {
-        return Err(ApiError::conflict(
-            "own_load",
-            format!("load {} was posted by the caller's org", load.id),
-        ));
-    }
+    load.check_other_org(org_id)?;
     load.check_listed(tx.today())?;
     if load.legs[0].mode != TransportMode::Road {
         return Ok(None);
@@ -90,6 +89,13 @@ pub async fn place_bid(
         return Err(ApiError::conflict("bidding_closed", format!("load {id} is not broadcast")));
     }
 
+    if let Some(contract) = find_load_contract(&mut tx, id, provider.org_id).await? {
+        return Err(ApiError::conflict(
+            "contract_applies",
+            format!("contract {} sets the price of load {id}", contract.id),
+        ));
+    }
+    save_brokerage(&mut tx, id, provider.org_id, input.brokerage.as_ref()).await?;
     let is_replacement = withdraw_active_bid(&mut tx, id, provider.org_id).await?;
     let inserted = sqlx::query!(
         r#"INSERT INTO bids (id, load_id, bidder_org_id, vehicle_id, amount, container_count, valid_until, created_at)

@@ -7,6 +7,9 @@ use crate::domain::account::{PROVIDER_ROLES, SHIPPER_ROLES};
 use crate::domain::load::ContainerCount;
 use crate::domain::money::format_rupees;
 use crate::features::bids::{check_offer, fetch_bid, withdraw_active_bid};
+use crate::features::brokers::{Brokerage, fix_commissions, save_brokerage};
+use crate::features::contracts::find_load_contract;
+use crate::features::fleet_posts::mark_vehicle_booked;
 use crate::features::loads::{LockedLoad, lock_load};
 use crate::features::notifications::Alert;
 use crate::features::orgs::{OpenItemQuota, fetch_org};
@@ -42,11 +45,16 @@ struct BookNowInput {
     vehicle_id: Option<Uuid>,
     /// All that remain, by default.
     container_count: Option<ContainerCount>,
+    /// The price that the caller saw, which a contract may have changed since.
+    expected_price: Option<i64>,
+    /// For a broker.
+    brokerage: Option<Brokerage>,
 }
 
 pub struct Agreement {
     pub provider_org_id: Uuid,
     pub bid_id: Option<Uuid>,
+    pub contract_id: Option<Uuid>,
     pub is_book_now: bool,
     pub price: i64,
     pub container_count: i32,
@@ -62,12 +70,11 @@ pub async fn create_booking(
 ) -> ApiResult<Booking> {
     let id = Uuid::now_v7();
     sqlx::query!(
-        "INSERT INTO bookings (id, load_id, bid_id, is_book_now, created_at) VALUES ($1, $2, $3, $4, $5)",
+        "INSERT INTO bookings (id, load_id, bid_id, is_book_now, created_at, contract_id) VALUES ($1, $2, $3, $4, $5, $6)",
         id,
         load.id,
         agreement.bid_id,
-        agreement.is_book_now,
-        tx.now,
+        agreement.is_book_now, tx.now, agreement.contract_id,
     )
     .execute(&mut **tx)
     .await?;
@@ -80,6 +87,10 @@ pub async fn create_booking(
         first_vehicle: agreement.vehicle.as_ref(),
     };
     let trip_ids = create_trips(tx, principal, load, new_trips).await?;
+    fix_commissions(tx, id).await?;
+    if let Some(vehicle) = &agreement.vehicle {
+        mark_vehicle_booked(tx, vehicle.id).await?;
+    }
     announce_booking(tx, principal, load, &agreement, trip_ids[0]).await?;
     let now = tx.now;
     Ok(Booking { id, trips: fetch_trip_summaries(tx, principal, &trip_ids, now).await? })
@@ -130,6 +141,7 @@ async fn accept_bid(
     let agreement = Agreement {
         provider_org_id: bid.bidder_org_id,
         bid_id: Some(id),
+        contract_id: None,
         is_book_now: false,
         price: bid.amount,
         container_count,
@@ -139,7 +151,7 @@ async fn accept_bid(
     tx.respond_created(booking).await
 }
 
-/// Book now: takes containers at the posted price.
+/// Book now: takes containers at the posted price, or at the rate of the caller's contract that fits the load.
 #[utoipa::path(post, path = "/loads/{id}/bookings", request_body = BookNowInput, responses((status = CREATED, body = Booking)))]
 async fn book_load(
     provider: Provider,
@@ -150,13 +162,23 @@ async fn book_load(
     let load = lock_load(&mut tx, id).await?;
     let vehicle = check_offer(&mut tx, &load, provider.org_id, input.vehicle_id).await?;
     load.check_version(input.expected_version)?;
+    let contract = find_load_contract(&mut tx, id, provider.org_id).await?;
+    let price = contract.as_ref().map_or(load.target_price, |contract| contract.rate_per_container);
+    if let Some(expected_price) = input.expected_price.filter(|expected| *expected != price) {
+        return Err(ApiError::conflict(
+            "load_changed",
+            format!("expectedPrice is {expected_price}, the price is {price}"),
+        ));
+    }
+    save_brokerage(&mut tx, id, provider.org_id, input.brokerage.as_ref()).await?;
     withdraw_active_bid(&mut tx, id, provider.org_id).await?;
 
     let agreement = Agreement {
         provider_org_id: provider.org_id,
         bid_id: None,
+        contract_id: contract.map(|contract| contract.id),
         is_book_now: true,
-        price: load.target_price,
+        price,
         container_count: load.resolve_container_count(input.container_count)?,
         vehicle,
     };

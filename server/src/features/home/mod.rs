@@ -41,8 +41,8 @@ struct HomeCounts {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct HomeTask {
-    /// `assign_truck`, `confirm_payment`, `review_bids`, `confirm_loading`, `approve_invoice`, `pay_balance`,
-    /// `pay_advance` or `send_invoice`.
+    /// `assign_truck`, `confirm_payment`, `review_bids`, `review_contract`, `confirm_loading`,
+    /// `approve_invoice`, `pay_balance`, `pay_advance` or `send_invoice`.
     kind: String,
     /// As in a notification.
     record_type: String,

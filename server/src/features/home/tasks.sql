@@ -19,6 +19,9 @@ WITH open_trips AS (
     WHERE poster_org_id = $1 AND loads.status IN ('open', 'matched')
     GROUP BY loads.id
     UNION ALL
+    SELECT 3, 'review_contract', 'contract', id, reference, origin_city_id, destination_city_id, rate_per_container
+    FROM contracts WHERE (shipper_org_id = $1 OR provider_org_id = $2) AND status = 'proposed' AND proposer_org_id <> coalesce($1, $2)
+    UNION ALL
     SELECT 4, 'confirm_loading', 'trip', id, reference, origin_city_id, destination_city_id, 0
     FROM open_trips WHERE shipper_org_id = $1 AND status IN ('loaded', 'in_transit') AND loading_confirmed_at IS NULL
     UNION ALL

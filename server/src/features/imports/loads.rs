@@ -9,7 +9,8 @@ use crate::domain::spreadsheet::cells::{
     read_amount, read_boolean, read_city, read_container_type, read_date, read_integer, read_mode,
     read_movement, read_percent, read_size, read_text, read_tonnes,
 };
-use crate::features::loads::{LoadInput, insert_load};
+use crate::features::loads::LoadInput;
+use crate::features::posting::publish_load;
 use crate::features::uploads::FileForm;
 use crate::http::prelude::*;
 use crate::http::roles::Shipper;
@@ -93,7 +94,7 @@ pub(super) async fn import_loads(
             import.skip_row();
             continue;
         }
-        match insert_load(&mut tx, shipper.org_id, &load).await {
+        match publish_load(&mut tx, shipper.org_id, &load).await {
             Ok(_) => import.add_row(|| build_sample(&load)),
             Err(error) => import.reject_row(index, error)?,
         }

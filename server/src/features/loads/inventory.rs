@@ -23,6 +23,7 @@ pub struct LockedLoad {
     pub target_price: i64,
     pub advance_percent: i32,
     pub broadcast: bool,
+    pub contract_id: Option<Uuid>,
 }
 
 /// What happened to the load.
@@ -37,7 +38,7 @@ pub async fn lock_load(tx: &mut Tx, id: Uuid) -> ApiResult<LockedLoad> {
     sqlx::query_as!(
         LockedLoad,
         r#"SELECT id, reference, poster_org_id, status, version, legs AS "legs: SqlJson<Vec<LegPlan>>", container_size,
-                  container_count, booked_count, weight_t, pickup_date, target_price, advance_percent, broadcast
+                  container_count, booked_count, weight_t, pickup_date, target_price, advance_percent, broadcast, contract_id
            FROM loads WHERE id = $1 FOR NO KEY UPDATE"#,
         id,
     )
@@ -49,6 +50,16 @@ pub async fn lock_load(tx: &mut Tx, id: Uuid) -> ApiResult<LockedLoad> {
 impl LockedLoad {
     pub fn require_poster(self, org_id: Uuid) -> ApiResult<Self> {
         if self.poster_org_id == org_id { Ok(self) } else { Err(ApiError::not_found("load", self.id)) }
+    }
+
+    pub fn check_other_org(&self, org_id: Uuid) -> ApiResult<()> {
+        if self.poster_org_id == org_id {
+            return Err(ApiError::conflict(
+                "own_load",
+                format!("load {} was posted by org {org_id}", self.id),
+            ));
+        }
+        Ok(())
     }
 
     pub fn check_listed(&self, today: NaiveDate) -> ApiResult<()> {
@@ -105,7 +116,13 @@ impl LockedLoad {
     }
 
     async fn set_booked_count(&self, tx: &mut Tx, booked_count: i32) -> ApiResult<LoadStatus> {
-        let status = derive_load_status(self.container_count, booked_count, self.pickup_date < tx.today());
+        let status = match (self.contract_id, booked_count) {
+            (None, _) => {
+                derive_load_status(self.container_count, booked_count, self.pickup_date < tx.today())
+            }
+            (Some(_), 0) => LoadStatus::Cancelled,
+            (Some(_), _) => LoadStatus::Booked,
+        };
         sqlx::query!(
             "UPDATE loads SET booked_count = $2, status = $3 WHERE id = $1",
             self.id,

@@ -1,6 +1,7 @@
 use super::view::{LoadSummary, fetch_load_summaries, select_load_summaries};
 use crate::domain::city::CityId;
 use crate::domain::container::ContainerSize;
+use crate::domain::lane::{RadiusKm, list_city_ids_near};
 use crate::domain::money::Paise;
 use crate::http::prelude::*;
 use crate::http::roles::{Shipper, Trader};
@@ -11,6 +12,9 @@ use crate::http::roles::{Shipper, Trader};
 pub struct LoadFilter {
     origin_city_id: Option<CityId>,
     destination_city_id: Option<CityId>,
+    /// Widens both cities to the places within this distance.
+    #[param(value_type = Option<i32>)]
+    radius_km: Option<RadiusKm>,
     container_size: Option<ContainerSize>,
     pickup_from: Option<NaiveDate>,
     pickup_to: Option<NaiveDate>,
@@ -32,11 +36,17 @@ pub async fn list_loads(
     if let Some(date) = filter.pickup_to {
         query.push(" AND pickup_date <= ").push_bind(date);
     }
-    if let Some(city_id) = filter.origin_city_id {
-        query.push(" AND origin_city_id = ").push_bind(city_id.get());
-    }
-    if let Some(city_id) = filter.destination_city_id {
-        query.push(" AND destination_city_id = ").push_bind(city_id.get());
+    for (column, city_id) in
+        [("origin_city_id", filter.origin_city_id), ("destination_city_id", filter.destination_city_id)]
+    {
+        let Some(city_id) = city_id else { continue };
+        query.push(" AND ").push(column);
+        match filter.radius_km {
+            Some(radius) => {
+                query.push(" = ANY(").push_bind(list_city_ids_near(city_id.to_city(), radius.get())).push(")")
+            }
+            None => query.push(" = ").push_bind(city_id.get()),
+        };
     }
     if let Some(size) = filter.container_size {
         query.push(" AND container_size = ").push_bind(size.get());

@@ -8,8 +8,8 @@ mod view;
 use utoipa_axum::routes;
 
 pub use self::inventory::{LockedLoad, lock_load};
-pub use self::posting::{LoadInput, insert_load};
-pub use self::view::{Leg, Load, LoadSummary, fetch_load, fetch_load_summaries};
+pub use self::posting::{LoadInput, insert_load, save_load};
+pub use self::view::{Leg, Load, LoadSummary, fetch_load, fetch_load_summaries, fetch_posted_load};
 use crate::jobs::scheduler::EVERY_MINUTE;
 use crate::registry::Registry;
 
@@ -17,7 +17,7 @@ pub fn register(registry: &mut Registry) {
     registry.add_routes(
         "loads",
         [
-            routes!(marketplace::list_loads, posting::create_load),
+            routes!(marketplace::list_loads),
             routes!(marketplace::list_posted_loads),
             routes!(view::get_load, posting::update_load),
             routes!(posting::cancel_load),

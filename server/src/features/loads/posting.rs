@@ -11,6 +11,7 @@ use crate::domain::load::{
 use crate::domain::money::{Paise, Percent, PositivePaise};
 use crate::domain::text::ShortText;
 use crate::domain::vehicle::Tonnes;
+use crate::features::brokers::{Brokerage, save_brokerage};
 use crate::features::orgs::OpenItemQuota;
 use crate::http::prelude::*;
 use crate::http::roles::Shipper;
@@ -50,6 +51,10 @@ pub struct LoadInput {
     pub empty_return_date: Option<NaiveDate>,
     pub pickup: Option<Stop>,
     pub delivery: Option<Stop>,
+    /// Books the load under this contract, whose rate replaces `targetPrice`. Only when posting.
+    pub contract_id: Option<Uuid>,
+    /// For a broker.
+    pub brokerage: Option<Brokerage>,
 }
 
 impl LoadInput {
@@ -78,7 +83,7 @@ impl LoadInput {
 }
 
 /// Inserts the load, or overwrites the terms of the one with `id`.
-async fn save_load(tx: &mut Tx, id: Uuid, poster_org_id: Uuid, input: &LoadInput) -> ApiResult<()> {
+pub async fn save_load(tx: &mut Tx, id: Uuid, poster_org_id: Uuid, input: &LoadInput) -> ApiResult<()> {
     let legs = input.validate(tx.today())?;
     sqlx::query!(
         "INSERT INTO loads (
@@ -122,9 +127,8 @@ async fn save_load(tx: &mut Tx, id: Uuid, poster_org_id: Uuid, input: &LoadInput
         SqlJson(input.pickup.clone().unwrap_or_default()) as _,
         SqlJson(input.delivery.clone().unwrap_or_default()) as _,
     )
-    .execute(&mut **tx)
-    .await?;
-    Ok(())
+    .execute(&mut **tx).await?;
+    save_brokerage(tx, id, poster_org_id, input.brokerage.as_ref()).await
 }
 
 /// Validates and stores a new load, within the org's limit. Returns its id.
@@ -136,16 +140,6 @@ pub async fn insert_load(tx: &mut Tx, poster_org_id: Uuid, input: &LoadInput) ->
     Ok(id)
 }
 
-#[utoipa::path(post, path = "/loads", request_body = LoadInput, responses((status = CREATED, body = Load)))]
-pub async fn create_load(
-    shipper: Shipper,
-    Mutation(mut tx, input): Mutation<LoadInput>,
-) -> ApiResult<Created<Load>> {
-    let id = insert_load(&mut tx, shipper.org_id, &input).await?;
-    let load = fetch_load(&mut tx, id, shipper.org_id).await?;
-    tx.respond_created(load).await
-}
-
 /// Replaces a listed load's terms. A change to anything but the price withdraws its bids.
 #[utoipa::path(put, path = "/loads/{id}", request_body = LoadInput, responses((status = OK, body = Load)))]
 pub async fn update_load(
@@ -155,6 +149,9 @@ pub async fn update_load(
 ) -> ApiResult<Json<Load>> {
     let current = lock_load(&mut tx, id).await?.require_poster(shipper.org_id)?;
     current.check_listed(tx.today())?;
+    if input.contract_id.is_some() {
+        return Err(ApiError::invalid("invalid_value", "contractId", "cannot be set on a listed load"));
+    }
     if input.count.get() <= current.booked_count {
         let detail = format!("must exceed the {} containers already booked", current.booked_count);
         return Err(ApiError::invalid("count_below_booked", "count", detail));
@@ -169,9 +166,12 @@ pub async fn update_load(
 }
 
 async fn fetch_terms_without_price(tx: &mut Tx, id: Uuid) -> sqlx::Result<Option<serde_json::Value>> {
-    sqlx::query_scalar!("SELECT to_jsonb(loads) - 'target_price' - 'version' FROM loads WHERE id = $1", id)
-        .fetch_one(&mut **tx)
-        .await
+    sqlx::query_scalar!(
+        "SELECT to_jsonb(loads) - 'target_price' - 'version' - 'match_rating' FROM loads WHERE id = $1",
+        id
+    )
+    .fetch_one(&mut **tx)
+    .await
 }
 
 /// Takes the unbooked containers off the market. Trips already booked continue.

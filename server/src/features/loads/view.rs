@@ -5,6 +5,8 @@ use crate::domain::city::City;
 use crate::domain::container::ContainerType;
 use crate::domain::geo::Point;
 use crate::domain::load::{LegPlan, LoadStatus, Movement, Stop, TransportMode, build_route};
+use crate::features::brokers::{Brokerage, fetch_brokerage};
+use crate::features::contracts::{ContractRate, find_load_contract};
 use crate::features::orgs::OrgSummary;
 use crate::http::prelude::*;
 use crate::http::roles::Trader;
@@ -92,12 +94,18 @@ pub struct Load {
     pub pickup: Option<Stop>,
     /// For the poster only.
     pub delivery: Option<Stop>,
+    /// The contract under which the load was posted.
+    pub contract_id: Option<Uuid>,
+    /// The viewer's contract that fits the load. It rules out a bid, and sets the price of a Book now.
+    pub viewer_contract: Option<ContractRate>,
+    /// The viewer's own client and commission, for a broker.
+    pub brokerage: Option<Brokerage>,
 }
 
 /// A load as `viewer_org_id` may see it. Once delisted, only its poster, bidders and providers may.
 pub async fn fetch_load(connection: &mut PgConnection, id: Uuid, viewer_org_id: Uuid) -> ApiResult<Load> {
     let details = sqlx::query!(
-        r#"SELECT legs AS "legs: SqlJson<Vec<LegPlan>>", advance_percent, halting_rate, movement, shipping_line,
+        r#"SELECT legs AS "legs: SqlJson<Vec<LegPlan>>", contract_id, advance_percent, halting_rate, movement, shipping_line,
                   empty_return_depot, empty_return_date, shipment_reference,
                   pickup AS "pickup: SqlJson<Stop>", delivery AS "delivery: SqlJson<Stop>"
            FROM loads
@@ -133,7 +141,17 @@ pub async fn fetch_load(connection: &mut PgConnection, id: Uuid, viewer_org_id: 
         shipment_reference: details.shipment_reference.filter(|_| is_poster),
         pickup: is_poster.then_some(details.pickup.0),
         delivery: is_poster.then_some(details.delivery.0),
+        contract_id: details.contract_id,
+        viewer_contract: find_load_contract(connection, id, viewer_org_id).await?,
+        brokerage: fetch_brokerage(connection, id, viewer_org_id).await?,
     })
+}
+
+/// A load that `org_id` posted.
+pub async fn fetch_posted_load(connection: &mut PgConnection, id: Uuid, org_id: Uuid) -> ApiResult<Load> {
+    Some(fetch_load(connection, id, org_id).await?)
+        .filter(|load| load.summary.poster_org_id == org_id)
+        .or_not_found("load", id)
 }
 
 #[utoipa::path(get, path = "/loads/{id}", responses((status = OK, body = Load)))]

@@ -56,6 +56,13 @@ pub struct TripLeg {
     pub driver_id: Option<Uuid>,
     pub driver_name: Option<String>,
     pub driver_phone: Option<String>,
+    pub driver_user_id: Option<Uuid>,
+    /// The railway receipt, or the vessel and voyage.
+    pub reference: Option<String>,
+    /// Null on the first leg until its hand-over: that leg starts with `in_transit`.
+    pub started_at: Option<DateTime<Utc>>,
+    /// Null on the last leg, which ends with `delivered`.
+    pub completed_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -80,7 +87,9 @@ pub async fn list_legs(connection: &mut PgConnection, trip_id: Uuid) -> sqlx::Re
     sqlx::query_as!(
         TripLeg,
         r#"SELECT seq, mode, from_city_id AS "from", to_city_id AS "to", vehicle_id, vehicles.plate AS "vehicle_plate?",
-                  trip_legs.driver_id, drivers.name AS "driver_name?", drivers.phone AS "driver_phone?"
+                  trip_legs.driver_id, drivers.name AS "driver_name?", drivers.phone AS "driver_phone?",
+               drivers.user_id AS "driver_user_id?", carrier_reference AS reference, departed_at AS started_at,
+               handed_over_at AS completed_at
            FROM trip_legs
            LEFT JOIN vehicles ON vehicles.id = trip_legs.vehicle_id
            LEFT JOIN drivers ON drivers.id = trip_legs.driver_id

@@ -7,6 +7,7 @@ mod creation;
 mod detail;
 mod documents;
 mod expenses;
+mod legs;
 mod pod;
 mod steps;
 mod summary;
@@ -32,6 +33,8 @@ pub fn register(registry: &mut Registry) {
             routes!(cancellation::cancel_trip),
             routes!(documents::update_trip_documents),
             routes!(expenses::record_expense),
+            routes!(legs::record_leg_step),
+            routes!(legs::set_leg_reference),
             routes!(pod::create_pod),
             routes!(steps::record_step),
             routes!(steps::record_report),

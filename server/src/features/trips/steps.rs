@@ -3,7 +3,8 @@
 use serde_json::json;
 
 use super::access::{LockedTrip, lock_trip};
-use super::detail::{Trip, respond_with_trip};
+use super::detail::{Trip, TripLeg, list_legs, respond_with_trip};
+use super::legs::{can_work_leg, check_last_leg_started};
 use super::pod::list_pods;
 use super::timeline::{NewEvent, list_events, record_event, set_status};
 use crate::domain::load::TransportMode;
@@ -33,8 +34,10 @@ pub async fn record_step(
     let occurred_at = clock.correct_time(input.occurred_at);
     let mut trip = lock_trip(&mut tx, id).await?;
     let viewer = trip.get_viewer(&principal);
-    let is_office_leg = viewer.is_provider && trip.current_leg_mode != TransportMode::Road;
-    if !is_office_leg && !trip.was_driven_by(&mut tx, principal.user_id, occurred_at).await? {
+    let legs = list_legs(&mut tx, id).await?;
+    // The steps up to the departure belong to the first leg, and the delivery to the current one.
+    let leg_index = if input.status == TripStatus::Delivered { trip.current_leg_seq as usize - 1 } else { 0 };
+    if !can_work_leg(&mut tx, &trip, &legs[leg_index], &principal, occurred_at).await? {
         return Err(trip.build_access_error(viewer));
     }
     if !input.status.is_driver_step() {
@@ -49,14 +52,14 @@ pub async fn record_step(
     if trip.status == TripStatus::Cancelled {
         store_late_step(&mut tx, &trip, event).await?;
     } else if !trip.status.has_reached(input.status) {
-        check_step(&mut tx, &trip, input.status).await?;
+        check_step(&mut tx, &trip, &legs, input.status).await?;
         set_status(&mut tx, &mut trip, event).await?;
         announce_step(&mut tx, &trip).await?;
     }
     respond_with_trip(tx, &principal, id).await
 }
 
-async fn check_step(tx: &mut Tx, trip: &LockedTrip, step: TripStatus) -> ApiResult<()> {
+async fn check_step(tx: &mut Tx, trip: &LockedTrip, legs: &[TripLeg], step: TripStatus) -> ApiResult<()> {
     if trip.status.get_next_step() != Some(step) {
         return Err(ApiError::conflict(
             "step_out_of_order",
@@ -69,7 +72,11 @@ async fn check_step(tx: &mut Tx, trip: &LockedTrip, step: TripStatus) -> ApiResu
             format!("leg {} needs a vehicle and a driver", trip.current_leg_seq),
         ));
     }
-    if step == TripStatus::Delivered && list_pods(tx, trip.id).await?.is_empty() {
+    if step != TripStatus::Delivered {
+        return Ok(());
+    }
+    check_last_leg_started(trip, legs)?;
+    if list_pods(tx, trip.id).await?.is_empty() {
         return Err(ApiError::conflict("pod_required", format!("trip {} has no POD", trip.id)));
     }
     Ok(())

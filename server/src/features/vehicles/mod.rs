@@ -5,6 +5,7 @@ use std::ops::RangeInclusive;
 use utoipa_axum::routes;
 
 use crate::domain::vehicle::{Plate, Tonnes, VehicleKind, check_vehicle_fit};
+use crate::features::brokers::check_client;
 use crate::features::drivers::require_driver;
 use crate::http::prelude::*;
 use crate::http::roles::Provider;
@@ -27,6 +28,8 @@ pub struct Vehicle {
     pub capacity_t: f64,
     pub driver_id: Option<Uuid>,
     pub driver_name: Option<String>,
+    /// The broker's client who owns the vehicle.
+    pub client_id: Option<Uuid>,
     /// Whether the vehicle is assigned to an active trip.
     pub is_busy: bool,
 }
@@ -38,6 +41,8 @@ pub struct VehicleInput {
     pub kind: VehicleKind,
     pub capacity_t: Tonnes,
     pub driver_id: Option<Uuid>,
+    /// The broker's client who owns the vehicle.
+    pub client_id: Option<Uuid>,
 }
 
 /// The org's vehicles with ids in `ids`, newest first.
@@ -49,7 +54,7 @@ async fn query_vehicles(
 ) -> sqlx::Result<Vec<Vehicle>> {
     sqlx::query_as!(
         Vehicle,
-        r#"SELECT id, org_id, plate, kind, capacity_t, driver_id,
+        r#"SELECT id, org_id, plate, kind, capacity_t, driver_id, client_id,
                   (SELECT name FROM drivers WHERE id = vehicles.driver_id) AS driver_name,
                   EXISTS(SELECT FROM active_trip_legs WHERE vehicle_id = vehicles.id) AS "is_busy!"
            FROM vehicles WHERE org_id = $1 AND archived_at IS NULL AND id BETWEEN $2 AND $3 ORDER BY id DESC LIMIT $4"#,
@@ -89,16 +94,19 @@ pub async fn save_vehicle(tx: &mut Tx, org_id: Uuid, id: Uuid, input: &VehicleIn
     if let Some(driver_id) = input.driver_id {
         require_driver(tx, org_id, driver_id).await?;
     }
+    if let Some(client_id) = input.client_id {
+        check_client(tx, org_id, client_id, "clientId").await?;
+    }
     sqlx::query!(
-        "INSERT INTO vehicles (id, org_id, plate, kind, capacity_t, driver_id) VALUES ($1, $2, $3, $4, $5, $6)
-         ON CONFLICT (id) DO UPDATE SET plate = $3, kind = $4, capacity_t = $5, driver_id = $6",
+        "WITH post AS (UPDATE fleet_posts SET max_container_size = $8, capacity_t = $5 WHERE vehicle_id = $1 AND status = 'available')
+         INSERT INTO vehicles (id, org_id, plate, kind, capacity_t, driver_id, client_id) VALUES ($1, $2, $3, $4, $5, $6, $7)
+         ON CONFLICT (id) DO UPDATE SET plate = $3, kind = $4, capacity_t = $5, driver_id = $6, client_id = $7",
         id,
         org_id,
         input.plate.as_str(),
         input.kind as _,
         input.capacity_t.get(),
-        input.driver_id,
-    )
+        input.driver_id, input.client_id, input.kind.get_max_container_size(), )
     .execute(&mut **tx)
     .await
     .on_constraint("vehicles_plate_key", || {
@@ -155,7 +163,8 @@ async fn remove_vehicle(
 ) -> ApiResult<Json<Empty>> {
     let vehicle = find_vehicle(&mut tx, provider.org_id, id).await?.or_not_found("vehicle", id)?;
     check_uncommitted(&mut tx, &vehicle).await?;
-    sqlx::query!("UPDATE vehicles SET archived_at = $2 WHERE id = $1", id, tx.now).execute(&mut *tx).await?;
+    sqlx::query!("WITH post AS (UPDATE fleet_posts SET status = 'withdrawn' WHERE vehicle_id = $1 AND status = 'available')
+         UPDATE vehicles SET archived_at = $2 WHERE id = $1", id, tx.now).execute(&mut *tx).await?;
     tx.respond(Empty {}).await
 }
 

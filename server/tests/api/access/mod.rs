@@ -2,6 +2,7 @@
 
 mod accounts;
 mod freight;
+mod marketplace;
 mod tracking;
 mod yard;
 
@@ -79,6 +80,7 @@ async fn build_walk(app: &TestApp) -> Walk {
     accounts::add_cases(app, &mut walk).await;
     freight::add_cases(app, &mut walk).await;
     yard::add_cases(app, &mut walk).await;
+    marketplace::add_cases(app, &mut walk).await;
     // Last, because it ends the outsider's session.
     walk.cases.push(Case::new("POST /auth/sign-out", Access::SignedIn));
     walk

@@ -2,6 +2,7 @@
 
 mod cities;
 mod identifiers;
+mod lane_rates;
 mod money;
 mod spreadsheet;
 mod track;

@@ -1,0 +1,19 @@
+-- $1 size, $2 type, $3 the earliest time, $4 and $5 the distance bounds, $6 origin, $7 destination,
+-- $8 and $9 the cities near each, $10 the cities of the origin's region.
+-- The newest bookings of each basis. A booking of several containers counts once, and a contract's not at all.
+WITH comparable AS NOT MATERIALIZED (
+    SELECT booking_id, origin_city_id, destination_city_id, distance_km, agreed_price, shipper_org_id, provider_org_id, created_at
+    FROM trips
+    WHERE container_size = $1 AND container_type = $2 AND created_at >= $3 AND distance_km BETWEEN $4 AND $5
+        AND mode = 'road' AND status <> 'cancelled'
+)
+SELECT origin_city_id AS "origin!", destination_city_id AS "destination!", distance_km AS "distance_km!",
+    agreed_price AS "price!", shipper_org_id AS "shipper_org_id!", provider_org_id AS "provider_org_id!",
+    created_at AS "booked_at!"
+FROM (
+    (SELECT * FROM comparable WHERE origin_city_id = $6 AND destination_city_id = $7 ORDER BY created_at DESC LIMIT 200)
+    UNION (SELECT * FROM comparable WHERE origin_city_id = ANY($8) AND destination_city_id = ANY($9) ORDER BY created_at DESC LIMIT 200)
+    UNION (SELECT * FROM comparable WHERE origin_city_id = ANY($10) ORDER BY created_at DESC LIMIT 200)
+    UNION (SELECT * FROM comparable ORDER BY created_at DESC LIMIT 200)
+) samples
+WHERE (SELECT contract_id FROM bookings WHERE id = booking_id) IS NULL

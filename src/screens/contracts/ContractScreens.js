@@ -1,0 +1,173 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Lane } from '../../components/Lane';
+import { Notice } from '../../components/Notice';
+import { OrgLabel } from '../../components/OrgLabel';
+import { PagedList } from '../../components/PagedList';
+import { Body, Footer, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { runMutation } from '../../components/feedback';
+import { HeadlineCard } from '../../components/figures';
+import { Facts, StatusTag } from '../../components/labels';
+import { Card, Column, Divider, Row } from '../../components/layout';
+import { RowGroup, ValueRow } from '../../components/rows';
+import { QueryView } from '../../components/states';
+import { useContract, useContractAction, useContracts } from '../../hooks/contracts';
+import { formatDay, toIndiaDate } from '../../lib/dates';
+import { formatLane } from '../../lib/labels';
+import { formatMoney } from '../../lib/money';
+import { useUser } from '../../session/sessionStore';
+import { OrgLink } from '../matches/matchParts';
+
+/** @typedef {import('../../api/generated/client').Contract} Contract */
+
+/** @param {Contract} contract */
+function deriveStatus({ status, validTo }) {
+  return ['proposed', 'active'].includes(status) && validTo < toIndiaDate() ? 'expired' : status;
+}
+
+const formatValidity = ({ validFrom, validTo }) => `${formatDay(validFrom)} – ${formatDay(validTo)}`;
+const getOtherOrg = (contract, orgId) =>
+  contract.shipperOrgId === orgId ? contract.provider : contract.shipper;
+
+export function ContractsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { orgId } = useUser();
+  const renderContract = (contract) => (
+    <Card onPress={() => navigation.navigate('Contract', { contractId: contract.id })}>
+      <Row align="flex-start">
+        <Lane origin={contract.origin} destination={contract.destination} />
+        <Column align="flex-end" gap="xs">
+          <Text variant="figure">{formatMoney(contract.ratePerContainer)}</Text>
+          <Text variant="caption">{t('loads.perContainer')}</Text>
+        </Column>
+      </Row>
+      <Facts
+        items={[
+          t('units.feet', { size: contract.containerSize }),
+          formatValidity(contract),
+          t('wallet.tripCount', { count: contract.tripCount }),
+        ]}
+      />
+      <Divider />
+      <Row justify="space-between">
+        <OrgLabel org={getOtherOrg(contract, orgId)} />
+        <StatusTag type="contract" status={deriveStatus(contract)} />
+      </Row>
+    </Card>
+  );
+  return (
+    <Screen title={t('contracts.title')}>
+      <PagedList
+        query={useContracts()}
+        renderItem={renderContract}
+        empty={{
+          icon: 'document-text-outline',
+          title: t('contracts.emptyTitle'),
+          message: t('contracts.emptyMessage'),
+        }}
+      />
+      <Footer>
+        <Button
+          icon="add"
+          label={t('contracts.proposeTitle')}
+          onPress={() => navigation.navigate('ProposeContract')}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+/** `name` words the button, its question and its result. */
+function ContractButton({ contract, action, name = action }) {
+  const { t } = useTranslation();
+  const mutation = useContractAction(contract.id, action);
+  const isDestructive = action !== 'accept';
+  const label = t(`contracts.${name}.label`);
+  const question = {
+    title: t(`contracts.${name}.question`, { amount: contract.ratePerContainer }),
+    confirmLabel: label,
+    isDestructive,
+  };
+  return (
+    <Button
+      flex={isDestructive ? 2 : 3}
+      variant={isDestructive ? 'danger' : 'primary'}
+      label={label}
+      isPending={mutation.isPending}
+      onPress={() => runMutation(mutation, { question, successMessage: t(`contracts.${name}.done`) })}
+    />
+  );
+}
+
+/** @param {{ contract: Contract }} props */
+function ContractActions({ contract, navigation }) {
+  const { t } = useTranslation();
+  const { orgId } = useUser();
+  const status = deriveStatus(contract);
+  if (status !== 'proposed' && status !== 'active') return null;
+  const isAnswerDue = status === 'proposed' && contract.proposerOrgId !== orgId;
+  return (
+    <Footer>
+      <Row align="stretch">
+        {isAnswerDue ? (
+          <ContractButton contract={contract} action="decline" />
+        ) : (
+          <ContractButton contract={contract} action="end" name={status === 'active' ? 'end' : 'withdraw'} />
+        )}
+        {isAnswerDue && <ContractButton contract={contract} action="accept" />}
+        {status === 'active' && contract.shipperOrgId === orgId && (
+          <Button
+            flex={3}
+            label={t('contracts.book')}
+            onPress={() => navigation.navigate('PostLoad', { contractId: contract.id })}
+          />
+        )}
+      </Row>
+    </Footer>
+  );
+}
+
+export function ContractScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { orgId } = useUser();
+  const query = useContract(route.params?.contractId);
+  return (
+    <Screen title={t('contracts.detailTitle', { reference: query.data?.reference ?? '' })}>
+      <QueryView query={query}>
+        {(contract) => (
+          <>
+            <Body onRefresh={query.refetch}>
+              <HeadlineCard
+                label={t('contracts.rate')}
+                value={formatMoney(contract.ratePerContainer)}
+                note={formatLane(contract)}
+                tag={<StatusTag type="contract" status={deriveStatus(contract)} />}
+              />
+              <Card>
+                <OrgLink org={getOtherOrg(contract, orgId)} />
+              </Card>
+              <RowGroup>
+                <ValueRow
+                  label={t('contracts.side')}
+                  value={t(contract.shipperOrgId === orgId ? 'trips.shipper' : 'trips.provider')}
+                />
+                <ValueRow
+                  label={t('loads.containerSize')}
+                  value={t('units.feet', { size: contract.containerSize })}
+                />
+                <ValueRow label={t('contracts.validity')} value={formatValidity(contract)} />
+                <ValueRow
+                  label={t('contracts.use')}
+                  value={t('wallet.tripCount', { count: contract.tripCount })}
+                />
+              </RowGroup>
+              <Notice message={t('contracts.terms')} />
+            </Body>
+            <ContractActions contract={contract} navigation={navigation} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

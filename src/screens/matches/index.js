@@ -1,0 +1,13 @@
+import { OwnFleetPostsScreen } from './FleetPostLists';
+import { FleetPostScreen } from './FleetPostScreen';
+import { PostFleetScreen } from './PostFleetScreen';
+import { ReturnLoadsScreen } from './ReturnLoadsScreen';
+import { SavedLanesScreen } from './SavedLanesScreen';
+
+export const matchScreens = {
+  FleetPost: FleetPostScreen,
+  FleetPosts: OwnFleetPostsScreen,
+  PostFleet: PostFleetScreen,
+  ReturnLoads: ReturnLoadsScreen,
+  SavedLanes: SavedLanesScreen,
+};
