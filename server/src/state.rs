@@ -8,6 +8,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::database::Tx;
 use crate::domain::calendar::to_india_date;
+use crate::domain::tax::TaxRates;
 use crate::http::principal::PrincipalCache;
 use crate::http::token::SigningKeys;
 use crate::providers::Providers;
@@ -30,6 +31,8 @@ pub struct Settings {
     /// Sign-in codes an hour for one client address.
     #[arg(long, env, default_value_t = 60)]
     pub codes_per_address: i32,
+    #[command(flatten)]
+    pub tax_rates: TaxRates,
 }
 
 fn parse_secret_key(input: &str) -> Result<String, String> {

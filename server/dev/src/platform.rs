@@ -34,6 +34,7 @@ pub fn build_dev_settings(public_url: &str) -> Settings {
         trusted_proxy_count: 0,
         codes_per_recipient: 10,
         codes_per_address: CODES_PER_ADDRESS,
+        tax_rates: Default::default(),
     }
 }
 

@@ -1,6 +1,7 @@
 //! Business rules and value types. Nothing here performs I/O.
 
 pub mod account;
+pub mod amount_words;
 pub mod bank;
 pub mod calendar;
 pub mod city;
@@ -16,6 +17,7 @@ pub mod payment;
 pub mod phone;
 pub mod position;
 pub mod spreadsheet;
+pub mod tax;
 pub mod tax_id;
 pub mod text;
 pub mod track;

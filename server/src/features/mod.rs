@@ -2,6 +2,7 @@
 
 pub mod auth;
 pub mod bids;
+pub mod billing;
 pub mod bookings;
 pub mod brokers;
 pub mod cities;
@@ -20,6 +21,7 @@ pub mod matches;
 pub mod notifications;
 pub mod one_time_codes;
 pub mod orgs;
+pub mod papers;
 pub mod payments;
 pub mod positions;
 pub mod posting;
@@ -39,6 +41,7 @@ pub fn build_registry() -> Registry {
     let mut registry = Registry::default();
     auth::register(&mut registry);
     bids::register(&mut registry);
+    billing::register(&mut registry);
     bookings::register(&mut registry);
     brokers::register(&mut registry);
     cities::register(&mut registry);
@@ -56,6 +59,7 @@ pub fn build_registry() -> Registry {
     matches::register(&mut registry);
     notifications::register(&mut registry);
     orgs::register(&mut registry);
+    papers::register(&mut registry);
     payments::register(&mut registry);
     positions::register(&mut registry);
     share_links::register(&mut registry);

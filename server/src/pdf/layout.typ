@@ -38,3 +38,51 @@
   line(length: 100%, stroke: 1.5pt + ink)
   body
 }
+
+// Paise as rupees with Indian grouping.
+#let rupees(paise) = {
+  let (whole, fraction) = (str(calc.quo(paise, 100)), str(100 + calc.rem(paise, 100)).slice(1))
+  let digits = whole.clusters().enumerate().map(((index, digit)) => {
+    let remaining = whole.len() - index
+    if index > 0 and remaining >= 3 and calc.odd(remaining) { "," + digit } else { digit }
+  })
+  "₹" + digits.join() + "." + fraction
+}
+
+// A table of `(label, paise)` lines that ends in `total`.
+#let amounts(total: (), ..lines) = table(
+  columns: (1fr, auto), align: (left, right), inset: (x: 8pt, y: 6pt), stroke: (_, _) => (bottom: border),
+  ..lines.pos().map(((label, paise)) => (label, rupees(paise))).flatten(),
+  ..(total.first(), rupees(total.last())).map(content => table.cell(fill: tint, stroke: none, strong(content))),
+)
+
+#let format-state(party) = if party.state != none [#party.state (#party.stateCode)] else { party.stateCode }
+
+// Side by side `(label, party)` pairs, where a party is a `TaxParty`.
+#let parties(..pairs) = fields(columns: 2, ..pairs.pos().map(((label, party)) => (label, (
+  text(size: 11pt, weight: "bold", party.name),
+  party.address,
+  format-state(party),
+  [#if party.taxId.len() == 15 [GSTIN] else [PAN] #party.taxId],
+).filter(line => line != none).join(linebreak()))))
+
+// The fields of a `TripFacts`, followed by `extra` pairs.
+#let trip-fields(trip, ..extra) = fields(
+  ("From", [#trip.origin.name, #trip.origin.state]),
+  ("To", [#trip.destination.name, #trip.destination.state]),
+  ("Trip", trip.reference),
+  ("Vehicle", trip.plates),
+  ("Container", (trip.containerNo, [#trip.containerSize ft #trip.containerType.replace("_", " ")]).filter(part => part != none).join(", ")),
+  ("Goods", [#trip.cargoType, #trip.weightT t]),
+  ..extra,
+)
+
+// The pickup and delivery addresses of a `Trip`.
+#let stops(trip) = fields(columns: 2, ..(("Pickup", trip.pickup), ("Delivery", trip.delivery)).map(((label, stop)) => (
+  label, (stop.address, stop.contactName, stop.contactPhone).filter(line => line != none).join(linebreak()),
+)))
+
+#let signatures(..labels) = block(above: 16mm, width: 100%, breakable: false, align(right, grid(
+  columns: (70mm,) * labels.pos().len(), column-gutter: 20mm,
+  ..labels.pos().map(label => block(width: 100%, stroke: (top: border), inset: (top: 6pt), label)),
+)))

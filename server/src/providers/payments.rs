@@ -20,8 +20,8 @@ pub struct TransferInstructions {
 }
 
 pub struct Charge {
-    /// Identifies the charge: a gateway must not collect twice for one id.
-    pub payment_id: Uuid,
+    /// Identifies the charge. Asked again with the same id, a gateway reports the outcome and collects nothing more.
+    pub transfer_id: Uuid,
     pub amount: i64,
     pub description: String,
     pub payout_account: Option<PayoutAccount>,

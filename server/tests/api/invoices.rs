@@ -1,15 +1,9 @@
 use crate::support::*;
 
-async fn deliver_deal(app: &TestApp) -> Deal {
-    let deal = app.create_deal().await;
-    deal.drive_to("delivered").await;
-    deal
-}
-
 #[tokio::test]
 async fn draft_is_hidden_from_the_shipper() {
     let app = TestApp::start().await;
-    let deal = deliver_deal(&app).await;
+    let deal = app.create_delivered_deal().await;
     deal.fleet.put(&deal.build_path("/invoice"), json!({})).await.expect_ok();
     deal.shipper.get(&deal.build_path("/invoice")).await.expect_error(404, "not_found");
 }
@@ -28,7 +22,7 @@ async fn invoice_cannot_be_submitted_before_delivery() {
 #[tokio::test]
 async fn submitting_freezes_the_invoice() {
     let app = TestApp::start().await;
-    let deal = deliver_deal(&app).await;
+    let deal = app.create_delivered_deal().await;
     deal.submit_invoice(json!({})).await;
     deal.fleet
         .put(&deal.build_path("/invoice"), json!({ "loadingFee": 1 }))
@@ -39,7 +33,7 @@ async fn submitting_freezes_the_invoice() {
 #[tokio::test]
 async fn drivers_receipt_opens_for_the_shipper_once_billed() {
     let app = TestApp::start().await;
-    let deal = deliver_deal(&app).await;
+    let deal = app.create_delivered_deal().await;
     let url = deal.truck.driver.upload_document().await;
     let expense = json!({ "kind": "Toll", "amount": 100, "receiptUrl": url, "occurredAt": app.state.now() });
     deal.truck.driver.post(&deal.build_path("/expenses"), expense.clone()).await.expect_ok();
@@ -52,7 +46,7 @@ async fn drivers_receipt_opens_for_the_shipper_once_billed() {
 #[tokio::test]
 async fn invoice_covered_by_the_advance_is_paid_at_approval() {
     let app = TestApp::start().await;
-    let deal = deliver_deal(&app).await;
+    let deal = app.create_delivered_deal().await;
     deal.pay_advance().await.expect_ok();
     assert_eq!(deal.approve_invoice(json!({ "freight": to_paise(28_000) })).await["status"], "paid");
     assert_eq!(deal.fetch_trip().await["status"], "closed");

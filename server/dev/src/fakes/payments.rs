@@ -1,3 +1,4 @@
+use std::collections::HashMap;
 use std::sync::Mutex;
 
 use async_trait::async_trait;
@@ -5,6 +6,7 @@ use haulyard_server::providers::payments::{
     Charge, ChargeOutcome, DirectTransferGateway, PaymentGateway, PayoutAccount,
 };
 use serde::Deserialize;
+use uuid::Uuid;
 
 #[derive(Clone, Copy, Default, Deserialize)]
 #[serde(rename_all = "snake_case")]
@@ -18,21 +20,29 @@ pub enum FakeOutcome {
 }
 
 #[derive(Default)]
-pub struct FakePaymentGateway(Mutex<FakeOutcome>);
+pub struct FakePaymentGateway {
+    outcome: Mutex<FakeOutcome>,
+    collected_amounts: Mutex<HashMap<Uuid, i64>>,
+}
 
 impl FakePaymentGateway {
     pub fn set_outcome(&self, outcome: FakeOutcome) {
-        *self.0.lock().unwrap() = outcome;
+        *self.outcome.lock().unwrap() = outcome;
+    }
+
+    pub fn sum_collected_amounts(&self) -> i64 {
+        self.collected_amounts.lock().unwrap().values().sum()
     }
 }
 
 #[async_trait]
 impl PaymentGateway for FakePaymentGateway {
     async fn create_charge(&self, mut charge: Charge) -> anyhow::Result<ChargeOutcome> {
-        let outcome = *self.0.lock().unwrap();
+        let outcome = *self.outcome.lock().unwrap();
         match outcome {
             FakeOutcome::Captured => {
-                Ok(ChargeOutcome::Captured { provider_ref: format!("fake_{}", charge.payment_id.simple()) })
+                self.collected_amounts.lock().unwrap().insert(charge.transfer_id, charge.amount);
+                Ok(ChargeOutcome::Captured { provider_ref: format!("fake_{}", charge.transfer_id.simple()) })
             }
             FakeOutcome::Failed => Ok(ChargeOutcome::Failed { failure_code: "declined" }),
             FakeOutcome::Pending => {

@@ -4,6 +4,7 @@ mod accounts;
 mod freight;
 mod marketplace;
 mod yard;
+mod money;
 
 use haulyard_server::domain::city::search_cities;
 

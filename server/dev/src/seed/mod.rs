@@ -4,6 +4,7 @@ mod cast;
 mod freight;
 mod marketplace;
 mod yard;
+mod money;
 
 use chrono::TimeDelta;
 use haulyard_server::providers::clock::{Clock, SystemClock};
@@ -22,6 +23,8 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     set_hours_ago(platform, 7 * 24);
     let cast = cast::create_cast(platform).await;
     marketplace::seed_history(platform, &cast).await;
+    money::seed_money(platform, &cast).await;
+    set_hours_ago(platform, 7 * 24);
     freight::seed_freight(platform, &cast).await;
     seed_yard(platform).await;
     marketplace::seed_offers(platform, &cast).await;

@@ -10,9 +10,13 @@ WITH open_trips AS (
     FROM open_trips JOIN trip_legs leg ON (leg.trip_id, leg.seq) = (id, current_leg_seq)
     WHERE provider_org_id = $2 AND status < 'delivered' AND leg.mode = 'road' AND leg.driver_id IS NULL
     UNION ALL
-    SELECT 2, 'confirm_payment', 'payment', payments.id, reference, origin_city_id, destination_city_id, amount
+    SELECT 2, 'confirm_payment', 'payment', payments.id, reference, origin_city_id, destination_city_id,
+        (SELECT sum(amount)::bigint FROM payments parts WHERE parts.transfer_id = payments.id)
     FROM payments JOIN trips ON trips.id = payments.trip_id
-    WHERE payee_org_id IN ($1, $2) AND payments.status = 'created' AND bank_reference IS NOT NULL
+    WHERE payee_org_id IN ($1, $2) AND payments.status = 'created' AND bank_reference IS NOT NULL AND transfer_id = payments.id
+    UNION ALL
+    SELECT 5, 'correct_invoice', 'invoice', id, reference, origin_city_id, destination_city_id, total
+    FROM open_trips WHERE provider_org_id = $2 AND invoice_status = 'disputed'
     UNION ALL
     SELECT 3, 'review_bids', 'load', loads.id, reference, origin_city_id, destination_city_id, min(amount)
     FROM loads JOIN bids ON bids.load_id = loads.id AND bids.status = 'active'

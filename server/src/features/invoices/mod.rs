@@ -1,6 +1,11 @@
-//! One invoice per trip: the provider drafts and submits it, and the shipper approves it.
+//! One invoice per trip: the provider drafts and submits it, and the shipper approves or disputes it.
 
+mod disputes;
+mod document;
 mod editing;
+mod halting;
+mod history;
+mod taxes;
 mod view;
 mod workflow;
 
@@ -15,8 +20,14 @@ pub fn register(registry: &mut Registry) {
         "invoices",
         [
             routes!(view::get_invoice, editing::save_invoice),
+            routes!(document::download_invoice),
+            routes!(halting::get_halting_suggestion),
             routes!(workflow::submit_invoice),
             routes!(workflow::approve_invoice),
+            routes!(disputes::dispute_invoice),
+            routes!(disputes::decide_dispute),
+            routes!(disputes::list_disputes),
         ],
     );
+    registry.add_job::<document::EmailInvoice>();
 }

@@ -1,24 +1,18 @@
 //! Starts a payment: its row is committed first, and only then is the gateway asked.
 
-use std::time::Duration;
-
-use sqlx::types::Json as SqlJson;
-
-use super::payout_account::find_payout_account;
-use super::settling::{capture_payment, fail_payment};
+use super::gateway::{apply_outcome, request_outcome};
 use super::view::{Payment, fetch_payment};
 use crate::domain::invoice::InvoiceStatus;
 use crate::domain::money::PositivePaise;
-use crate::domain::payment::{PaymentKind, PaymentStatus};
+use crate::domain::payment::PaymentKind;
 use crate::domain::trip::TripStatus;
 use crate::features::invoices::{find_invoice, lock_invoiced_trip};
 use crate::features::trips::{LockedTrip, lock_trip, publish_change};
+use crate::http::extract::check_list_length;
 use crate::http::prelude::*;
-use crate::http::roles::Shipper;
-use crate::providers::payments::{Charge, ChargeOutcome};
+use crate::http::roles::{Provider, Shipper};
 
-/// Below the app's 10 seconds, so that the payer learns that the outcome is unknown.
-const GATEWAY_TIMEOUT: Duration = Duration::from_secs(7);
+const MAX_INVOICES_PER_TRANSFER: usize = 100;
 
 #[derive(Deserialize, ToSchema)]
 pub struct PaymentInput {
@@ -26,12 +20,37 @@ pub struct PaymentInput {
     amount: Option<PositivePaise>,
 }
 
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct TransferInput {
+    /// 1 to 100 approved invoices of one issuer.
+    invoice_ids: Vec<Uuid>,
+    /// The sum that the payer was shown. The request is refused if it has changed.
+    expected_amount: Option<i64>,
+}
+
 struct NewPayment {
+    trip: LockedTrip,
     kind: PaymentKind,
     invoice_id: Option<Uuid>,
-    requested_amount: Option<PositivePaise>,
     /// What is owed, less the payments captured or in progress.
-    payable_amount: i64,
+    amount: i64,
+}
+
+impl NewPayment {
+    /// Checks that something is payable, and reduces the payment to `requested`.
+    fn limit_to(self, requested: Option<PositivePaise>) -> ApiResult<Self> {
+        if self.amount <= 0 {
+            let detail = format!("trip {} is paid or has payments in progress", self.trip.id);
+            return Err(ApiError::conflict("nothing_payable", detail));
+        }
+        let amount = requested.map_or(self.amount, PositivePaise::get);
+        if amount > self.amount {
+            let detail = format!("amount {amount} exceeds the payable {}", self.amount);
+            return Err(ApiError::conflict("amount_exceeds_payable", detail).with_field("amount"));
+        }
+        Ok(Self { amount, ..self })
+    }
 }
 
 /// Pays the trip's advance, or part of it.
@@ -55,14 +74,17 @@ pub async fn pay_advance(
     )
     .fetch_one(&mut *tx)
     .await?;
-    let payable_amount = trip.advance_amount - committed_amount;
-    let payment = NewPayment {
-        kind: PaymentKind::Advance,
-        invoice_id: None,
-        requested_amount: input.amount,
-        payable_amount,
-    };
-    charge_payment(&state, tx, &trip, payment).await
+    let amount = trip.advance_amount - committed_amount;
+    let payment = NewPayment { trip, kind: PaymentKind::Advance, invoice_id: None, amount };
+    start_transfer(&state, tx, &[payment.limit_to(input.amount)?]).await
+}
+
+async fn prepare_balance(tx: &mut Tx, shipper: &Shipper, invoice_id: Uuid) -> ApiResult<NewPayment> {
+    let (trip, invoice) = lock_invoiced_trip(tx, invoice_id).await?;
+    let trip = trip.require_shipper(&shipper.principal)?;
+    invoice.check_status(&[InvoiceStatus::Approved])?;
+    let amount = invoice.balance - invoice.pending_amount;
+    Ok(NewPayment { trip, kind: PaymentKind::Balance, invoice_id: Some(invoice_id), amount })
 }
 
 /// Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
@@ -73,106 +95,120 @@ pub async fn pay_invoice(
     Path(id): Path<Uuid>,
     Mutation(mut tx, input): Mutation<PaymentInput>,
 ) -> ApiResult<Created<Payment>> {
-    let (trip, invoice) = lock_invoiced_trip(&mut tx, id).await?;
-    let trip = trip.require_shipper(&shipper.principal)?;
-    invoice.check_status(&[InvoiceStatus::Approved])?;
-    let payable_amount = invoice.balance - invoice.pending_amount;
-    let payment = NewPayment {
-        kind: PaymentKind::Balance,
-        invoice_id: Some(id),
-        requested_amount: input.amount,
-        payable_amount,
-    };
-    charge_payment(&state, tx, &trip, payment).await
+    let payment = prepare_balance(&mut tx, &shipper, id).await?.limit_to(input.amount)?;
+    start_transfer(&state, tx, &[payment]).await
 }
 
-async fn charge_payment(
+/// Pays the balances of several invoices with one transfer, and returns the first of its payments.
+#[utoipa::path(post, path = "/transfers", request_body = TransferInput, responses((status = CREATED, body = Payment)))]
+pub async fn pay_invoices(
+    State(state): State<AppState>,
+    shipper: Shipper,
+    Mutation(mut tx, input): Mutation<TransferInput>,
+) -> ApiResult<Created<Payment>> {
+    check_list_length("invoiceIds", &input.invoice_ids, MAX_INVOICES_PER_TRANSFER)?;
+    // Trips are locked in the order of their ids. An unknown invoice stays in the list, to be refused.
+    let invoice_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM unnest($1::uuid[]) AS requested (id) LEFT JOIN invoices USING (id)
+           GROUP BY id, trip_id ORDER BY trip_id"#,
+        &input.invoice_ids,
+    )
+    .fetch_all(&mut *tx)
+    .await?;
+    let mut payments = Vec::new();
+    for id in invoice_ids {
+        payments.push(prepare_balance(&mut tx, &shipper, id).await?.limit_to(None)?);
+    }
+    let Some(first) = payments.first() else {
+        return Err(ApiError::invalid("required", "invoiceIds", "list is empty"));
+    };
+    if payments.iter().any(|payment| payment.trip.provider_org_id != first.trip.provider_org_id) {
+        return Err(ApiError::invalid(
+            "payees_differ",
+            "invoiceIds",
+            "the invoices have more than one issuer",
+        ));
+    }
+    let amount: i64 = payments.iter().map(|payment| payment.amount).sum();
+    if let Some(expected) = input.expected_amount.filter(|expected| *expected != amount) {
+        let detail = format!("the balances add up to {amount}; expected {expected}");
+        return Err(ApiError::conflict("invoice_status_conflict", detail));
+    }
+    start_transfer(&state, tx, &payments).await
+}
+
+/// Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
+#[utoipa::path(post, path = "/trips/{id}/refunds", request_body = PaymentInput, responses((status = CREATED, body = Payment)))]
+pub async fn pay_refund(
+    State(state): State<AppState>,
+    provider: Provider,
+    Path(id): Path<Uuid>,
+    Mutation(mut tx, input): Mutation<PaymentInput>,
+) -> ApiResult<Created<Payment>> {
+    let trip = lock_trip(&mut tx, id).await?.require_provider(&provider.principal)?;
+    let account = sqlx::query!(
+        r#"SELECT -due_amount - pending_refund_amount AS "amount!", approved_invoice_id FROM trip_accounts WHERE trip_id = $1"#,
+        id
+    )
+    .fetch_one(&mut *tx)
+    .await?;
+    let payment = NewPayment {
+        trip,
+        kind: PaymentKind::Refund,
+        invoice_id: account.approved_invoice_id,
+        amount: account.amount,
+    };
+    start_transfer(&state, tx, &[payment.limit_to(input.amount)?]).await
+}
+
+async fn start_transfer(
     state: &AppState,
     mut tx: Tx,
-    trip: &LockedTrip,
-    payment: NewPayment,
+    payments: &[NewPayment],
 ) -> ApiResult<Created<Payment>> {
-    let id = insert_payment(&mut tx, trip, payment).await?;
-    let payout_account = find_payout_account(&mut tx, trip.provider_org_id).await?;
-    let created = fetch_payment(&mut tx, id, Some(trip.shipper_org_id)).await?;
+    let transfer_id = Uuid::now_v7();
+    for (index, payment) in payments.iter().enumerate() {
+        let id = if index == 0 { transfer_id } else { Uuid::now_v7() };
+        insert_payment(&mut tx, id, transfer_id, payment).await?;
+    }
+    let (payer_org_id, _) = get_parties(&payments[0]);
+    let created = fetch_payment(&mut tx, transfer_id, Some(payer_org_id)).await?;
     let idempotency_claim = tx.idempotency_claim.clone();
     let Created(created) = tx.respond_created(created).await?;
 
-    let charge = Charge {
-        payment_id: id,
-        amount: created.amount,
-        description: format!("Haulyard {}", trip.reference),
-        payout_account,
-    };
-    let Ok(Ok(outcome)) =
-        tokio::time::timeout(GATEWAY_TIMEOUT, state.providers.payments.create_charge(charge)).await
-    else {
-        tracing::warn!(payment_id = %id, "payment gateway gave no outcome");
-        return Ok(Created(created));
-    };
+    let Some(outcome) = request_outcome(state, &created).await? else { return Ok(Created(created)) };
     let mut tx = state.begin().await?;
     tx.idempotency_claim = idempotency_claim;
-    apply_outcome(&mut tx, trip.id, id, outcome).await?;
-    let payment = fetch_payment(&mut tx, id, Some(trip.shipper_org_id)).await?;
+    apply_outcome(&mut tx, transfer_id, outcome).await?;
+    let payment = fetch_payment(&mut tx, transfer_id, Some(payer_org_id)).await?;
     tx.respond_created(payment).await
 }
 
-async fn insert_payment(tx: &mut Tx, trip: &LockedTrip, payment: NewPayment) -> ApiResult<Uuid> {
-    if payment.payable_amount <= 0 {
-        return Err(ApiError::conflict(
-            "nothing_payable",
-            format!("trip {} is paid or has payments in progress", trip.id),
-        ));
+/// The payer's org id and the payee's.
+fn get_parties(NewPayment { trip, kind, .. }: &NewPayment) -> (Uuid, Uuid) {
+    match kind {
+        PaymentKind::Refund => (trip.provider_org_id, trip.shipper_org_id),
+        PaymentKind::Advance | PaymentKind::Balance => (trip.shipper_org_id, trip.provider_org_id),
     }
-    let amount = payment.requested_amount.map_or(payment.payable_amount, PositivePaise::get);
-    if amount > payment.payable_amount {
-        let detail = format!("amount {amount} exceeds the payable {}", payment.payable_amount);
-        return Err(ApiError::conflict("amount_exceeds_payable", detail).with_field("amount"));
-    }
-    let id = Uuid::now_v7();
+}
+
+async fn insert_payment(tx: &mut Tx, id: Uuid, transfer_id: Uuid, payment: &NewPayment) -> sqlx::Result<()> {
+    let (payer_org_id, payee_org_id) = get_parties(payment);
     sqlx::query!(
-        "INSERT INTO payments (id, trip_id, invoice_id, payer_org_id, payee_org_id, kind, amount, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)",
+        "INSERT INTO payments (id, transfer_id, trip_id, invoice_id, payer_org_id, payee_org_id, kind, amount, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
         id,
-        trip.id,
+        transfer_id,
+        payment.trip.id,
         payment.invoice_id,
-        trip.shipper_org_id,
-        trip.provider_org_id,
+        payer_org_id,
+        payee_org_id,
         payment.kind as _,
-        amount,
+        payment.amount,
         tx.now,
     )
     .execute(&mut **tx)
     .await?;
-    publish_change(tx, trip);
-    Ok(id)
-}
-
-async fn apply_outcome(
-    tx: &mut Tx,
-    trip_id: Uuid,
-    payment_id: Uuid,
-    outcome: ChargeOutcome,
-) -> ApiResult<()> {
-    let mut trip = lock_trip(tx, trip_id).await?;
-    let payment = fetch_payment(tx, payment_id, None).await?;
-    if payment.status != PaymentStatus::Created {
-        return Ok(());
-    }
-    match outcome {
-        ChargeOutcome::Captured { provider_ref } => {
-            capture_payment(tx, &mut trip, &payment, &provider_ref).await?
-        }
-        ChargeOutcome::Failed { failure_code } => fail_payment(tx, &trip, &payment, failure_code).await?,
-        ChargeOutcome::Pending { instructions } => {
-            sqlx::query!(
-                "UPDATE payments SET instructions = $2 WHERE id = $1",
-                payment_id,
-                SqlJson(instructions) as _
-            )
-            .execute(&mut **tx)
-            .await?;
-        }
-    }
+    publish_change(tx, &payment.trip);
     Ok(())
 }

@@ -1,126 +1,128 @@
-//! The steps of a direct transfer: the payer reports it, and the payee or an admin confirms it.
+//! One movement of money, and the payments on one or more trips that it covers.
 
-use super::settling::{capture_payment, fail_payment};
+use serde_json::json;
+
 use super::view::{Payment, fetch_payment};
-use crate::domain::account::{Role, TRADER_ROLES};
-use crate::domain::bank::BankReference;
-use crate::domain::payment::PaymentStatus;
+use crate::domain::account::TRADER_ROLES;
+use crate::domain::money::format_rupees;
+use crate::domain::payment::PaymentKind;
+use crate::features::invoices::settle_if_paid;
 use crate::features::notifications::Alert;
 use crate::features::trips::{LockedTrip, lock_trip, publish_change};
 use crate::http::prelude::*;
+use crate::providers::sms::SmsTemplate;
 
-#[derive(Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct BankReferenceInput {
-    bank_reference: BankReference,
+const PAYMENT_SMS: SmsTemplate = SmsTemplate {
+    name: "payment_received",
+    english: "Haulyard: Rs {#var#} received from {#var#} for trip {#var#}.",
+    hindi: "Haulyard: रु {#var#} मिले, {#var#} से, ट्रिप {#var#} के लिए।",
+};
+
+pub struct LockedTransfer {
+    /// The payments of a transfer share their parties, status, instructions and bank reference.
+    pub payment: Payment,
+    pub trips: Vec<LockedTrip>,
 }
 
-enum Actor {
-    Payer,
-    PayeeOrAdmin,
-}
-
-/// Locks the trip of a payment that is still `created`, and checks that the caller is `actor`.
-async fn lock_open_payment(
-    tx: &mut Tx,
-    principal: &Principal,
-    id: Uuid,
-    actor: Actor,
-) -> ApiResult<(LockedTrip, Payment)> {
-    let trip_id = fetch_payment(tx, id, None).await?.trip_id;
-    let trip = lock_trip(tx, trip_id).await?;
-    let payment = fetch_payment(tx, id, principal.org_id).await?;
-    let org_id = principal.get_org_id_with(TRADER_ROLES);
-    let is_allowed = match actor {
-        Actor::Payer => org_id == Some(payment.payer.id),
-        Actor::PayeeOrAdmin => org_id == Some(payment.payee.id) || principal.has_any_role(&[Role::Admin]),
-    };
-    if !is_allowed {
-        return Err(trip.build_access_error(trip.get_viewer(principal)));
+/// Locks the trips of the transfer that a payment belongs to, in the order of their ids.
+pub async fn lock_transfer(tx: &mut Tx, payment_id: Uuid) -> ApiResult<LockedTransfer> {
+    let trip_ids = sqlx::query_scalar!(
+        "SELECT trip_id FROM payments WHERE transfer_id = (SELECT transfer_id FROM payments WHERE id = $1) ORDER BY trip_id",
+        payment_id,
+    )
+    .fetch_all(&mut **tx)
+    .await?;
+    let mut trips = Vec::new();
+    for trip_id in trip_ids {
+        trips.push(lock_trip(tx, trip_id).await?);
     }
-    if payment.status != PaymentStatus::Created {
-        return Err(ApiError::conflict(
-            "payment_already_settled",
-            format!("payment {id} has status {:?}", payment.status),
-        ));
+    Ok(LockedTransfer { payment: fetch_payment(tx, payment_id, None).await?, trips })
+}
+
+impl Payment {
+    /// `T-20001`, or `T-20001 +2` for a transfer that covers three trips.
+    pub fn describe_trips(&self) -> String {
+        match self.transfer_trip_references.len() {
+            1 => self.trip_reference.clone(),
+            count => format!("{} +{}", self.trip_reference, count - 1),
+        }
     }
-    Ok((trip, payment))
-}
 
-async fn respond_with_payment(mut tx: Tx, principal: &Principal, id: Uuid) -> ApiResult<Json<Payment>> {
-    let payment = fetch_payment(&mut tx, id, principal.org_id).await?;
-    tx.respond(payment).await
-}
-
-fn require_bank_reference(payment: &Payment) -> ApiResult<&str> {
-    let detail = format!("payment {} has no bankReference yet", payment.id);
-    payment.bank_reference.as_deref().ok_or_else(|| ApiError::conflict("bank_reference_missing", detail))
-}
-
-/// The payer reports the transfer with its bank reference, which must be unique on the trip.
-#[utoipa::path(post, path = "/payments/{id}/reference", request_body = BankReferenceInput, responses((status = OK, body = Payment)))]
-pub async fn submit_bank_reference(
-    principal: Principal,
-    Path(id): Path<Uuid>,
-    Mutation(mut tx, input): Mutation<BankReferenceInput>,
-) -> ApiResult<Json<Payment>> {
-    let (trip, payment) = lock_open_payment(&mut tx, &principal, id, Actor::Payer).await?;
-    sqlx::query!("UPDATE payments SET bank_reference = $2 WHERE id = $1", id, input.bank_reference.as_str())
-        .execute(&mut *tx)
-        .await
-        .on_constraint("payments_bank_reference_key", || {
-            let detail = format!("bankReference {} is already on trip {}", input.bank_reference, trip.id);
-            ApiError::conflict("bank_reference_used", detail).with_field("bankReference")
-        })?;
-    let alert = Alert::new("payment_awaiting_confirmation", "payment", id, payment.build_alert_params());
-    alert.send_to_org(&mut tx, payment.payee.id, TRADER_ROLES).await?;
-    publish_change(&mut tx, &trip);
-    respond_with_payment(tx, &principal, id).await
-}
-
-/// The payer abandons a transfer that they have not made.
-#[utoipa::path(post, path = "/payments/{id}/cancel", responses((status = OK, body = Payment)))]
-pub async fn cancel_payment(
-    principal: Principal,
-    Path(id): Path<Uuid>,
-    Mutation(mut tx, _): Mutation,
-) -> ApiResult<Json<Payment>> {
-    let (trip, payment) = lock_open_payment(&mut tx, &principal, id, Actor::Payer).await?;
-    if payment.instructions.is_none() || payment.bank_reference.is_some() {
-        return Err(ApiError::conflict(
-            "payment_in_progress",
-            format!("the money of payment {id} may have moved"),
-        ));
+    pub fn build_alert_params(&self) -> serde_json::Value {
+        json!({
+            "reference": self.describe_trips(),
+            "amount": self.transfer_amount,
+            "payerName": self.payer.name,
+            "payeeName": self.payee.name,
+        })
     }
-    fail_payment(&mut tx, &trip, &payment, "cancelled").await?;
-    respond_with_payment(tx, &principal, id).await
 }
 
-/// The payee or an admin confirms that a reported transfer arrived.
-#[utoipa::path(post, path = "/payments/{id}/confirm", responses((status = OK, body = Payment)))]
-pub async fn confirm_payment(
-    principal: Principal,
-    Path(id): Path<Uuid>,
-    Mutation(mut tx, _): Mutation,
-) -> ApiResult<Json<Payment>> {
-    let (mut trip, payment) = lock_open_payment(&mut tx, &principal, id, Actor::PayeeOrAdmin).await?;
-    capture_payment(&mut tx, &mut trip, &payment, require_bank_reference(&payment)?).await?;
-    let alert = Alert::new("payment_confirmed", "payment", id, payment.build_alert_params());
-    alert.send_to_org(&mut tx, payment.payer.id, TRADER_ROLES).await?;
-    respond_with_payment(tx, &principal, id).await
+impl LockedTransfer {
+    pub async fn capture(&mut self, tx: &mut Tx, provider_ref: &str) -> sqlx::Result<()> {
+        let payment = &self.payment;
+        sqlx::query!(
+            "UPDATE payments SET status = 'captured', provider_ref = $2, settled_at = $3 WHERE transfer_id = $1",
+            payment.transfer_id,
+            provider_ref,
+            tx.now
+        )
+        .execute(&mut **tx)
+        .await?;
+        if payment.kind == PaymentKind::Refund {
+            mark_fully_refunded(tx, payment.trip_id).await?;
+        }
+        let variables =
+            [&format_rupees(payment.transfer_amount), &payment.payer.name, &payment.describe_trips()];
+        Alert::new("payment_received", "payment", payment.id, payment.build_alert_params())
+            .with_urgent_message(&PAYMENT_SMS, &variables.map(String::as_str))
+            .send_to_org(tx, payment.payee.id, TRADER_ROLES)
+            .await?;
+        self.update_trips(tx).await
+    }
+
+    pub async fn fail(&mut self, tx: &mut Tx, failure_code: &str) -> sqlx::Result<()> {
+        let payment = &self.payment;
+        sqlx::query!(
+            "UPDATE payments SET status = 'failed', failure_code = $2, settled_at = $3 WHERE transfer_id = $1",
+            payment.transfer_id,
+            failure_code,
+            tx.now
+        )
+        .execute(&mut **tx)
+        .await?;
+        if failure_code == "payout_account_missing" {
+            Alert::new(
+                "payout_account_missing",
+                "payout_account",
+                payment.payee.id,
+                payment.build_alert_params(),
+            )
+            .send_to_org(tx, payment.payee.id, TRADER_ROLES)
+            .await?;
+        }
+        self.update_trips(tx).await
+    }
+
+    /// Closes the trips that are now paid, and tells both parties to refresh.
+    pub async fn update_trips(&mut self, tx: &mut Tx) -> sqlx::Result<()> {
+        for trip in &mut self.trips {
+            publish_change(tx, trip);
+            settle_if_paid(tx, trip).await?;
+        }
+        Ok(())
+    }
 }
 
-/// The payee or an admin reports that the transfer did not arrive.
-#[utoipa::path(post, path = "/payments/{id}/reject", responses((status = OK, body = Payment)))]
-pub async fn reject_payment(
-    principal: Principal,
-    Path(id): Path<Uuid>,
-    Mutation(mut tx, _): Mutation,
-) -> ApiResult<Json<Payment>> {
-    let (trip, payment) = lock_open_payment(&mut tx, &principal, id, Actor::PayeeOrAdmin).await?;
-    require_bank_reference(&payment)?;
-    fail_payment(&mut tx, &trip, &payment, "not_received").await?;
-    let alert = Alert::new("payment_rejected", "payment", id, payment.build_alert_params());
-    alert.send_to_org(&mut tx, payment.payer.id, TRADER_ROLES).await?;
-    respond_with_payment(tx, &principal, id).await
+/// Once all that the shipper paid on a trip has come back, those payments read as `refunded`.
+async fn mark_fully_refunded(tx: &mut Tx, trip_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE payments SET status = 'refunded'
+         WHERE trip_id = $1 AND status = 'captured' AND kind <> 'refund'
+           AND (SELECT paid_amount FROM trip_accounts WHERE trip_id = $1) = 0",
+        trip_id,
+    )
+    .execute(&mut **tx)
+    .await?;
+    Ok(())
 }

@@ -70,7 +70,7 @@ async fn add_money_cases(app: &TestApp, deal: &Deal, walk: &mut Walk) {
         Case::new("POST /invoices/{id}/approve", Private).with_id(&invoice_id),
         Case::new("POST /invoices/{id}/payments", Private).with_id(&invoice_id),
         Case::new("GET /payments", Roles(TRADERS)),
-        Case::new("GET /payments/{id}", Private).with_id(&payment_id),
+        Case::new("GET /payments/{id}", PrivateOrAdmin).with_id(&payment_id),
         Case::new("POST /payments/{id}/reference", Private)
             .with_id(&payment_id)
             .with_body(json!({ "bankReference": "123456789012" })),

@@ -5,6 +5,7 @@ mod freight;
 mod marketplace;
 mod tracking;
 mod yard;
+mod money;
 
 use std::collections::BTreeSet;
 
@@ -81,6 +82,7 @@ async fn build_walk(app: &TestApp) -> Walk {
     freight::add_cases(app, &mut walk).await;
     yard::add_cases(app, &mut walk).await;
     marketplace::add_cases(app, &mut walk).await;
+    money::add_cases(app, &mut walk).await;
     // Last, because it ends the outsider's session.
     walk.cases.push(Case::new("POST /auth/sign-out", Access::SignedIn));
     walk

@@ -7,3 +7,4 @@ mod money;
 mod spreadsheet;
 mod track;
 mod yard;
+mod tax;
