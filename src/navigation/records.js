@@ -1,6 +1,7 @@
 /** For each `recordType` of an alert or a task: the arguments of `navigate` that open it, and its icon. */
 export const RECORD_TYPES = {
   contract: { icon: 'document-text-outline', getRoute: (contractId) => ['Contract', { contractId }] },
+  due: { icon: 'wallet-outline', getRoute: (tripId) => ['Pay', { tripId }] },
   invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },
   invoice: { icon: 'receipt-outline', getRoute: (tripId) => ['Invoice', { tripId }] },
   load: { icon: 'pricetags-outline', getRoute: (loadId) => ['Load', { loadId }] },

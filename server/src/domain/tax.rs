@@ -95,7 +95,7 @@ pub fn compute_gst(total: i64, percent: i32, is_inter_state: bool) -> i64 {
 }
 
 /// A party as an invoice names it.
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TaxParty {
     pub name: String,

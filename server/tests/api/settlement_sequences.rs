@@ -50,7 +50,7 @@ async fn take_random_step(app: &TestApp, deal: &Deal, random: &mut StdRng) {
                 .await
         }
         (_, _, Some("submitted")) => {
-            let approval = json!({ "tdsPercent": [0, 1, 2, 20].choose(random) });
+            let approval = json!({ "tdsPercent": ([0, 1, 2, 20].choose(random)) });
             deal.shipper.act_on_invoice(&deal.fetch_invoice().await, "approve", approval).await
         }
         _ => deal.shipper.act_on_invoice(&deal.fetch_invoice().await, "payments", part).await,
@@ -111,7 +111,7 @@ async fn run_sequence(seed: u64) {
     let mut trips = vec![(first.clone(), 0)];
     for step in 1..STEP_COUNT {
         if step % 12 == 0 {
-            let terms = json!({ "advancePercent": [0, 70, 100].choose(&mut random) });
+            let terms = json!({ "advancePercent": ([0, 70, 100].choose(&mut random)) });
             trips.push((first.book_again(40_000, terms).await, 0));
         }
         let index = random.random_range(trips.len().saturating_sub(3)..trips.len());

@@ -11,6 +11,11 @@ export const ACCOUNT_LINKS = [
     icon: 'business-outline',
     isShown: (user) => canCarryLoads(user) || canPostLoads(user),
   },
+  {
+    route: 'Billing',
+    icon: 'calculator-outline',
+    isShown: (user) => canCarryLoads(user) || canPostLoads(user),
+  },
   { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
   { route: 'AlertSettings', icon: 'mail-outline', isShown: () => true },
 ];

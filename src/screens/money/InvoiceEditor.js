@@ -1,19 +1,17 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ExpenseSheet } from '../../components/ExpenseSheet';
+import { Notice } from '../../components/Notice';
 import { askConfirmation, showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
-import { Field } from '../../components/form/Input';
 import { StepperField } from '../../components/form/choiceFields';
-import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { useField } from '../../components/form/useField';
-import { Card, Row } from '../../components/layout';
-import { RowGroup, Section } from '../../components/rows';
-import { useSaveInvoice, useSubmitInvoice } from '../../hooks/money';
-import { computeInvoiceTotal } from '../../lib/invoices';
-import { formatAmount, parseAmount } from '../../lib/money';
-import { BalanceCard, ExpenseRow, PodSection } from './invoiceParts';
+import { CardRow, RowGroup, ValueRow } from '../../components/rows';
+import { useBillingProfile, useHaltingSuggestion, useSaveInvoice, useSubmitInvoice } from '../../hooks/money';
+import { computeInvoiceTotal, listUnbilledExpenses } from '../../lib/invoices';
+import { applyPercent, formatMoney, parseAmount } from '../../lib/money';
+import { ChargeField } from './ChargeField';
+import { ExpensesField } from './ExpensesField';
+import { BalanceCard, describeWaits, PodSection } from './invoiceParts';
 
 const AMOUNT_NAMES = ['freight', 'haltingRate', 'loadingFee', 'unloadingFee'];
 const MAX_HALTING_DAYS = 365;
@@ -22,111 +20,121 @@ const mapAmounts = (source, convert) =>
   Object.fromEntries(AMOUNT_NAMES.map((name) => [name, convert(source[name])]));
 const toCharges = (values) => ({ ...values, ...mapAmounts(values, (text) => parseAmount(text) ?? 0) });
 
-function ExpensesField({ form }) {
+function ChargeFields({ form, trip, charges }) {
   const { t } = useTranslation();
-  const { value: expenses, onChange, error } = useField({ form, name: 'expenses', isOptional: true });
-  const [editedIndex, setEditedIndex] = useState(null);
-  const edited = expenses[editedIndex];
-
-  function replaceEdited(...replacements) {
-    onChange([...expenses.slice(0, editedIndex), ...replacements, ...expenses.slice(editedIndex + 1)]);
-    setEditedIndex(null);
-  }
-
+  const suggestion = useHaltingSuggestion(trip.id).data;
+  const describeChange = (billed, booked) => billed !== booked && t('invoice.bookedAt', { amount: booked });
+  const applySuggestion = () => form.setValue('haltingDays', suggestion.haltingDays, { shouldDirty: true });
   return (
-    <Section
-      title={t('expenses.title')}
-      action={{ label: t('expenses.add'), onPress: () => setEditedIndex(expenses.length) }}
-    >
-      <Field error={error} hint={expenses.length === 0 && t('expenses.emptyHint')}>
-        {expenses.length > 0 && (
-          <RowGroup>
-            {expenses.map((expense, index) => (
-              <ExpenseRow key={index} expense={expense} onPress={() => setEditedIndex(index)} />
-            ))}
-          </RowGroup>
-        )}
-      </Field>
-      {editedIndex !== null && (
-        <ExpenseSheet
-          expense={edited}
-          onSave={replaceEdited}
-          onRemove={edited && (() => replaceEdited())}
-          onClose={() => setEditedIndex(null)}
+    <>
+      <RowGroup>
+        <ChargeField
+          form={form}
+          name="freight"
+          label={t('invoice.freight')}
+          note={describeChange(charges.freight, trip.agreedPrice)}
         />
-      )}
-    </Section>
-  );
-}
-
-/** @param {{ trip: import('../../api/generated/client').Trip, invoice: import('../../api/generated/client').Invoice | null }} props */
-export function InvoiceEditor({ trip, invoice }) {
-  const { t } = useTranslation();
-  const saveInvoice = useSaveInvoice(trip.id);
-  const submitInvoice = useSubmitInvoice();
-  const initial = invoice ?? {
-    freight: trip.agreedPrice,
-    haltingRate: trip.account.haltingRate,
-    haltingDays: 0,
-    expenses: [],
-  };
-
-  async function saveCharges(values, isDraft) {
-    const charges = toCharges(values);
-    const question = {
-      title: t('invoice.sendTitle', { amount: computeInvoiceTotal(charges) }),
-      message: t('invoice.sendMessage', { name: trip.shipper.name }),
-      confirmLabel: t('common.send'),
-    };
-    const { id } = await saveInvoice.mutateAsync(charges);
-    const shouldSubmit = !isDraft && (await askConfirmation(question));
-    if (shouldSubmit) await submitInvoice.mutateAsync(id);
-    showSuccess(t(shouldSubmit ? 'invoice.sent' : 'invoice.draftSaved'));
-  }
-
-  const form = useApiForm({
-    defaultValues: {
-      ...mapAmounts(initial, (paise) => (paise ? formatAmount(paise) : '')),
-      haltingDays: initial.haltingDays,
-      expenses: initial.expenses,
-    },
-    onSubmit: saveCharges,
-  });
-  const total = computeInvoiceTotal(toCharges(form.watch()));
-  const { paidAmount } = trip.account;
-  return (
-    <FormBody
-      form={form}
-      submitLabel={t('invoice.send')}
-      secondaryAction={{ label: t('invoice.saveDraft'), onPress: () => form.submit(true) }}
-    >
-      <BalanceCard status="draft" total={total} paidAmount={paidAmount} balance={total - paidAmount} />
-      <Card>
-        <AmountField form={form} name="freight" label={t('invoice.freight')} />
-        <Row gap="md" align="flex-start">
+        <ValueRow
+          label={t('invoice.haltingLabel')}
+          value={formatMoney(charges.haltingDays * charges.haltingRate)}
+        >
           <StepperField
             form={form}
             name="haltingDays"
             label={t('invoice.haltingDays')}
             min={0}
             max={MAX_HALTING_DAYS}
-            isFlexible
+            isLabelHidden
           />
-          <AmountField form={form} name="haltingRate" label={t('loads.haltingRate')} isOptional isFlexible />
-        </Row>
-        <Row gap="md" align="flex-start">
-          <AmountField form={form} name="loadingFee" label={t('invoice.loadingFee')} isOptional isFlexible />
-          <AmountField
+        </ValueRow>
+        {charges.haltingDays > 0 && (
+          <ChargeField
             form={form}
-            name="unloadingFee"
-            label={t('invoice.unloadingFee')}
+            name="haltingRate"
+            label={t('invoice.haltingRate')}
+            note={describeChange(charges.haltingRate, trip.account.haltingRate)}
             isOptional
-            isFlexible
           />
-        </Row>
-      </Card>
-      <ExpensesField form={form} />
+        )}
+        <ChargeField form={form} name="loadingFee" label={t('invoice.loadingFee')} isOptional />
+        <ChargeField form={form} name="unloadingFee" label={t('invoice.unloadingFee')} isOptional />
+      </RowGroup>
+      {suggestion?.haltingDays > 0 && suggestion.haltingDays !== charges.haltingDays && (
+        <Notice
+          icon="time-outline"
+          message={describeWaits(t, suggestion)}
+          action={{ label: t('invoice.useSuggestion'), onPress: applySuggestion }}
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {{ trip: import('../../api/generated/client').Trip, invoice: import('../../api/generated/client').Invoice | null }} props */
+export function InvoiceEditor({ trip, invoice, onSent }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveInvoice = useSaveInvoice(trip.id);
+  const submitInvoice = useSubmitInvoice();
+  const profile = useBillingProfile().data;
+  const initial = invoice ?? {
+    status: 'draft',
+    freight: trip.agreedPrice,
+    haltingRate: trip.account.haltingRate,
+    haltingDays: 0,
+    expenses: listUnbilledExpenses(trip, []),
+  };
+  const isDisputed = initial.status === 'disputed';
+
+  async function saveCharges(values, isDraft) {
+    const { id, netAmount } = await saveInvoice.mutateAsync(toCharges(values));
+    const question = {
+      title: t('invoice.sendTitle', { amount: netAmount }),
+      message: t('invoice.sendMessage', { name: trip.shipper.name }),
+      confirmLabel: t('common.send'),
+    };
+    if (isDraft || !(await askConfirmation(question)))
+      return showSuccess(t(isDisputed ? 'invoice.correctionSaved' : 'invoice.draftSaved'));
+    await submitInvoice.mutateAsync(id);
+    showSuccess(t('invoice.sent'));
+    onSent();
+  }
+
+  const form = useApiForm({
+    defaultValues: {
+      ...mapAmounts(initial, (paise) => (paise ? formatMoney(paise) : '')),
+      haltingDays: initial.haltingDays,
+      expenses: initial.expenses,
+    },
+    onSubmit: saveCharges,
+  });
+  const charges = toCharges(form.watch());
+  const total = computeInvoiceTotal(charges);
+  const netAmount =
+    total + (profile?.gstTreatment === 'forward_charge' ? applyPercent(total, profile.gstPercent) : 0);
+  const { paidAmount } = trip.account;
+  return (
+    <FormBody
+      form={form}
+      submitLabel={t(isDisputed ? 'invoice.sendAgain' : 'invoice.send')}
+      secondaryAction={{
+        label: t(isDisputed ? 'common.save' : 'invoice.saveDraft'),
+        onPress: () => form.submit(true),
+      }}
+    >
+      <BalanceCard status={initial.status} netAmount={netAmount} paidAmount={paidAmount} />
+      {isDisputed && <Notice tone="error" icon="chatbox-outline" message={invoice.history.at(-1).note} />}
+      <ChargeFields form={form} trip={trip} charges={charges} />
+      <ExpensesField form={form} trip={trip} />
       <PodSection trip={trip} />
+      {profile && (
+        <CardRow
+          icon="calculator-outline"
+          title={t(`gst.${profile.gstTreatment}`, { percent: profile.gstPercent })}
+          subtitle={t(profile.party.address ? `gstNote.${profile.gstTreatment}` : 'billing.addAddress')}
+          onPress={() => navigation.navigate('Billing')}
+        />
+      )}
     </FormBody>
   );
 }

@@ -1,33 +1,50 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TripScreenFrame } from '../../components/TripScreenFrame';
 import { HeadlineCard } from '../../components/figures';
 import { FormBody } from '../../components/form/FormBody';
 import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { QueryView } from '../../components/states';
+import { EmptyState, QueryView } from '../../components/states';
 import { useInvoice, useStartPayment } from '../../hooks/money';
+import { computePayableAmount } from '../../lib/invoices';
 import { formatAmount, formatMoney, parseAmount } from '../../lib/money';
 
 function PayForm({ trip, invoice, navigation }) {
   const { t } = useTranslation();
-  const { advanceAmount, paidAmount, pendingAmount } = trip.account;
-  const isBalance = invoice?.status === 'approved';
-  const payableAmount = Math.max(
-    0,
-    (isBalance ? invoice.balance : advanceAmount - paidAmount) - pendingAmount,
-  );
-  const startPayment = useStartPayment({ tripId: trip.id, invoiceId: isBalance ? invoice.id : undefined });
+  // Fixed when the form opens, since starting the payment brings it to zero.
+  const [payableAmount] = useState(() => computePayableAmount(trip, invoice));
+  const isRefund = trip.viewer.isProvider;
+  const kind = isRefund ? 'refund' : invoice?.number ? 'balance' : 'advance';
+  const startPayment = useStartPayment({ kind, tripId: trip.id, invoiceId: invoice?.id });
   const form = useApiForm({
     defaultValues: { amount: formatAmount(payableAmount) },
     onSubmit: ({ amount }) => startPayment.mutateAsync({ amount: parseAmount(amount) }),
     onSuccess: (payment) => navigation.replace('Payment', { paymentId: payment.id }),
   });
+  if (payableAmount === 0)
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title={t('wallet.noDuesTitle')}
+        message={t('errors.nothing_payable')}
+      />
+    );
   return (
-    <FormBody form={form} submitLabel={t('pay.submit', { amount: parseAmount(form.watch('amount')) ?? 0 })}>
+    <FormBody
+      form={form}
+      submitLabel={t(isRefund ? 'pay.submitRefund' : 'pay.submit', {
+        amount: parseAmount(form.watch('amount')) ?? 0,
+      })}
+    >
       <HeadlineCard
-        label={t(isBalance ? 'invoice.balanceDue' : 'loads.advance')}
+        label={t(`paymentKind.${kind}`)}
         value={formatMoney(payableAmount)}
-        note={t('pay.payee', { name: trip.provider.name, reference: trip.reference })}
+        note={t('pay.payee', {
+          name: (isRefund ? trip.shipper : trip.provider).name,
+          reference: trip.reference,
+        })}
       />
       <AmountField
         form={form}
@@ -41,7 +58,7 @@ function PayForm({ trip, invoice, navigation }) {
   );
 }
 
-/** Pays the trip's approved invoice, or its advance until there is one. */
+/** Pays the trip's approved invoice, or its advance until there is one. The provider pays a refund here. */
 export function PayScreen({ navigation, route }) {
   const { t } = useTranslation();
   const invoiceQuery = useInvoice(route.params?.tripId);

@@ -20,6 +20,7 @@ function describeState(t, { status, direction, failureCode, bankReference, instr
   const names = { payer: payer.name, payee: payee.name };
   if (status === 'failed')
     return { tone: 'error', message: t([`paymentFailure.${failureCode}`, 'paymentFailure.declined'], names) };
+  if (status === 'refunded') return { tone: 'neutral', message: t('payment.refunded', names) };
   if (status !== 'created') return { tone: 'success', message: t('payment.captured', names) };
   if (bankReference)
     return { tone: 'warning', message: t(`payment.awaitingConfirmation.${direction}`, names) };
@@ -35,7 +36,7 @@ function PayeeActions({ payment }) {
   const confirmPayment = useConfirmPayment(payment.id);
   const rejectPayment = useRejectPayment(payment.id);
   const confirmQuestion = {
-    title: t('payment.confirmTitle', { amount: payment.amount }),
+    title: t('payment.confirmTitle', { amount: payment.transferAmount }),
     message: t('payment.confirmMessage'),
     confirmLabel: t('common.yes'),
   };
@@ -74,7 +75,11 @@ function PaymentActions({ payment, navigation }) {
     return (
       <Button
         label={t('payment.tryAgain')}
-        onPress={() => navigation.replace('Pay', { tripId: payment.tripId })}
+        onPress={() =>
+          payment.transferTripReferences.length > 1
+            ? navigation.replace('Counterparty', { orgId: payment.payee.id })
+            : navigation.replace('Pay', { tripId: payment.tripId })
+        }
       />
     );
   if (!isPayer && payment.status === 'created' && payment.bankReference)
@@ -85,13 +90,19 @@ function PaymentActions({ payment, navigation }) {
 /** @param {{ payment: Payment }} props */
 function PaymentDetails({ payment, onRefresh, navigation }) {
   const { t } = useTranslation();
+  const references = payment.transferTripReferences;
   const headline = (
-    <HeadlineCard
-      label={t(`paymentKind.${payment.kind}`)}
-      value={formatMoney(payment.amount)}
-      note={`${payment.payer.name} → ${payment.payee.name}`}
-      tag={<StatusTag type="payment" status={payment.status} />}
-    />
+    <>
+      <HeadlineCard
+        label={t(`paymentKind.${payment.kind}`)}
+        value={formatMoney(payment.transferAmount)}
+        note={`${payment.payer.name} → ${payment.payee.name}`}
+        tag={<StatusTag type="payment" status={payment.status} />}
+      />
+      {references.length > 1 && (
+        <Notice icon="layers-outline" message={t('payment.covers', { references: references.join(', ') })} />
+      )}
+    </>
   );
   if (
     payment.direction === 'out' &&
@@ -117,6 +128,7 @@ function PaymentDetails({ payment, onRefresh, navigation }) {
         </RowGroup>
         <CardRow
           icon="navigate-outline"
+          subtitle={references.length > 1 && formatMoney(payment.amount)}
           title={t('payment.viewTrip', { reference: payment.tripReference })}
           onPress={() => navigation.navigate('Trip', { tripId: payment.tripId })}
         />

@@ -2,20 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Avatar } from '../../components/OrgLabel';
-import { PagedList } from '../../components/PagedList';
-import { PaymentRow } from '../../components/PaymentRow';
 import { TabScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { Segments } from '../../components/choices';
 import { FigureTile } from '../../components/figures';
-import { Column, Row } from '../../components/layout';
-import { CardRow } from '../../components/rows';
-import { useDues, usePayments, usePayoutAccount, useWallet } from '../../hooks/money';
-import { formatLane } from '../../lib/labels';
+import { Row } from '../../components/layout';
+import { usePayoutAccount, useWallet } from '../../hooks/money';
 import { formatMoney } from '../../lib/money';
 import { canCarryLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
+import { WALLET_VIEWS } from './walletViews';
 
 function WalletSummary({ navigation }) {
   const { t } = useTranslation();
@@ -49,66 +44,16 @@ function WalletSummary({ navigation }) {
   );
 }
 
-function DueList({ header, navigation }) {
-  const { t } = useTranslation();
-  const renderDue = (due) => (
-    <CardRow
-      leading={<Avatar name={due.counterparty.name} />}
-      title={due.counterparty.name}
-      subtitle={`${t(`paymentKind.${due.isRefund ? 'refund' : due.hasApprovedInvoice ? 'balance' : 'advance'}`)} · ${formatLane(due)}`}
-      trailing={
-        <Column align="flex-end">
-          <Text weight="bold">{formatMoney(Math.abs(due.amount))}</Text>
-          <Text variant="caption">{t(due.amount > 0 ? 'wallet.toReceive' : 'wallet.toPay')}</Text>
-        </Column>
-      }
-      onPress={() => navigation.navigate(due.hasApprovedInvoice ? 'Invoice' : 'Trip', { tripId: due.tripId })}
-    />
-  );
-  const empty = {
-    icon: 'checkmark-done',
-    tone: 'success',
-    title: t('wallet.noDuesTitle'),
-    message: t('wallet.noDuesMessage'),
-  };
-  return (
-    <PagedList
-      query={useDues()}
-      header={header}
-      renderItem={renderDue}
-      getKey={(due) => due.tripId}
-      empty={empty}
-    />
-  );
-}
-
-function PaymentList({ header }) {
-  const { t } = useTranslation();
-  const empty = {
-    icon: 'wallet-outline',
-    title: t('wallet.noPaymentsTitle'),
-    message: t('wallet.noPaymentsMessage'),
-  };
-  return (
-    <PagedList
-      query={usePayments({})}
-      header={header}
-      renderItem={(payment) => <PaymentRow payment={payment} />}
-      empty={empty}
-    />
-  );
-}
-
 export function WalletScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const [view, setView] = useState('dues');
-  const List = view === 'dues' ? DueList : PaymentList;
+  const List = WALLET_VIEWS[view];
   const header = (
     <>
       <WalletSummary navigation={navigation} />
       <Segments
-        options={['dues', 'payments'].map((value) => ({ value, label: t(`wallet.view.${value}`) }))}
+        options={Object.keys(WALLET_VIEWS).map((value) => ({ value, label: t(`wallet.view.${value}`) }))}
         value={view}
         onChange={setView}
       />
@@ -119,14 +64,21 @@ export function WalletScreen({ navigation }) {
       eyebrow={user.org?.name}
       title={t('tabs.Wallet')}
       actions={
-        <IconButton
-          icon="business-outline"
-          label={t('payout.title')}
-          onPress={() => navigation.navigate('PayoutAccount')}
-        />
+        <>
+          <IconButton
+            icon="download-outline"
+            label={t('statement.title')}
+            onPress={() => navigation.navigate('Statement')}
+          />
+          <IconButton
+            icon="business-outline"
+            label={t('payout.title')}
+            onPress={() => navigation.navigate('PayoutAccount')}
+          />
+        </>
       }
     >
-      <List header={header} navigation={navigation} />
+      <List header={header} />
     </TabScreen>
   );
 }

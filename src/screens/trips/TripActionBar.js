@@ -4,6 +4,7 @@ import { LegStepButton } from '../../components/LegStepButton';
 import { Footer } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
 import { useConfirmLoading } from '../../hooks/trips';
+import { computePayableAmount } from '../../lib/invoices';
 import { getCurrentLeg, hasReached, isActive } from '../../lib/trips';
 
 /** @typedef {import('../../api/generated/client').Trip} Trip */
@@ -21,6 +22,9 @@ function findNextAction(trip) {
   if (viewer.isDriver && isActive(trip)) return { name: 'drive', screen: 'DriverTrip' };
   if (viewer.isProvider && trip.status === 'delivered' && [null, 'draft'].includes(invoiceStatus))
     return { name: 'makeInvoice', screen: 'Invoice' };
+  if (viewer.isProvider && computePayableAmount(trip) > 0)
+    return { name: 'refund', screen: 'Pay', amount: computePayableAmount(trip) };
+  if (viewer.isProvider && invoiceStatus === 'disputed') return { name: 'openInvoice', screen: 'Invoice' };
   if (!viewer.isShipper || trip.status === 'cancelled' || trip.status === 'closed') return null;
   if (invoiceStatus) return { name: 'openInvoice', screen: 'Invoice' };
   if (hasReached(trip, 'loaded') && !trip.loadingConfirmedAt) return { name: 'confirmLoading' };

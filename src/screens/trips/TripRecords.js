@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { PaymentRow } from '../../components/PaymentRow';
+import { SharePapersRow } from '../../components/SharePapersRow';
 import { StatusTag } from '../../components/labels';
 import { ListRow, RowGroup, Section, ValueRow } from '../../components/rows';
 import { usePayments } from '../../hooks/money';
@@ -91,6 +92,7 @@ function PapersSection({ trip, navigation }) {
           subtitle={describeDocuments(trip)}
           onPress={openScreen('TripDocuments')}
         />
+        <SharePapersRow trip={trip} />
       </RowGroup>
     </Section>
   );

@@ -42,7 +42,7 @@ struct HomeCounts {
 #[serde(rename_all = "camelCase")]
 struct HomeTask {
     /// `assign_truck`, `confirm_payment`, `review_bids`, `review_contract`, `confirm_loading`,
-    /// `approve_invoice`, `pay_balance`, `pay_advance` or `send_invoice`.
+    /// `approve_invoice`, `pay_balance`, `correct_invoice`, `pay_advance` or `send_invoice`.
     kind: String,
     /// As in a notification.
     record_type: String,

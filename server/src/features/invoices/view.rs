@@ -9,7 +9,7 @@ use crate::features::trips::fetch_trip_summaries;
 use crate::features::uploads::UploadUrl;
 use crate::http::prelude::*;
 
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Expense {
     pub kind: ShortText,

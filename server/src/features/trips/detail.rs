@@ -73,6 +73,7 @@ pub struct TripAccount {
     pub paid_amount: i64,
     /// Payments started and not yet captured or failed.
     pub pending_amount: i64,
+    pub pending_refund_amount: i64,
     /// What the shipper owes now; negative for a refund due.
     pub due_amount: i64,
 }
@@ -115,7 +116,7 @@ pub async fn fetch_trip(
                   empty_return_date, pickup AS "pickup: SqlJson<Stop>", delivery AS "delivery: SqlJson<Stop>", seal_no,
                   lorry_receipt_no, eway_bill_no, eway_bill_expires_at, loading_confirmed_at, current_leg_seq,
                   advance_amount, halting_rate, paid_amount AS "paid_amount!", pending_amount AS "pending_amount!",
-                  due_amount AS "due_amount!", get_org_phone(shipper_org_id) AS shipper_phone,
+                  due_amount AS "due_amount!", pending_refund_amount AS "pending_refund_amount!", get_org_phone(shipper_org_id) AS shipper_phone,
                   get_org_phone(provider_org_id) AS provider_phone
            FROM trips JOIN trip_accounts ON trip_accounts.trip_id = trips.id WHERE id = $1"#,
         id,
@@ -158,6 +159,7 @@ pub async fn fetch_trip(
             halting_rate: row.halting_rate,
             paid_amount: row.paid_amount,
             pending_amount: row.pending_amount,
+            pending_refund_amount: row.pending_refund_amount,
             due_amount: row.due_amount,
         }),
     })
