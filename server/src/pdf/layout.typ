@@ -51,7 +51,7 @@
 
 // A table of `(label, paise)` lines that ends in `total`.
 #let amounts(total: (), ..lines) = table(
-  columns: (1fr, auto), align: (left, right), inset: (x: 8pt, y: 6pt), stroke: (_, _) => (bottom: border),
+  columns: (1fr, auto), align: (left, right), inset: (x: 8pt, y: 5pt), stroke: (_, _) => (bottom: border),
   ..lines.pos().map(((label, paise)) => (label, rupees(paise))).flatten(),
   ..(total.first(), rupees(total.last())).map(content => table.cell(fill: tint, stroke: none, strong(content))),
 )

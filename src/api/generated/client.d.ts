@@ -54,7 +54,7 @@ export type ReportKind = "reached_destination" | "delay";
 /** Which bookings a range comes from, closest first. */
 export type RateBasis = "lane" | "nearby_lanes" | "region" | "distance";
 export type PaymentStatus = "created" | "captured" | "failed" | "refunded";
-export type PaymentKind = "advance" | "balance";
+export type PaymentKind = "advance" | "balance" | "refund";
 /** `out` for the payer and `in` for the payee. */
 export type PaymentDirection = "in" | "out";
 export type OrgType =
@@ -80,7 +80,14 @@ export type InvoiceStatus =
   | "approved"
   | "paid"
   | "disputed";
+export type InvoiceEventKind =
+  | "submitted"
+  | "disputed"
+  | "decided"
+  | "approved";
 export type InvitationKind = "staff" | "driver";
+/** Under reverse charge the GST is printed, and the recipient pays it to the government. */
+export type GstTreatment = "reverse_charge" | "forward_charge" | "none";
 export type FleetPostStatus = "available" | "booked" | "withdrawn";
 export type Examination = "none" | "pending" | "done";
 export type ContractStatus = "proposed" | "active" | "declined" | "ended";
@@ -120,6 +127,19 @@ export interface AbuseReportInput {
 }
 /** A bank account number of 9 to 18 digits. */
 export type AccountNumber = string;
+export interface AgeBand {
+  /**
+   * Null for the oldest band.
+   * @format int32
+   */
+  maxDays?: number | null;
+  /** @format int32 */
+  minDays: number;
+  /** @format int64 */
+  payableAmount: number;
+  /** @format int64 */
+  receivableAmount: number;
+}
 export interface AgeingBand {
   /** @format int64 */
   containerCount: number;
@@ -127,6 +147,18 @@ export interface AgeingBand {
   maxDays?: number | null;
   /** @format int32 */
   minDays: number;
+}
+export interface Approval {
+  /**
+   * The total that the caller was shown. The request is refused if it has changed.
+   * @format int64
+   */
+  expectedTotal?: number | null;
+  /**
+   * The TDS to withhold on `total`; none by default.
+   * @format int32
+   */
+  tdsPercent?: number | null;
 }
 export interface Assignment {
   /**
@@ -193,6 +225,29 @@ export interface BidInput {
 export interface BidInvitationInput {
   /** @format uuid */
   fleetId: string;
+}
+export interface BillingProfile {
+  address?: string | null;
+  city?: City | null;
+  /** @format int32 */
+  gstPercent: number;
+  /** Under reverse charge the GST is printed, and the recipient pays it to the government. */
+  gstTreatment: GstTreatment;
+  hasGstin: boolean;
+  /** A party as an invoice names it. */
+  party: TaxParty;
+  rates: TaxRates;
+}
+export interface BillingProfileInput {
+  address?: LongText | null;
+  cityId?: CityId | null;
+  /**
+   * Required for forward charge, and ignored otherwise.
+   * @format int32
+   */
+  gstPercent?: number | null;
+  /** Under reverse charge the GST is printed, and the recipient pays it to the government. */
+  gstTreatment: GstTreatment;
 }
 export interface Block {
   /** @format int32 */
@@ -506,11 +561,50 @@ export interface ContractRate {
   /** @format int64 */
   ratePerContainer: number;
 }
+export interface CounterpartyDues {
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+  /** @format int64 */
+  payableAmount: number;
+  /** @format int64 */
+  receivableAmount: number;
+  /** @format int64 */
+  tripCount: number;
+}
 export interface DailyTeu {
   /** @format date */
   date: string;
   /** @format int64 */
   teu: number;
+}
+export interface Dispute {
+  /** @format date-time */
+  disputedAt: string;
+  /** @format uuid */
+  invoiceId: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  provider: OrgSummary;
+  /** The latest reason given. */
+  reason: string;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  shipper: OrgSummary;
+  /** @format int64 */
+  total: number;
+  /** @format uuid */
+  tripId: string;
+  tripReference: string;
+}
+export type DisputeDecision = Approval & {
+  /** Replaces all the charges. By default they stand. */
+  charges?: InvoiceInput | null;
+  /** Shown to both parties. */
+  note: LongText;
+};
+export interface DisputeInput {
+  /** Up to 6. */
+  evidenceUrls?: UploadUrl[];
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
 }
 export interface Driver {
   facePhotoUrl?: string | null;
@@ -552,9 +646,21 @@ export interface Due {
   /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
   counterparty: OrgSummary;
   destination: City;
-  hasApprovedInvoice: boolean;
-  isRefund: boolean;
+  /** @format date-time */
+  dueSince: string;
+  /**
+   * Set once the invoice is approved.
+   * @format uuid
+   */
+  invoiceId?: string | null;
+  isOverdue: boolean;
+  kind: PaymentKind;
   origin: City;
+  /**
+   * The part that is being paid and is not yet confirmed.
+   * @format int64
+   */
+  pendingAmount: number;
   /** @format uuid */
   tripId: string;
   tripReference: string;
@@ -644,6 +750,23 @@ export type GridIndex = number;
  * @format int32
  */
 export type HaltingDays = number;
+export interface HaltingSuggestion {
+  /**
+   * From reaching the destination until delivery.
+   * @format int64
+   */
+  deliveryWaitMinutes: number;
+  /**
+   * Each day, or part of one, beyond 24 hours at either stop.
+   * @format int32
+   */
+  haltingDays: number;
+  /**
+   * From arrival at the pickup until loading.
+   * @format int64
+   */
+  pickupWaitMinutes: number;
+}
 export interface HoldInput {
   /** 1 to 1,000 characters, trimmed. It may have line breaks. */
   reason: LongText;
@@ -678,7 +801,7 @@ export interface HomeTask {
   destination: City;
   /**
    * `assign_truck`, `confirm_payment`, `review_bids`, `review_contract`, `confirm_loading`,
-   * `approve_invoice`, `pay_balance`, `pay_advance` or `send_invoice`.
+   * `approve_invoice`, `pay_balance`, `correct_invoice`, `pay_advance` or `send_invoice`.
    */
   kind: string;
   origin: City;
@@ -751,16 +874,37 @@ export interface Invoice {
   expenses: Expense[];
   /** @format int64 */
   freight: number;
+  /**
+   * IGST if `isInterState`, and otherwise CGST and SGST in equal halves.
+   * @format int64
+   */
+  gstAmount: number;
+  /** @format int32 */
+  gstPercent: number;
+  /** Under reverse charge the GST is printed, and the recipient pays it to the government. */
+  gstTreatment: GstTreatment;
   /** @format int32 */
   haltingDays: number;
   /** @format int64 */
   haltingRate: number;
+  /** Oldest first. */
+  history: InvoiceEvent[];
   /** @format uuid */
   id: string;
+  isInterState: boolean;
+  /** A party as an invoice names it. */
+  issuer: TaxParty;
   /** @format int64 */
   loadingFee: number;
   /**
-   * Captured payments on the trip, the advance included.
+   * `total`, plus forward-charge GST, less TDS.
+   * @format int64
+   */
+  netAmount: number;
+  /** Such as `2627/000001`. Set at approval. */
+  number?: string | null;
+  /**
+   * Captured payments on the trip, the advance included, less refunds.
    * @format int64
    */
   paidAmount: number;
@@ -771,15 +915,39 @@ export interface Invoice {
    * @format int64
    */
   pendingAmount: number;
+  /** @format int64 */
+  pendingRefundAmount: number;
+  /** A party as an invoice names it. */
+  recipient: TaxParty;
   status: InvoiceStatus;
   /** @format date-time */
   submittedAt?: string | null;
   /** @format int64 */
+  tdsAmount: number;
+  /** @format int32 */
+  tdsPercent: number;
+  /**
+   * The sum of the charges, before any tax.
+   * @format int64
+   */
   total: number;
   /** @format uuid */
   tripId: string;
   /** @format int64 */
   unloadingFee: number;
+}
+export interface InvoiceEvent {
+  /** @format date-time */
+  createdAt: string;
+  evidenceUrls: string[];
+  /** @format uuid */
+  id: string;
+  kind: InvoiceEventKind;
+  note?: string | null;
+  /** Null for an admin. */
+  orgName?: string | null;
+  /** @format int64 */
+  total: number;
 }
 export interface InvoiceInput {
   /** Up to 50. */
@@ -1022,6 +1190,17 @@ export interface MatchRank {
   /** @format double */
   score: number;
 }
+export interface MonthlyCashFlow {
+  /**
+   * The first day of the month.
+   * @format date
+   */
+  month: string;
+  /** @format int64 */
+  paidAmount: number;
+  /** @format int64 */
+  receivedAmount: number;
+}
 export interface Notification {
   /** @format date-time */
   createdAt: string;
@@ -1255,6 +1434,27 @@ export interface PageContract {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageDispute {
+  items: {
+    /** @format date-time */
+    disputedAt: string;
+    /** @format uuid */
+    invoiceId: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    provider: OrgSummary;
+    /** The latest reason given. */
+    reason: string;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    shipper: OrgSummary;
+    /** @format int64 */
+    total: number;
+    /** @format uuid */
+    tripId: string;
+    tripReference: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageDriver {
   items: {
     facePhotoUrl?: string | null;
@@ -1283,9 +1483,21 @@ export interface PageDue {
     /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
     counterparty: OrgSummary;
     destination: City;
-    hasApprovedInvoice: boolean;
-    isRefund: boolean;
+    /** @format date-time */
+    dueSince: string;
+    /**
+     * Set once the invoice is approved.
+     * @format uuid
+     */
+    invoiceId?: string | null;
+    isOverdue: boolean;
+    kind: PaymentKind;
     origin: City;
+    /**
+     * The part that is being paid and is not yet confirmed.
+     * @format int64
+     */
+    pendingAmount: number;
     /** @format uuid */
     tripId: string;
     tripReference: string;
@@ -1457,6 +1669,15 @@ export interface PagePayment {
     /** @format date-time */
     settledAt?: string | null;
     status: PaymentStatus;
+    /** @format int64 */
+    transferAmount: number;
+    /**
+     * The same on all the payments that one transfer of money covers.
+     * @format uuid
+     */
+    transferId: string;
+    /** The trips that the transfer pays for, this one included. */
+    transferTripReferences: string[];
     /** @format uuid */
     tripId: string;
     tripReference: string;
@@ -1719,6 +1940,15 @@ export interface Payment {
   /** @format date-time */
   settledAt?: string | null;
   status: PaymentStatus;
+  /** @format int64 */
+  transferAmount: number;
+  /**
+   * The same on all the payments that one transfer of money covers.
+   * @format uuid
+   */
+  transferId: string;
+  /** The trips that the transfer pays for, this one included. */
+  transferTripReferences: string[];
   /** @format uuid */
   tripId: string;
   tripReference: string;
@@ -2021,6 +2251,26 @@ export interface Stop {
 }
 /** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
 export type TaxId = string;
+/** A party as an invoice names it. */
+export interface TaxParty {
+  address?: string | null;
+  name: string;
+  state?: string | null;
+  /** The two digits that stand for the state in a GSTIN. */
+  stateCode?: string | null;
+  taxId: string;
+}
+export interface TaxRates {
+  /** The GST rates that an issuer may choose under forward charge. */
+  forwardChargePercents: number[];
+  /**
+   * The GST rate under reverse charge.
+   * @format int32
+   */
+  reverseChargePercent: number;
+  /** The TDS rates that a payer may choose. */
+  tdsPercents: number[];
+}
 /**
  * 1 is the ground and 5 the highest.
  * @format int32
@@ -2034,6 +2284,15 @@ export type Tonnes = number;
 export interface Trail {
   /** Oldest first, thinned evenly to at most 400, and always with the latest. */
   positions: Position[];
+}
+export interface TransferInput {
+  /**
+   * The sum that the payer was shown. The request is refused if it has changed.
+   * @format int64
+   */
+  expectedAmount?: number | null;
+  /** 1 to 100 approved invoices of one issuer. */
+  invoiceIds: string[];
 }
 export interface TransferInstructions {
   account: PayoutAccount;
@@ -2092,6 +2351,8 @@ export interface TripAccount {
    * @format int64
    */
   pendingAmount: number;
+  /** @format int64 */
+  pendingRefundAmount: number;
 }
 export interface TripDocuments {
   containerNo?: ContainerNumber | null;
@@ -2315,6 +2576,13 @@ export interface Wallet {
   receivableAmount: number;
   /** @format int64 */
   receivableCount: number;
+}
+export interface WalletInsights {
+  ages: AgeBand[];
+  /** The 100 with the most outstanding. */
+  counterparties: CounterpartyDues[];
+  /** The last six months, oldest first. */
+  months: MonthlyCashFlow[];
 }
 export interface Yard {
   blocks: BlockUsage[];
@@ -2645,6 +2913,349 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageReview>>;
   };
+  invoices: {
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ListDisputes
+     * @summary The invoices in dispute, for an admin.
+     * @request GET:/admin/disputes
+     * @secure
+     */
+    listDisputes: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageDispute>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ApproveInvoice
+     * @summary Approves a submitted invoice and gives it its number. Approval is final.
+     * @request POST:/invoices/{id}/approve
+     * @secure
+     */
+    approveInvoice: (
+      id: string,
+      data: Approval,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DecideDispute
+     * @summary An admin ends a dispute by approving the invoice, as it stands or with other charges.
+     * @request POST:/invoices/{id}/decision
+     * @secure
+     */
+    decideDispute: (
+      id: string,
+      data: DisputeDecision,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DisputeInvoice
+     * @summary Disputes a submitted invoice, or adds a reply and evidence to an open dispute.
+     * @request POST:/invoices/{id}/dispute
+     * @secure
+     */
+    disputeInvoice: (
+      id: string,
+      data: DisputeInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SubmitInvoice
+     * @summary Freezes the draft or disputed invoice of a delivered trip and sends it to the shipper.
+     * @request POST:/invoices/{id}/submit
+     * @secure
+     */
+    submitInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetHaltingSuggestion
+     * @summary The halting that the trip's recorded times support.
+     * @request GET:/trips/{id}/halting-suggestion
+     * @secure
+     */
+    getHaltingSuggestion: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<HaltingSuggestion>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetInvoice
+     * @summary A trip's invoice. The shipper sees it once it is submitted.
+     * @request GET:/trips/{id}/invoice
+     * @secure
+     */
+    getInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SaveInvoice
+     * @summary Creates or replaces the trip's draft invoice, or corrects a disputed one.
+     * @request PUT:/trips/{id}/invoice
+     * @secure
+     */
+    saveInvoice: (
+      id: string,
+      data: InvoiceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Invoice>>;
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DownloadInvoice
+     * @summary The tax invoice as a PDF. Until approval it is a pro forma invoice with no number.
+     * @request GET:/trips/{id}/invoice/pdf
+     * @secure
+     */
+    downloadInvoice: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+  };
+  payments: {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListUnconfirmedPayments
+     * @summary The transfers that a payer has reported and nobody has confirmed or rejected, each by its first payment.
+     * @request GET:/admin/payments
+     * @secure
+     */
+    listUnconfirmedPayments: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePayment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (
+      query?: {
+        /** @format uuid */
+        tripId?: string;
+        /** Lists only the transfers that are not yet settled, each by its first payment. */
+        isOpen?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePayment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (
+      id: string,
+      data: BankReferenceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (
+      data: PayoutAccountInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoices
+     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
+     * @request POST:/transfers
+     * @secure
+     */
+    payInvoices: (
+      data: TransferInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayRefund
+     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
+     * @request POST:/trips/{id}/refunds
+     * @secure
+     */
+    payRefund: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+  };
   auth: {
     /**
      * No description
@@ -2800,6 +3411,32 @@ export declare class Api<SecurityDataType extends unknown> {
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<PagePlacedBid>>;
+  };
+  billing: {
+    /**
+     * No description
+     *
+     * @tags billing
+     * @name GetBillingProfile
+     * @request GET:/billing-profile
+     * @secure
+     */
+    getBillingProfile: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BillingProfile>>;
+    /**
+     * No description
+     *
+     * @tags billing
+     * @name SetBillingProfile
+     * @summary Replaces the org's GST setting and billing address. Invoices already submitted keep their GST.
+     * @request PUT:/billing-profile
+     * @secure
+     */
+    setBillingProfile: (
+      data: BillingProfileInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BillingProfile>>;
   };
   yards: {
     /**
@@ -3823,217 +4460,6 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
   };
-  invoices: {
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name ApproveInvoice
-     * @summary Approves a submitted invoice. Approval is final.
-     * @request POST:/invoices/{id}/approve
-     * @secure
-     */
-    approveInvoice: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Invoice>>;
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name SubmitInvoice
-     * @summary Freezes the invoice of a delivered trip and sends it to the shipper.
-     * @request POST:/invoices/{id}/submit
-     * @secure
-     */
-    submitInvoice: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Invoice>>;
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name GetInvoice
-     * @summary A trip's invoice. The shipper sees it once it is submitted.
-     * @request GET:/trips/{id}/invoice
-     * @secure
-     */
-    getInvoice: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Invoice>>;
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name SaveInvoice
-     * @summary Creates or replaces the trip's draft invoice.
-     * @request PUT:/trips/{id}/invoice
-     * @secure
-     */
-    saveInvoice: (
-      id: string,
-      data: InvoiceInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Invoice>>;
-  };
-  payments: {
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoice
-     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
-     * @request POST:/invoices/{id}/payments
-     * @secure
-     */
-    payInvoice: (
-      id: string,
-      data: PaymentInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListPayments
-     * @summary The payments that the caller's org has made or received, newest first.
-     * @request GET:/payments
-     * @secure
-     */
-    listPayments: (
-      query?: {
-        /** @format uuid */
-        tripId?: string;
-        /**
-         * Items per page: 1 to 100, 20 by default.
-         * @format int64
-         */
-        limit?: number;
-        /**
-         * The previous page's `nextCursor`.
-         * @format uuid
-         */
-        cursor?: string;
-      },
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PagePayment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayment
-     * @request GET:/payments/{id}
-     * @secure
-     */
-    getPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name CancelPayment
-     * @summary The payer abandons a transfer that they have not made.
-     * @request POST:/payments/{id}/cancel
-     * @secure
-     */
-    cancelPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ConfirmPayment
-     * @summary The payee or an admin confirms that a reported transfer arrived.
-     * @request POST:/payments/{id}/confirm
-     * @secure
-     */
-    confirmPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SubmitBankReference
-     * @summary The payer reports the transfer with its bank reference, which must be unique on the trip.
-     * @request POST:/payments/{id}/reference
-     * @secure
-     */
-    submitBankReference: (
-      id: string,
-      data: BankReferenceInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RejectPayment
-     * @summary The payee or an admin reports that the transfer did not arrive.
-     * @request POST:/payments/{id}/reject
-     * @secure
-     */
-    rejectPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayoutAccount
-     * @request GET:/payout-account
-     * @secure
-     */
-    getPayoutAccount: (
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PayoutSettings>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SetPayoutAccount
-     * @request PUT:/payout-account
-     * @secure
-     */
-    setPayoutAccount: (
-      data: PayoutAccountInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PayoutSettings>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RequestPayoutCode
-     * @summary Sends the owner the code that a change of payout account needs.
-     * @request POST:/payout-account/code
-     * @secure
-     */
-    requestPayoutCode: (
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Empty>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayAdvance
-     * @summary Pays the trip's advance, or part of it.
-     * @request POST:/trips/{id}/payments
-     * @secure
-     */
-    payAdvance: (
-      id: string,
-      data: PaymentInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-  };
   imports: {
     /**
      * No description
@@ -4604,6 +5030,107 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<PositionReceipt>>;
   };
+  papers: {
+    /**
+     * No description
+     *
+     * @tags papers
+     * @name DownloadPaper
+     * @summary One of the trip's papers as a PDF. A driver gets the two that show no prices.
+     * @request GET:/trips/{id}/papers/{paper}
+     * @secure
+     */
+    downloadPaper: (
+      id: string,
+      paper: "booking-confirmation" | "lorry-receipt" | "pod",
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+  };
+  wallet: {
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name SendDueReminder
+     * @summary Reminds the other party of what it owes on the trip, at most once a day.
+     * @request POST:/trips/{id}/payment-reminders
+     * @secure
+     */
+    sendDueReminder: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWallet
+     * @summary What the caller's org has to receive and to pay.
+     * @request GET:/wallet
+     * @secure
+     */
+    getWallet: (params?: RequestParams) => Promise<AxiosResponse<Wallet>>;
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name ListDues
+     * @summary The trips on which money is due, earliest booked first.
+     * @request GET:/wallet/dues
+     * @secure
+     */
+    listDues: (
+      query?: {
+        /** @format uuid */
+        counterpartyId?: string;
+        /** True for the dues to receive, false for those to pay; both by default. */
+        isReceivable?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageDue>>;
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWalletInsights
+     * @request GET:/wallet/insights
+     * @secure
+     */
+    getWalletInsights: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<WalletInsights>>;
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name DownloadStatement
+     * @summary The period's approved invoices and settled payments as CSV, with a running balance that is positive when the caller's org is owed money.
+     * @request GET:/wallet/statement
+     * @secure
+     */
+    downloadStatement: (
+      query: {
+        /** @format date */
+        from: string;
+        /**
+         * Inclusive.
+         * @format date
+         */
+        to: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+  };
   uploads: {
     /**
      * No description
@@ -4694,41 +5221,5 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
-  };
-  wallet: {
-    /**
-     * No description
-     *
-     * @tags wallet
-     * @name GetWallet
-     * @summary What the caller's org has to receive and to pay.
-     * @request GET:/wallet
-     * @secure
-     */
-    getWallet: (params?: RequestParams) => Promise<AxiosResponse<Wallet>>;
-    /**
-     * No description
-     *
-     * @tags wallet
-     * @name ListDues
-     * @summary The trips on which money is due, newest first.
-     * @request GET:/wallet/dues
-     * @secure
-     */
-    listDues: (
-      query?: {
-        /**
-         * Items per page: 1 to 100, 20 by default.
-         * @format int64
-         */
-        limit?: number;
-        /**
-         * The previous page's `nextCursor`.
-         * @format uuid
-         */
-        cursor?: string;
-      },
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PageDue>>;
   };
 }

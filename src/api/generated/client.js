@@ -258,6 +258,420 @@ export class Api {
         ...params,
       }),
   };
+  invoices = {
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ListDisputes
+     * @summary The invoices in dispute, for an admin.
+     * @request GET:/admin/disputes
+     * @secure
+     */
+    listDisputes: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/disputes`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name ApproveInvoice
+     * @summary Approves a submitted invoice and gives it its number. Approval is final.
+     * @request POST:/invoices/{id}/approve
+     * @secure
+     */
+    approveInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/approve`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DecideDispute
+     * @summary An admin ends a dispute by approving the invoice, as it stands or with other charges.
+     * @request POST:/invoices/{id}/decision
+     * @secure
+     */
+    decideDispute: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/decision`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DisputeInvoice
+     * @summary Disputes a submitted invoice, or adds a reply and evidence to an open dispute.
+     * @request POST:/invoices/{id}/dispute
+     * @secure
+     */
+    disputeInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/dispute`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SubmitInvoice
+     * @summary Freezes the draft or disputed invoice of a delivered trip and sends it to the shipper.
+     * @request POST:/invoices/{id}/submit
+     * @secure
+     */
+    submitInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/submit`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetHaltingSuggestion
+     * @summary The halting that the trip's recorded times support.
+     * @request GET:/trips/{id}/halting-suggestion
+     * @secure
+     */
+    getHaltingSuggestion: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/halting-suggestion`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name GetInvoice
+     * @summary A trip's invoice. The shipper sees it once it is submitted.
+     * @request GET:/trips/{id}/invoice
+     * @secure
+     */
+    getInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/invoice`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name SaveInvoice
+     * @summary Creates or replaces the trip's draft invoice, or corrects a disputed one.
+     * @request PUT:/trips/{id}/invoice
+     * @secure
+     */
+    saveInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/invoice`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags invoices
+     * @name DownloadInvoice
+     * @summary The tax invoice as a PDF. Until approval it is a pro forma invoice with no number.
+     * @request GET:/trips/{id}/invoice/pdf
+     * @secure
+     */
+    downloadInvoice: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/invoice/pdf`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+  };
+  payments = {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListUnconfirmedPayments
+     * @summary The transfers that a payer has reported and nobody has confirmed or rejected, each by its first payment.
+     * @request GET:/admin/payments
+     * @secure
+     */
+    listUnconfirmedPayments: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/payments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (query, params = {}) =>
+      this.http.request({
+        path: `/payments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/cancel`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/confirm`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (id, data, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reference`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reject`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (data, params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (params = {}) =>
+      this.http.request({
+        path: `/payout-account/code`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoices
+     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
+     * @request POST:/transfers
+     * @secure
+     */
+    payInvoices: (data, params = {}) =>
+      this.http.request({
+        path: `/transfers`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayRefund
+     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
+     * @request POST:/trips/{id}/refunds
+     * @secure
+     */
+    payRefund: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/refunds`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
   auth = {
     /**
      * No description
@@ -439,6 +853,43 @@ export class Api {
         method: "GET",
         query: query,
         secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  billing = {
+    /**
+     * No description
+     *
+     * @tags billing
+     * @name GetBillingProfile
+     * @request GET:/billing-profile
+     * @secure
+     */
+    getBillingProfile: (params = {}) =>
+      this.http.request({
+        path: `/billing-profile`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags billing
+     * @name SetBillingProfile
+     * @summary Replaces the org's GST setting and billing address. Invoices already submitted keep their GST.
+     * @request PUT:/billing-profile
+     * @secure
+     */
+    setBillingProfile: (data, params = {}) =>
+      this.http.request({
+        path: `/billing-profile`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
         format: "json",
         ...params,
       }),
@@ -1561,273 +2012,6 @@ export class Api {
         ...params,
       }),
   };
-  invoices = {
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name ApproveInvoice
-     * @summary Approves a submitted invoice. Approval is final.
-     * @request POST:/invoices/{id}/approve
-     * @secure
-     */
-    approveInvoice: (id, params = {}) =>
-      this.http.request({
-        path: `/invoices/${id}/approve`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name SubmitInvoice
-     * @summary Freezes the invoice of a delivered trip and sends it to the shipper.
-     * @request POST:/invoices/{id}/submit
-     * @secure
-     */
-    submitInvoice: (id, params = {}) =>
-      this.http.request({
-        path: `/invoices/${id}/submit`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name GetInvoice
-     * @summary A trip's invoice. The shipper sees it once it is submitted.
-     * @request GET:/trips/{id}/invoice
-     * @secure
-     */
-    getInvoice: (id, params = {}) =>
-      this.http.request({
-        path: `/trips/${id}/invoice`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags invoices
-     * @name SaveInvoice
-     * @summary Creates or replaces the trip's draft invoice.
-     * @request PUT:/trips/{id}/invoice
-     * @secure
-     */
-    saveInvoice: (id, data, params = {}) =>
-      this.http.request({
-        path: `/trips/${id}/invoice`,
-        method: "PUT",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-  };
-  payments = {
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoice
-     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
-     * @request POST:/invoices/{id}/payments
-     * @secure
-     */
-    payInvoice: (id, data, params = {}) =>
-      this.http.request({
-        path: `/invoices/${id}/payments`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListPayments
-     * @summary The payments that the caller's org has made or received, newest first.
-     * @request GET:/payments
-     * @secure
-     */
-    listPayments: (query, params = {}) =>
-      this.http.request({
-        path: `/payments`,
-        method: "GET",
-        query: query,
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayment
-     * @request GET:/payments/{id}
-     * @secure
-     */
-    getPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name CancelPayment
-     * @summary The payer abandons a transfer that they have not made.
-     * @request POST:/payments/{id}/cancel
-     * @secure
-     */
-    cancelPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/cancel`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ConfirmPayment
-     * @summary The payee or an admin confirms that a reported transfer arrived.
-     * @request POST:/payments/{id}/confirm
-     * @secure
-     */
-    confirmPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/confirm`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SubmitBankReference
-     * @summary The payer reports the transfer with its bank reference, which must be unique on the trip.
-     * @request POST:/payments/{id}/reference
-     * @secure
-     */
-    submitBankReference: (id, data, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/reference`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RejectPayment
-     * @summary The payee or an admin reports that the transfer did not arrive.
-     * @request POST:/payments/{id}/reject
-     * @secure
-     */
-    rejectPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/reject`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayoutAccount
-     * @request GET:/payout-account
-     * @secure
-     */
-    getPayoutAccount: (params = {}) =>
-      this.http.request({
-        path: `/payout-account`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SetPayoutAccount
-     * @request PUT:/payout-account
-     * @secure
-     */
-    setPayoutAccount: (data, params = {}) =>
-      this.http.request({
-        path: `/payout-account`,
-        method: "PUT",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RequestPayoutCode
-     * @summary Sends the owner the code that a change of payout account needs.
-     * @request POST:/payout-account/code
-     * @secure
-     */
-    requestPayoutCode: (params = {}) =>
-      this.http.request({
-        path: `/payout-account/code`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayAdvance
-     * @summary Pays the trip's advance, or part of it.
-     * @request POST:/trips/{id}/payments
-     * @secure
-     */
-    payAdvance: (id, data, params = {}) =>
-      this.http.request({
-        path: `/trips/${id}/payments`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-  };
   imports = {
     /**
      * No description
@@ -2496,6 +2680,111 @@ export class Api {
         ...params,
       }),
   };
+  papers = {
+    /**
+     * No description
+     *
+     * @tags papers
+     * @name DownloadPaper
+     * @summary One of the trip's papers as a PDF. A driver gets the two that show no prices.
+     * @request GET:/trips/{id}/papers/{paper}
+     * @secure
+     */
+    downloadPaper: (id, paper, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/papers/${paper}`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+  };
+  wallet = {
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name SendDueReminder
+     * @summary Reminds the other party of what it owes on the trip, at most once a day.
+     * @request POST:/trips/{id}/payment-reminders
+     * @secure
+     */
+    sendDueReminder: (id, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/payment-reminders`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWallet
+     * @summary What the caller's org has to receive and to pay.
+     * @request GET:/wallet
+     * @secure
+     */
+    getWallet: (params = {}) =>
+      this.http.request({
+        path: `/wallet`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name ListDues
+     * @summary The trips on which money is due, earliest booked first.
+     * @request GET:/wallet/dues
+     * @secure
+     */
+    listDues: (query, params = {}) =>
+      this.http.request({
+        path: `/wallet/dues`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name GetWalletInsights
+     * @request GET:/wallet/insights
+     * @secure
+     */
+    getWalletInsights: (params = {}) =>
+      this.http.request({
+        path: `/wallet/insights`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags wallet
+     * @name DownloadStatement
+     * @summary The period's approved invoices and settled payments as CSV, with a running balance that is positive when the caller's org is owed money.
+     * @request GET:/wallet/statement
+     * @secure
+     */
+    downloadStatement: (query, params = {}) =>
+      this.http.request({
+        path: `/wallet/statement`,
+        method: "GET",
+        query: query,
+        secure: true,
+        ...params,
+      }),
+  };
   uploads = {
     /**
      * No description
@@ -2600,43 +2889,6 @@ export class Api {
       this.http.request({
         path: `/vehicles/${id}`,
         method: "DELETE",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-  };
-  wallet = {
-    /**
-     * No description
-     *
-     * @tags wallet
-     * @name GetWallet
-     * @summary What the caller's org has to receive and to pay.
-     * @request GET:/wallet
-     * @secure
-     */
-    getWallet: (params = {}) =>
-      this.http.request({
-        path: `/wallet`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags wallet
-     * @name ListDues
-     * @summary The trips on which money is due, newest first.
-     * @request GET:/wallet/dues
-     * @secure
-     */
-    listDues: (query, params = {}) =>
-      this.http.request({
-        path: `/wallet/dues`,
-        method: "GET",
-        query: query,
         secure: true,
         format: "json",
         ...params,

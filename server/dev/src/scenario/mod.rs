@@ -3,8 +3,8 @@
 mod accounts;
 mod freight;
 mod marketplace;
-mod yard;
 mod money;
+mod yard;
 
 use haulyard_server::domain::city::search_cities;
 

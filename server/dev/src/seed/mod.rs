@@ -3,8 +3,8 @@
 mod cast;
 mod freight;
 mod marketplace;
-mod yard;
 mod money;
+mod yard;
 
 use chrono::TimeDelta;
 use haulyard_server::providers::clock::{Clock, SystemClock};

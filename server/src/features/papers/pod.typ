@@ -18,4 +18,4 @@
 #fields(columns: 1, ("Remarks on damage or shortage", pod.remarks))
 
 #section("Photos")
-#grid(columns: (1fr, 1fr), gutter: 10pt, ..(pod.photoUrl, ..pod.extraPhotoUrls).map(url => show-upload(url, 90mm)))
+#grid(columns: (1fr, 1fr), gutter: 10pt, ..(pod.photoUrl, ..pod.extraPhotoUrls).map(url => show-upload(url, 78mm)))

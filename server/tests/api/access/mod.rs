@@ -3,9 +3,9 @@
 mod accounts;
 mod freight;
 mod marketplace;
+mod money;
 mod tracking;
 mod yard;
-mod money;
 
 use std::collections::BTreeSet;
 

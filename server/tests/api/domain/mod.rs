@@ -5,6 +5,6 @@ mod identifiers;
 mod lane_rates;
 mod money;
 mod spreadsheet;
+mod tax;
 mod track;
 mod yard;
-mod tax;
