@@ -6,15 +6,17 @@ use std::sync::Arc;
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
 use axum::http::{Method, StatusCode, Uri};
+use axum::middleware::from_fn_with_state;
 use axum::response::IntoResponse;
+use axum::routing::get;
 use tokio::net::TcpListener;
 use tokio_util::task::TaskTracker;
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::trace::TraceLayer;
 
 use crate::features::build_registry;
 use crate::http::error::ApiError;
 use crate::http::extract::MAX_JSON_BYTES;
+use crate::http::observe::{observe_request, render_metrics};
 use crate::jobs::{scheduler, worker};
 use crate::realtime::relay;
 use crate::state::AppState;
@@ -32,7 +34,7 @@ pub fn build_router(state: &AppState) -> Router {
         .layer(CatchPanicLayer::custom(|_| {
             ApiError::from(anyhow::anyhow!("handler panicked")).into_response()
         }))
-        .layer(TraceLayer::new_for_http())
+        .layer(from_fn_with_state(state.clone(), observe_request))
         .with_state(state.clone())
 }
 
@@ -43,6 +45,13 @@ pub async fn serve(state: AppState, router: Router, listener: TcpListener) -> an
     relay::start_relay(&state, &tasks).await?;
     for _ in 0..JOB_WORKER_COUNT {
         tasks.spawn(worker::run_worker(state.clone(), registry.clone()));
+    }
+    if let Some(address) = state.settings.metrics_address {
+        let metrics_router = Router::new().route("/metrics", get(render_metrics)).with_state(state.clone());
+        let metrics_server = axum::serve(TcpListener::bind(address).await?, metrics_router);
+        tasks.spawn(
+            metrics_server.with_graceful_shutdown(state.shutdown.clone().cancelled_owned()).into_future(),
+        );
     }
     let mut scheduler = scheduler::start_scheduler(&state, &registry).await?;
 

@@ -9,6 +9,7 @@ use tokio_util::sync::CancellationToken;
 use crate::database::Tx;
 use crate::domain::calendar::to_india_date;
 use crate::domain::tax::TaxRates;
+use crate::http::observe::Metrics;
 use crate::http::principal::PrincipalCache;
 use crate::http::token::SigningKeys;
 use crate::providers::Providers;
@@ -25,6 +26,12 @@ pub struct Settings {
     /// The number of reverse proxies that append to `X-Forwarded-For` in front of this server.
     #[arg(long, env, default_value_t = 0)]
     pub trusted_proxy_count: usize,
+    /// Requests past this many in progress get 503 at once.
+    #[arg(long, env, default_value_t = 2000)]
+    pub max_concurrent_requests: i64,
+    /// Where to serve Prometheus metrics, such as `127.0.0.1:9090`. Keep it off the public network.
+    #[arg(long, env)]
+    pub metrics_address: Option<std::net::SocketAddr>,
     /// One-time codes an hour for one recipient.
     #[arg(long, env, default_value_t = 6)]
     pub codes_per_recipient: i32,
@@ -49,6 +56,7 @@ pub struct SharedState {
     pub signing_keys: SigningKeys,
     pub principals: PrincipalCache,
     pub hub: Hub,
+    pub metrics: Metrics,
     /// Wakes a job worker after a commit that enqueued a job.
     pub job_signal: Notify,
     pub shutdown: CancellationToken,
@@ -73,6 +81,7 @@ impl AppState {
             signing_keys: SigningKeys::new(&settings.secret_key),
             principals: PrincipalCache::default(),
             hub: Hub::default(),
+            metrics: Metrics::default(),
             job_signal: Notify::new(),
             shutdown: CancellationToken::new(),
             cpu_permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),

@@ -32,6 +32,8 @@ pub fn build_dev_settings(public_url: &str) -> Settings {
         secret_key: "development-only-secret-key-0123456789".to_owned(),
         public_url: public_url.parse().expect("public_url is a URL"),
         trusted_proxy_count: 0,
+        max_concurrent_requests: 2000,
+        metrics_address: None,
         codes_per_recipient: 10,
         codes_per_address: CODES_PER_ADDRESS,
         tax_rates: Default::default(),

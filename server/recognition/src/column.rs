@@ -5,17 +5,20 @@ use std::ops::Range;
 use image::{Rgb, RgbImage};
 
 use crate::geometry::{Region, Vector};
-use crate::raster::{compute_luminance, crop_region};
+use crate::raster::{compute_luminance, crop_parallelogram, crop_region};
 use crate::reading::LINE_HEIGHT;
 
 const WIDTH: usize = 48;
 /// How many widths to search above and below the detected region, which often holds only part of the number.
-const SEARCH_MARGIN: f32 = 7.0;
+const SEARCH_MARGIN: f32 = 12.0;
 const GLYPH_COUNT: usize = 11;
 const GLYPH_SIZE: (u32, u32) = (26, 38);
 const GLYPH_PITCH: u32 = 32;
-/// Ink thresholds, each with the share of a framed check digit to trim on each side.
-const ATTEMPTS: [(f32, f32); 4] = [(0.5, 0.17), (0.5, 0.0), (0.7, 0.12), (0.35, 0.22)];
+const INK_THRESHOLDS: [f32; 2] = [0.5, 0.72];
+/// The share of a framed check digit to trim on each side.
+const FRAME_SHARES: [f32; 2] = [0.17, 0.0];
+/// A column whose characters fit one height worse than this is not a number.
+const MAX_SEGMENTATION_COST: f32 = 2.6;
 
 /// A straightened column, with the paint subtracted.
 pub struct Column {
@@ -33,28 +36,36 @@ fn find_quantile(mut values: Vec<f32>, share: f32) -> f32 {
 impl Column {
     /// Images of the column as a line, most promising first.
     pub fn list_layouts(photo: &RgbImage, region: &Region) -> impl Iterator<Item = RgbImage> {
-        let column = Self::extract(photo, region);
-        ATTEMPTS
+        // A column leans because the camera was tilted, which turns its characters too, or by perspective, which does not.
+        let is_leaning = region.right.y.abs() > 0.03;
+        let row_directions =
+            [Some(Vector::new(1.0, 0.0)), is_leaning.then_some(region.right)].into_iter().flatten();
+        let views = [1.0, -1.0]
             .into_iter()
-            .filter_map(move |(threshold, frame_share)| column.lay_out(threshold, frame_share))
+            .flat_map(move |sign| row_directions.clone().map(move |right| (sign, right)));
+        let mut layouts: Vec<_> = views
+            .flat_map(|(sign, right)| Self::extract(photo, region, right, sign).lay_out_variants())
+            .collect();
+        layouts.sort_by(|first, second| first.0.total_cmp(&second.0));
+        layouts.into_iter().map(|(_, line)| line)
     }
 
-    fn extract(photo: &RgbImage, region: &Region) -> Self {
+    /// `sign` is 1 for light characters on a darker wall, and -1 for dark ones.
+    fn extract(photo: &RgbImage, region: &Region, right: Vector, sign: f32) -> Self {
         let margin = (SEARCH_MARGIN * WIDTH as f32) as usize;
         let detected_rows = margin..margin + (WIDTH as f32 * region.height / region.width) as usize;
-        let band = Region { height: region.height + 2.0 * SEARCH_MARGIN * region.width, ..*region };
-        let image = crop_region(photo, &band, WIDTH as u32, (detected_rows.end + margin) as u32);
+        let band = Region { height: region.height + 2.0 * SEARCH_MARGIN * region.width, right, ..*region };
+        let image = crop_parallelogram(
+            photo,
+            &band,
+            region.get_down(),
+            WIDTH as u32,
+            (detected_rows.end + margin) as u32,
+        );
         let mut rows: Vec<[f32; WIDTH]> = (0..image.height())
             .map(|y| std::array::from_fn(|x| compute_luminance(image.get_pixel(x as u32, y))))
             .collect();
 
-        // Characters are the pixels that differ most from their surroundings, whether lighter or darker.
-        let middle: Vec<f32> = rows[detected_rows.clone()]
-            .iter()
-            .flat_map(|row| row[WIDTH / 5..WIDTH * 4 / 5].to_vec())
-            .collect();
-        let [dark, median, light] = [0.03, 0.5, 0.97].map(|share| find_quantile(middle.clone(), share));
-        let sign = if light - median >= median - dark { 1.0 } else { -1.0 };
         // Corrugations run down the wall, so each pixel column has a paint level of its own.
         let paint: [f32; WIDTH] = std::array::from_fn(|x| {
             find_quantile(rows[detected_rows.clone()].iter().map(|row| sign * row[x]).collect(), 0.25)
@@ -86,27 +97,69 @@ impl Column {
         runs
     }
 
-    /// The rows of each character, from the top.
-    fn find_glyph_rows(&self, threshold: f32) -> Option<Vec<Range<usize>>> {
-        let runs = self.find_runs(threshold);
-        let is_detected = |run: &Range<usize>| self.detected_rows.contains(&run.start.midpoint(run.end));
-        let heights: Vec<f32> =
-            runs.iter().filter(|run| is_detected(run) && run.len() > 5).map(|run| run.len() as f32).collect();
-        let height = (heights.len() >= 3).then(|| find_quantile(heights, 0.5))?;
+    /// Cuts each run into characters of about `height` rows, at the faintest row near each even cut.
+    fn cut_runs(&self, runs: &[Range<usize>], height: usize) -> Vec<Range<usize>> {
+        let mut glyphs = Vec::new();
+        for run in runs.iter().filter(|run| run.len() >= height / 2) {
+            let count = (run.len() as f32 / height as f32 - 0.1).round().max(1.0) as usize;
+            let mut start = run.start;
+            for index in 1..count {
+                let even_cut = run.start + run.len() * index / count;
+                let nearby = even_cut - height / 4..even_cut + height / 4;
+                let cut = nearby
+                    .min_by(|first, second| self.measure_ink(*first).total_cmp(&self.measure_ink(*second)))
+                    .unwrap_or(even_cut);
+                glyphs.push(start..cut);
+                start = cut;
+            }
+            glyphs.push(start..run.end);
+        }
+        glyphs.retain(|glyph| !glyph.is_empty());
+        glyphs
+    }
 
-        // Touching characters form one run, which is cut evenly.
-        let split_run = |run: Range<usize>| {
-            let count = (run.len() as f32 / height + 0.15).floor().max(1.0) as usize;
-            (0..count).map(move |index| {
-                run.start + run.len() * index / count..run.start + run.len() * (index + 1) / count
-            })
+    /// About 1 for a row through a character.
+    fn measure_ink(&self, y: usize) -> f32 {
+        self.ink[y][WIDTH / 6..WIDTH * 5 / 6].iter().sum::<f32>() / (WIDTH as f32 / 4.0)
+    }
+
+    /// How unlike a number `glyphs` are: by uneven heights, cuts through ink, wide gaps, and detected rows left out.
+    fn compute_cost(&self, glyphs: &[Range<usize>], height: usize) -> f32 {
+        let in_heights = |row_count: usize| row_count as f32 / height as f32;
+        let unevenness: f32 = glyphs.iter().map(|glyph| (in_heights(glyph.len()) - 1.0).powi(2)).sum();
+        let compute_join_cost = |pair: &[Range<usize>]| match pair[1].start.saturating_sub(pair[0].end) {
+            0 => 0.35 * self.measure_ink(pair[1].start),
+            gap => 0.5 * (in_heights(gap) - 1.2).max(0.0),
         };
-        let sized =
-            runs.into_iter().filter(|run| (0.55 * height..5.0 * height).contains(&(run.len() as f32)));
-        let glyphs: Vec<Range<usize>> = sized.flat_map(split_run).collect();
-        let groups = glyphs.chunk_by(|upper, lower| ((lower.start - upper.end) as f32) < 2.5 * height);
-        let group = groups.max_by_key(|group| group.iter().filter(|glyph| is_detected(glyph)).count())?;
-        (GLYPH_COUNT..2 * GLYPH_COUNT).contains(&group.len()).then(|| group.to_vec())
+        let omitted_row_count = glyphs[0].start.saturating_sub(self.detected_rows.start)
+            + self.detected_rows.end.saturating_sub(glyphs[GLYPH_COUNT - 1].end);
+        unevenness
+            + glyphs.windows(2).map(compute_join_cost).sum::<f32>()
+            + 0.15 * in_heights(omitted_row_count)
+    }
+
+    /// The likeliest ways to find a number's characters in the column, each as its cost and their rows.
+    fn list_segmentations(&self, threshold: f32) -> Vec<(f32, Vec<Range<usize>>)> {
+        let runs = self.find_runs(threshold);
+        let mut scored = Vec::new();
+        for height in WIDTH / 4..2 * WIDTH {
+            scored.extend(
+                self.cut_runs(&runs, height)
+                    .windows(GLYPH_COUNT)
+                    .map(|glyphs| (self.compute_cost(glyphs, height), glyphs.to_vec())),
+            );
+        }
+        scored.sort_by(|first, second| first.0.total_cmp(&second.0));
+        let max_cost = scored.first().map_or(0.0, |(cost, _)| MAX_SEGMENTATION_COST.min(cost + 0.5));
+        let mut segmentations: Vec<(f32, Vec<Range<usize>>)> = Vec::new();
+        for (cost, glyphs) in scored.into_iter().take_while(|(cost, _)| *cost <= max_cost) {
+            if segmentations.len() < 2
+                && segmentations.iter().all(|(_, known)| known[0].start != glyphs[0].start)
+            {
+                segmentations.push((cost, glyphs));
+            }
+        }
+        segmentations
     }
 
     /// The box around the ink in `rows`.
@@ -119,31 +172,56 @@ impl Column {
         Region::new_upright(center, (right - left) as f32, rows.len() as f32)
     }
 
-    fn lay_out(&self, threshold: f32, frame_share: f32) -> Option<RgbImage> {
-        let regions: Vec<Region> = self
-            .find_glyph_rows(threshold)?
-            .iter()
-            .map(|rows| self.find_glyph_region(rows, threshold))
-            .collect();
-        let usual_width = find_quantile(regions.iter().map(|region| region.width).collect(), 0.6);
-        let usual_height = find_quantile(regions.iter().map(|region| region.height).collect(), 0.5);
+    /// Lines, each with the cost of its segmentation.
+    fn lay_out_variants(&self) -> Vec<(f32, RgbImage)> {
         let page = RgbImage::from_fn(WIDTH as u32, self.ink.len() as u32, |x, y| {
             Rgb([255 - (255.0 * self.ink[y as usize][x as usize]) as u8; 3])
         });
-
-        let mut line =
-            RgbImage::from_pixel(GLYPH_PITCH * (regions.len() as u32 + 1), LINE_HEIGHT, Rgb([255; 3]));
-        for (index, region) in regions.into_iter().enumerate() {
-            let is_framed =
-                index >= GLYPH_COUNT - 1 && (index == GLYPH_COUNT - 1 || region.height > 1.1 * usual_height);
-            let (width, height) = match is_framed && frame_share > 0.0 {
-                true => (region.width * (1.0 - 2.0 * frame_share), region.height * (1.0 - 1.6 * frame_share)),
-                false => (region.width.max(usual_width) + 2.0, region.height + 2.0),
-            };
-            let glyph = crop_region(&page, &Region { width, height, ..region }, GLYPH_SIZE.0, GLYPH_SIZE.1);
-            let (x, y) = (GLYPH_PITCH * index as u32 + GLYPH_PITCH / 2, (LINE_HEIGHT - GLYPH_SIZE.1) / 2);
-            image::imageops::replace(&mut line, &glyph, x.into(), y.into());
+        let mut lines = Vec::new();
+        for threshold in INK_THRESHOLDS {
+            for (cost, glyph_rows) in self.list_segmentations(threshold) {
+                let regions: Vec<Region> =
+                    glyph_rows.iter().map(|rows| self.find_glyph_region(rows, threshold)).collect();
+                lines.extend(
+                    FRAME_SHARES.map(|frame_share| (cost, lay_out_glyphs(&page, &regions, frame_share))),
+                );
+            }
         }
-        Some(line)
+        lines
     }
+}
+
+fn lay_out_glyphs(page: &RgbImage, regions: &[Region], frame_share: f32) -> RgbImage {
+    let usual_width = find_quantile(regions.iter().map(|region| region.width).collect(), 0.6);
+    let mut line = RgbImage::from_pixel(GLYPH_PITCH * (regions.len() as u32 + 1), LINE_HEIGHT, Rgb([255; 3]));
+    for (index, region) in regions.iter().enumerate() {
+        let (width, height) = if index == GLYPH_COUNT - 1 && frame_share > 0.0 {
+            (region.width * (1.0 - 2.0 * frame_share), region.height * (1.0 - 1.6 * frame_share))
+        } else {
+            (region.width.max(usual_width) + 2.0, region.height + 2.0)
+        };
+        let glyph = crop_region(page, &Region { width, height, ..*region }, GLYPH_SIZE.0, GLYPH_SIZE.1);
+        let (x, y) = (GLYPH_PITCH * index as u32 + GLYPH_PITCH / 2, (LINE_HEIGHT - GLYPH_SIZE.1) / 2);
+        image::imageops::replace(&mut line, &glyph, x.into(), y.into());
+    }
+    line
+}
+
+/// Joins the regions that are parts of one column, such as an owner code and the serial number under it.
+pub fn merge_columns(regions: Vec<Region>) -> Vec<Region> {
+    let mut columns: Vec<Region> = Vec::new();
+    for region in regions {
+        let is_continued = |column: &&mut Region| {
+            let offset = column.to_local_offset(region.center);
+            offset.x.abs() < 0.7 * column.width
+                && offset.y.abs() - (column.height + region.height) / 2.0 < 1.5 * column.width
+        };
+        match columns.iter_mut().find(is_continued) {
+            Some(column) => {
+                *column = Region::enclose_points(&[column.list_corners(), region.list_corners()].concat())
+            }
+            None => columns.push(region),
+        }
+    }
+    columns
 }

@@ -78,6 +78,11 @@ impl Region {
         Vector::new((point - self.center).dot(self.right), (point - self.center).dot(self.get_down()))
     }
 
+    pub fn list_corners(&self) -> [Vector; 4] {
+        [(-0.5, -0.5), (0.5, -0.5), (0.5, 0.5), (-0.5, 0.5)]
+            .map(|(x, y)| self.to_photo_point(Vector::new(x * self.width, y * self.height)))
+    }
+
     pub fn extend_right(self, distance: f32) -> Self {
         Self { center: self.center + self.right * (distance / 2.0), width: self.width + distance, ..self }
     }

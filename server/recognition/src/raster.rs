@@ -11,6 +11,17 @@ pub fn get_full_region(image: &RgbImage) -> Region {
 
 /// Resamples `region` to `width` by `height` pixels. Outside the image, its edge repeats.
 pub fn crop_region(image: &RgbImage, region: &Region, width: u32, height: u32) -> RgbImage {
+    crop_parallelogram(image, region, region.get_down(), width, height)
+}
+
+/// Like `crop_region`, with the region's height running along `down`, which need not be square to its width.
+pub fn crop_parallelogram(
+    image: &RgbImage,
+    region: &Region,
+    down: Vector,
+    width: u32,
+    height: u32,
+) -> RgbImage {
     let step = Vector::new(region.width / width as f32, region.height / height as f32);
     // Averaging several samples a pixel avoids aliasing when shrinking.
     let sample_count = step.x.max(step.y).round().clamp(1.0, MAX_SAMPLES_PER_AXIS) as u32;
@@ -23,7 +34,7 @@ pub fn crop_region(image: &RgbImage, region: &Region, width: u32, height: u32) -
                 (x as f32 + x_fraction) * step.x - region.width / 2.0,
                 (y as f32 + y_fraction) * step.y - region.height / 2.0,
             );
-            let sample = interpolate_pixel(image, region.to_photo_point(offset));
+            let sample = interpolate_pixel(image, region.center + region.right * offset.x + down * offset.y);
             sum = [0, 1, 2].map(|channel| sum[channel] + sample[channel]);
         }
         Rgb(sum.map(|total| (total / (sample_count * sample_count) as f32 + 0.5) as u8))

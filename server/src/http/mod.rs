@@ -5,6 +5,7 @@ pub mod download;
 pub mod error;
 pub mod extract;
 pub mod idempotency;
+pub mod observe;
 pub mod openapi;
 pub mod page;
 pub mod principal;

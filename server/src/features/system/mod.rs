@@ -10,6 +10,8 @@ use crate::registry::Registry;
 
 const IDEMPOTENCY_KEY_LIFETIME: TimeDelta = TimeDelta::days(30);
 
+const FAILED_JOB_LIFETIME: TimeDelta = TimeDelta::days(30);
+
 pub fn register(registry: &mut Registry) {
     registry.add_routes(
         "system",
@@ -36,11 +38,13 @@ async fn delete_expired_rows(state: AppState) -> ApiResult<()> {
     sqlx::query!(
         "WITH expired_keys AS (DELETE FROM idempotency_keys WHERE created_at < $2),
               expired_sessions AS (DELETE FROM sessions WHERE refreshed_at < $3),
+              failed_jobs AS (DELETE FROM jobs WHERE failed_at < $4),
               expired_codes AS (DELETE FROM one_time_codes WHERE expires_at < $1)
          DELETE FROM rate_limits WHERE expires_at < $1",
         now,
         now - IDEMPOTENCY_KEY_LIFETIME,
         now - TOKEN_LIFETIME,
+        now - FAILED_JOB_LIFETIME,
     )
     .execute(&state.pool)
     .await?;

@@ -1,6 +1,7 @@
 //! Private files. One opens for its uploader, and for the viewers that a record adds by attaching it.
 
 mod content;
+mod retention;
 
 use aws_lc_rs::digest;
 use axum::body::Bytes;
@@ -16,6 +17,7 @@ use crate::domain::account::Role;
 use crate::domain::value::{InvalidValue, string_value};
 use crate::http::prelude::*;
 use crate::http::rate_limit::enforce_rate_limit;
+use crate::jobs::scheduler::EVERY_HOUR;
 use crate::registry::Registry;
 
 const MAX_UPLOAD_BYTES: usize = 10 * 1024 * 1024;
@@ -26,6 +28,7 @@ const URL_PREFIX: &str = "/uploads/";
 pub fn register(registry: &mut Registry) {
     let body_limit = DefaultBodyLimit::max(MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES);
     registry.add_routes("uploads", [routes!(create_upload).layer(body_limit), routes!(download_upload)]);
+    registry.add_sweep("delete_unattached_uploads", EVERY_HOUR, retention::delete_unattached_uploads);
 }
 
 string_value!(

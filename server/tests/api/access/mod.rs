@@ -1,6 +1,7 @@
 //! Walks every route with every role, using another org's ids.
 
 mod accounts;
+mod bad_input;
 mod freight;
 mod marketplace;
 mod money;
