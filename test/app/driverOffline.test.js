@@ -17,7 +17,7 @@ async function renderTrip(status, { routes: extraRoutes, device } = {}) {
   const trip = buildTrip({
     status,
     trackingStatus: status === 'in_transit' ? 'live' : null,
-    legs: [{ ...legs[0], driverPhone: DRIVER.phone }],
+    legs: [{ ...legs[0], driverPhone: DRIVER.phone, driverUserId: DRIVER.id }],
   });
   const routes = { 'GET /trips': buildPage([trip]), 'GET /trips/trip': trip, ...extraRoutes };
   const app = await renderApp({ user: DRIVER, routes, device });

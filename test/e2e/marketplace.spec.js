@@ -157,6 +157,7 @@ test('a road, rail and road shipment changes truck for the last mile', async ({ 
   ).trips;
   const firstDriver = await openPhone({ account: firstTruck.driver });
   await takeDriverSteps(firstDriver, 'Arrived at pickup', 'Loaded', 'Start trip');
+  await firstDriver.confirm('Not now');
   await firstDriver.capture('hand-over');
   await firstDriver.page.context().setOffline(true);
   await takeDriverSteps(firstDriver, 'Handed over at Ludhiana');
@@ -178,6 +179,7 @@ test('a road, rail and road shipment changes truck for the last mile', async ({ 
 
   const lastDriver = await openPhone({ account: lastTruck.driver });
   await takeDriverSteps(lastDriver, 'Left Gandhidham');
+  await lastDriver.confirm('Not now');
   await lastDriver.tap('Delivered');
   await capturePod(lastDriver, 'Site store');
   await office.expectText('Make the invoice');
