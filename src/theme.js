@@ -34,6 +34,14 @@ export const tones = {
   error: { color: colors.error, backgroundColor: '#FDEEEC' },
 };
 
+/** Fills for the yard map. `pale` and `medium` lead up to the accent. */
+export const seriesColors = {
+  pale: '#9DB3E8',
+  medium: '#5B7FD9',
+  muted: '#AEB5C0',
+  categories: [colors.accent, colors.brand, '#1F9D7A', '#E9B824', '#A05BC9'],
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { tag: 4, control: 10, card: 12, sheet: 20 };
 export const TOUCH_TARGET = 48;

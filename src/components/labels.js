@@ -19,6 +19,7 @@ export function Tag({ label, tone = 'neutral' }) {
 }
 
 const STATUS_TONES = {
+  appointment: { booked: 'info', arrived: 'warning', admitted: 'success', denied: 'error', no_show: 'error' },
   load: { open: 'info', matched: 'warning', booked: 'success' },
   commission: { due: 'warning', received: 'success' },
   contract: { proposed: 'warning', active: 'success', declined: 'error' },

@@ -1,5 +1,6 @@
 /** For each `recordType` of an alert or a task: the arguments of `navigate` that open it, and its icon. */
 export const RECORD_TYPES = {
+  appointment: { icon: 'calendar-outline', getRoute: (appointmentId) => ['Appointment', { appointmentId }] },
   contract: { icon: 'document-text-outline', getRoute: (contractId) => ['Contract', { contractId }] },
   due: { icon: 'wallet-outline', getRoute: (tripId) => ['Pay', { tripId }] },
   invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },

@@ -4,11 +4,14 @@ import { communityScreens } from '../screens/community';
 import { contractScreens } from '../screens/contracts';
 import { driverScreens } from '../screens/driver';
 import { fleetScreens } from '../screens/fleet';
+import { gateScreens } from '../screens/gate';
+import { importScreens } from '../screens/imports';
 import { loadScreens } from '../screens/loads';
 import { matchScreens } from '../screens/matches';
 import { moneyScreens } from '../screens/money';
 import { notificationScreens } from '../screens/notifications';
 import { tripScreens } from '../screens/trips';
+import { yardScreens } from '../screens/yard';
 
 /** Every screen that opens over the tabs, by route name. Params are strings, so that each has a link. */
 export const STACK_SCREENS = {
@@ -18,9 +21,12 @@ export const STACK_SCREENS = {
   ...contractScreens,
   ...driverScreens,
   ...fleetScreens,
+  ...gateScreens,
+  ...importScreens,
   ...loadScreens,
   ...matchScreens,
   ...moneyScreens,
   ...notificationScreens,
   ...tripScreens,
+  ...yardScreens,
 };

@@ -1,4 +1,5 @@
 import { hasAnyRole } from '../lib/roles';
+import { canOperateGate, canPlanYard } from '../lib/yard';
 import { usePreferences } from '../session/preferences';
 import { useUser } from '../session/sessionStore';
 
@@ -11,10 +12,17 @@ const WORKSPACES = [
     listTabs: () => ['Home', 'Market', 'Trips', 'Wallet', 'Account'],
   },
   {
+    name: 'yard',
+    icon: 'layers-outline',
+    roles: ['yard_operator', 'gate_operator'],
+    listTabs: (user) =>
+      ['YardHome', canPlanYard(user) && 'Yard', canOperateGate(user) && 'Gate', 'Account'].filter(Boolean),
+  },
+  {
     name: 'driver',
     icon: 'navigate-outline',
     roles: ['driver'],
-    listTabs: () => ['DriverHome', 'Account'],
+    listTabs: () => ['DriverHome', 'GatePass', 'Account'],
   },
 ];
 

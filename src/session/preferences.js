@@ -6,7 +6,7 @@ import { i18next, LANGUAGE_NAMES } from '../i18n';
 
 /** Choices that belong to this phone. A null `language` follows the phone's. */
 export const usePreferences = create(
-  persist(() => ({ language: null, workspace: null, locationConsentUserId: null }), {
+  persist(() => ({ language: null, workspace: null, locationConsentUserId: null, yardId: null }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

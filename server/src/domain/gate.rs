@@ -16,6 +16,9 @@ const MAX_BOOKING_NOTICE: TimeDelta = TimeDelta::days(60);
 
 database_enum!(AppointmentType = "appointment_type" { Drop, Pickup });
 database_enum!(AppointmentStatus = "appointment_status" { Booked, Arrived, Admitted, Denied, NoShow, Cancelled });
+database_enum!(ScanType = "scan_type" { Plate, Container, Face });
+database_enum!(GateDecision = "gate_decision" { Allow, Deny });
+database_enum!(#[derive(Default)] GateDirection = "gate_direction" { #[default] Entry, Exit });
 
 number_value!(OpeningHour(i16), 0..=23, code = "invalid_value");
 number_value!(ClosingHour(i16), 1..=24, code = "invalid_value");

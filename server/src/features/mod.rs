@@ -1,5 +1,6 @@
 //! One module a feature. A feature calls another only through its public functions, and never in a cycle.
 
+pub mod appointments;
 pub mod auth;
 pub mod bids;
 pub mod billing;
@@ -11,6 +12,7 @@ pub mod containers;
 pub mod contracts;
 pub mod drivers;
 pub mod fleet_posts;
+pub mod gate;
 pub mod home;
 pub mod imports;
 pub mod invitations;
@@ -39,6 +41,7 @@ use crate::registry::Registry;
 
 pub fn build_registry() -> Registry {
     let mut registry = Registry::default();
+    appointments::register(&mut registry);
     auth::register(&mut registry);
     bids::register(&mut registry);
     billing::register(&mut registry);
@@ -50,6 +53,7 @@ pub fn build_registry() -> Registry {
     contracts::register(&mut registry);
     drivers::register(&mut registry);
     fleet_posts::register(&mut registry);
+    gate::register(&mut registry);
     home::register(&mut registry);
     imports::register(&mut registry);
     invitations::register(&mut registry);

@@ -11,6 +11,7 @@ mod contracts;
 mod disputes;
 mod domain;
 mod fleet;
+mod gate;
 mod home;
 mod http;
 mod imports;

@@ -28,7 +28,9 @@ export type TripEventKind =
   | "delay"
   | "reassigned"
   | "leg_started"
-  | "leg_completed";
+  | "leg_completed"
+  | "gate_in"
+  | "gate_out";
 export type TransportMode = "road" | "rail" | "sea" | "multimodal";
 export type TrackingStatus =
   | "live"
@@ -39,8 +41,18 @@ export type SuggestionReason =
   | "ground"
   | "same_bill_of_lading"
   | "below_leave_later"
-  | "rehandle_likely";
+  | "rehandle_likely"
+  | "keeps_stacks_free";
 export type SlotStrategy = "lowest_tier" | "min_rehandles";
+export type ScanType = "plate" | "container" | "face";
+/** Why a scan has no result. */
+export type ScanIssue =
+  | "unreadable"
+  | "no_face"
+  | "several_faces"
+  | "face_unclear"
+  | "not_enrolled"
+  | "unavailable";
 export type Role =
   | "org_owner"
   | "shipper"
@@ -88,6 +100,15 @@ export type InvoiceEventKind =
 export type InvitationKind = "staff" | "driver";
 /** Under reverse charge the GST is printed, and the recipient pays it to the government. */
 export type GstTreatment = "reverse_charge" | "forward_charge" | "none";
+export type GateDirection = "entry" | "exit";
+export type GateDecision = "allow" | "deny";
+export type GateCheckOutcome = "passed" | "mismatch" | "not_checked";
+export type GateCheckKind =
+  | "appointment"
+  | "arrival"
+  | "plate"
+  | "container"
+  | "face";
 export type FleetPostStatus = "available" | "booked" | "withdrawn";
 export type Examination = "none" | "pending" | "done";
 export type ContractStatus = "proposed" | "active" | "declined" | "ended";
@@ -112,6 +133,14 @@ export type BidStatus =
   | "accepted"
   | "rejected"
   | "expired";
+export type AppointmentType = "drop" | "pickup";
+export type AppointmentStatus =
+  | "booked"
+  | "arrived"
+  | "admitted"
+  | "denied"
+  | "no_show"
+  | "cancelled";
 /** Where an urgent alert goes, besides the app. */
 export type AlertChannel = "sms" | "email" | "none";
 export interface AbuseReportInput {
@@ -147,6 +176,66 @@ export interface AgeingBand {
   maxDays?: number | null;
   /** @format int32 */
   minDays: number;
+}
+export interface Appointment {
+  /** @format date-time */
+  admittedAt?: string | null;
+  appointmentType: AppointmentType;
+  /** What a drop brings. */
+  container?: ContainerDetails | null;
+  /**
+   * The yard visit that its gate-in opened or its gate-out closed. It has an interchange receipt once this is set.
+   * @format uuid
+   */
+  containerId?: string | null;
+  /** Absent for a pickup of any empty container, until its gate-out. */
+  containerNo?: string | null;
+  /** @format date-time */
+  departedAt?: string | null;
+  /** @format uuid */
+  driverId?: string | null;
+  driverName: string;
+  /** @format uuid */
+  id: string;
+  isFaceEnrolled: boolean;
+  /**
+   * The fleet. A walk-in has none, and no `vehicleId` or `driverId`.
+   * @format uuid
+   */
+  orgId?: string | null;
+  orgName?: string | null;
+  plate: string;
+  reference: string;
+  /** @format date-time */
+  slotStart: string;
+  status: AppointmentStatus;
+  /** @format uuid */
+  tripId?: string | null;
+  /** @format uuid */
+  vehicleId?: string | null;
+  yardCity: City;
+  /** @format uuid */
+  yardId: string;
+  yardName: string;
+  /** @format uuid */
+  yardOrgId: string;
+}
+export interface AppointmentInput {
+  appointmentType: AppointmentType;
+  /** For a drop. With `tripId` it defaults to the trip's, if the trip names its shipping line. */
+  container?: ContainerDetails | null;
+  /** Only a pickup of an empty container may leave it out. */
+  containerNo?: ContainerNumber | null;
+  /** @format uuid */
+  driverId: string;
+  /** @format date-time */
+  slotStart: string;
+  /** @format uuid */
+  tripId?: string | null;
+  /** @format uuid */
+  vehicleId: string;
+  /** @format uuid */
+  yardId: string;
 }
 export interface Approval {
   /**
@@ -679,6 +768,9 @@ export interface EmailConfirmation {
 }
 /** A request or response with no fields. */
 export type Empty = object;
+export interface EnrolledFace {
+  photoUrl?: string | null;
+}
 /** An e-way bill number: 12 digits. */
 export type EwayBillNumber = string;
 export interface ExaminationInput {
@@ -695,6 +787,12 @@ export interface Expense {
    * @format uuid
    */
   tripExpenseId?: string | null;
+}
+export interface FaceInput {
+  /** The driver's consent. It must be true. */
+  hasConsent: boolean;
+  /** A URL from `POST /uploads`, relative to the server. */
+  photoUrl: UploadUrl;
 }
 export interface FieldError {
   code: string;
@@ -739,6 +837,133 @@ export interface FleetPostInput {
   lanes?: LaneInput[];
   /** @format uuid */
   vehicleId: string;
+}
+export interface GateCheck {
+  isTyped: boolean;
+  kind: GateCheckKind;
+  outcome: GateCheckOutcome;
+  /** The plate or container number that was read. */
+  reading?: string | null;
+}
+export interface GateChecks {
+  checks: GateCheck[];
+  /** @format double */
+  faceMatch?: number | null;
+  /** For a pickup: the container that would leave, if it is in the yard. */
+  pickupContainer?: Container | null;
+}
+export interface GateEvent {
+  /** @format uuid */
+  appointmentId: string;
+  appointmentType: AppointmentType;
+  /** @format date-time */
+  at: string;
+  checks: GateCheck[];
+  /**
+   * The yard visit that the appointment opened or closed.
+   * @format uuid
+   */
+  containerId?: string | null;
+  /** The appointment's. */
+  containerNo?: string | null;
+  containerRead?: string | null;
+  damageNote?: string | null;
+  decision: GateDecision;
+  denyReason?: string | null;
+  direction: GateDirection;
+  /** @format double */
+  faceMatch?: number | null;
+  /** @format uuid */
+  id: string;
+  isOverride: boolean;
+  /** @format uuid */
+  operatorId?: string | null;
+  operatorName?: string | null;
+  overrideReason?: string | null;
+  photoUrls: string[];
+  /** The appointment's. */
+  plate: string;
+  platesRead?: string | null;
+  sealNo?: string | null;
+  /**
+   * From the truck's admission to its departure.
+   * @format int32
+   */
+  turnaroundSeconds?: number | null;
+}
+export interface GateEventInput {
+  /** As typed. It takes the place of a container scan. */
+  containerRead?: ContainerNumber | null;
+  damageNote?: LongText | null;
+  decision: GateDecision;
+  denyReason?: LongText | null;
+  /** `exit` is for a pickup that leaves with its container. */
+  direction?: GateDirection;
+  /** Required to allow a truck when a check has not passed. */
+  overrideReason?: LongText | null;
+  /** Up to 6 photos of the seal and any damage. */
+  photoUrls?: UploadUrl[];
+  /** As typed. It takes the place of a plate scan. */
+  platesRead?: Plate | null;
+  scanIds?: string[];
+  sealNo?: ShortText | null;
+}
+export interface GateReadings {
+  /** As typed. It takes the place of a container scan. */
+  containerRead?: ContainerNumber | null;
+  /** `exit` is for a pickup that leaves with its container. */
+  direction?: GateDirection;
+  /** As typed. It takes the place of a plate scan. */
+  platesRead?: Plate | null;
+  /** From `POST /gate-scans`. Of each type, the latest counts. */
+  scanIds?: string[];
+}
+export interface GateScan {
+  /** For a plate scanned with no `appointmentId`: the appointments that it matches, likeliest first. */
+  appointments: Appointment[];
+  /** Valid plates or container numbers, best first. */
+  candidates: string[];
+  /** @format double */
+  faceMatch?: number | null;
+  /** @format uuid */
+  id: string;
+  issue?: ScanIssue | null;
+}
+export interface GateScanInput {
+  /**
+   * Required for a face, which is compared with the enrolled photo of the appointment's driver.
+   * @format uuid
+   */
+  appointmentId?: string | null;
+  /** A URL from `POST /uploads`, relative to the server. */
+  photoUrl: UploadUrl;
+  scanType: ScanType;
+}
+export interface GateSlot {
+  /** @format int64 */
+  freeCount: number;
+  /** @format date-time */
+  slotStart: string;
+}
+export interface GateSummary {
+  /**
+   * This and the figures below cover the last 7 days.
+   * @format int64
+   */
+  admittedCount: number;
+  /** @format int64 */
+  deniedCount: number;
+  /**
+   * Appointments still to arrive today.
+   * @format int64
+   */
+  expectedCount: number;
+  /** @format int64 */
+  insideCount: number;
+  /** @format double */
+  medianTurnaroundSeconds?: number | null;
+  /** @format int64 */
+  overrideCount: number;
 }
 /**
  * A row or a bay, or a count of them: 1 to 100.
@@ -1255,6 +1480,53 @@ export interface OrgSummary {
   type: OrgType;
   verifyStatus: VerifyStatus;
 }
+export interface PageAppointment {
+  items: {
+    /** @format date-time */
+    admittedAt?: string | null;
+    appointmentType: AppointmentType;
+    /** What a drop brings. */
+    container?: ContainerDetails | null;
+    /**
+     * The yard visit that its gate-in opened or its gate-out closed. It has an interchange receipt once this is set.
+     * @format uuid
+     */
+    containerId?: string | null;
+    /** Absent for a pickup of any empty container, until its gate-out. */
+    containerNo?: string | null;
+    /** @format date-time */
+    departedAt?: string | null;
+    /** @format uuid */
+    driverId?: string | null;
+    driverName: string;
+    /** @format uuid */
+    id: string;
+    isFaceEnrolled: boolean;
+    /**
+     * The fleet. A walk-in has none, and no `vehicleId` or `driverId`.
+     * @format uuid
+     */
+    orgId?: string | null;
+    orgName?: string | null;
+    plate: string;
+    reference: string;
+    /** @format date-time */
+    slotStart: string;
+    status: AppointmentStatus;
+    /** @format uuid */
+    tripId?: string | null;
+    /** @format uuid */
+    vehicleId?: string | null;
+    yardCity: City;
+    /** @format uuid */
+    yardId: string;
+    yardName: string;
+    /** @format uuid */
+    yardOrgId: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageBid {
   items: {
     /**
@@ -1534,6 +1806,59 @@ export interface PageFleetPost {
     vehicleId: string;
     vehicleKind: VehicleKind;
     vehiclePlate: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageGateEvent {
+  items: {
+    /** @format uuid */
+    appointmentId: string;
+    appointmentType: AppointmentType;
+    /** @format date-time */
+    at: string;
+    checks: GateCheck[];
+    /**
+     * The yard visit that the appointment opened or closed.
+     * @format uuid
+     */
+    containerId?: string | null;
+    /** The appointment's. */
+    containerNo?: string | null;
+    containerRead?: string | null;
+    damageNote?: string | null;
+    decision: GateDecision;
+    denyReason?: string | null;
+    direction: GateDirection;
+    /** @format double */
+    faceMatch?: number | null;
+    /** @format uuid */
+    id: string;
+    isOverride: boolean;
+    /** @format uuid */
+    operatorId?: string | null;
+    operatorName?: string | null;
+    overrideReason?: string | null;
+    photoUrls: string[];
+    /** The appointment's. */
+    plate: string;
+    platesRead?: string | null;
+    sealNo?: string | null;
+    /**
+     * From the truck's admission to its departure.
+     * @format int32
+     */
+    turnaroundSeconds?: number | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageGateSlot {
+  items: {
+    /** @format int64 */
+    freeCount: number;
+    /** @format date-time */
+    slotStart: string;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -2567,6 +2892,16 @@ export interface VehicleInput {
   /** A state, Delhi or BH series plate, stored with district and serial zero-padded: `GJ06Y7317`. */
   plate: Plate;
 }
+export interface WalkInInput {
+  appointmentType: AppointmentType;
+  /** For a drop. */
+  container?: ContainerDetails | null;
+  containerNo?: ContainerNumber | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  driverName: ShortText;
+  /** A state, Delhi or BH series plate, stored with district and serial zero-padded: `GJ06Y7317`. */
+  plate: Plate;
+}
 export interface Wallet {
   /** @format int64 */
   payableAmount: number;
@@ -3255,6 +3590,264 @@ export declare class Api<SecurityDataType extends unknown> {
       data: PaymentInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Payment>>;
+  };
+  appointments: {
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListAppointments
+     * @summary A no-show or a denied truck can still be admitted, so it counts as still to come for 12 hours.
+     * @request GET:/appointments
+     * @secure
+     */
+    listAppointments: (
+      query?: {
+        /** True lists the finished ones, latest first. Otherwise the soonest of those to come is first. */
+        isPast?: boolean;
+        /** True lists those that the caller drives, and otherwise those of the caller's fleet. */
+        isDriving?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageAppointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CreateAppointment
+     * @request POST:/appointments
+     * @secure
+     */
+    createAppointment: (
+      data: AppointmentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name GetAppointment
+     * @request GET:/appointments/{id}
+     * @secure
+     */
+    getAppointment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name UpdateAppointment
+     * @summary Reschedules an appointment, or changes its truck or container. Its yard cannot change.
+     * @request PUT:/appointments/{id}
+     * @secure
+     */
+    updateAppointment: (
+      id: string,
+      data: AppointmentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CancelAppointment
+     * @request POST:/appointments/{id}/cancel
+     * @secure
+     */
+    cancelAppointment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListYardAppointments
+     * @summary Today's appointments that are still to be admitted, and the trucks in the yard, by slot time.
+     * @request GET:/yards/{id}/appointments
+     * @secure
+     */
+    listYardAppointments: (
+      id: string,
+      query?: {
+        /** True lists the trucks that are in the yard, and false those not yet admitted. */
+        isInside?: boolean;
+        /** Part of a plate, container number, reference or fleet name. */
+        search?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageAppointment>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListGateSlots
+     * @summary The hours of one day that a yard can still be booked for.
+     * @request GET:/yards/{id}/gate-slots
+     * @secure
+     */
+    listGateSlots: (
+      id: string,
+      query: {
+        /** @format date */
+        date: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageGateSlot>>;
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CreateWalkIn
+     * @summary Records a truck that came with no appointment. Admitting it needs an override.
+     * @request POST:/yards/{id}/walk-ins
+     * @secure
+     */
+    createWalkIn: (
+      id: string,
+      data: WalkInInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+  };
+  gate: {
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name RecordDeparture
+     * @summary Records that an admitted truck has left with no container, which ends its turnaround time.
+     * @request POST:/appointments/{id}/departure
+     * @secure
+     */
+    recordDeparture: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Appointment>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name RunGateChecks
+     * @summary What a decision with these readings would find. A reading of the right plate marks the truck `arrived`.
+     * @request POST:/appointments/{id}/gate-checks
+     * @secure
+     */
+    runGateChecks: (
+      id: string,
+      data: GateReadings,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<GateChecks>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name ListAppointmentEvents
+     * @summary An appointment's decisions, newest first.
+     * @request GET:/appointments/{id}/gate-events
+     * @secure
+     */
+    listAppointmentEvents: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageGateEvent>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name CreateGateEvent
+     * @summary Allows or denies a truck. Allowing a drop in opens its yard visit, and allowing a pickup out closes one.
+     * @request POST:/appointments/{id}/gate-events
+     * @secure
+     */
+    createGateEvent: (
+      id: string,
+      data: GateEventInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<GateEvent>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name DownloadInterchangeReceipt
+     * @request GET:/appointments/{id}/interchange-receipt
+     * @secure
+     */
+    downloadInterchangeReceipt: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Blob>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name CreateGateScan
+     * @request POST:/gate-scans
+     * @secure
+     */
+    createGateScan: (
+      data: GateScanInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<GateScan>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name ListGateLog
+     * @summary A yard's decisions, newest first.
+     * @request GET:/yards/{id}/gate-events
+     * @secure
+     */
+    listGateLog: (
+      id: string,
+      query?: {
+        isOverride?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageGateEvent>>;
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name GetGateSummary
+     * @request GET:/yards/{id}/gate-summary
+     * @secure
+     */
+    getGateSummary: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<GateSummary>>;
   };
   auth: {
     /**
@@ -4114,6 +4707,67 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name EnrolDriverFace
+     * @request PUT:/drivers/{id}/face
+     * @secure
+     */
+    enrolDriverFace: (
+      id: string,
+      data: FaceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EnrolledFace>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveDriverFace
+     * @request DELETE:/drivers/{id}/face
+     * @secure
+     */
+    removeDriverFace: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EnrolledFace>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name GetOwnFace
+     * @summary The photo that the caller or one of the caller's fleets enrolled last.
+     * @request GET:/me/face
+     * @secure
+     */
+    getOwnFace: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EnrolledFace>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name EnrolOwnFace
+     * @summary Enrols the caller's face with every fleet that the caller drives for.
+     * @request PUT:/me/face
+     * @secure
+     */
+    enrolOwnFace: (
+      data: FaceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EnrolledFace>>;
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveOwnFace
+     * @request DELETE:/me/face
+     * @secure
+     */
+    removeOwnFace: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EnrolledFace>>;
   };
   fleets: {
     /**

@@ -672,6 +672,291 @@ export class Api {
         ...params,
       }),
   };
+  appointments = {
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListAppointments
+     * @summary A no-show or a denied truck can still be admitted, so it counts as still to come for 12 hours.
+     * @request GET:/appointments
+     * @secure
+     */
+    listAppointments: (query, params = {}) =>
+      this.http.request({
+        path: `/appointments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CreateAppointment
+     * @request POST:/appointments
+     * @secure
+     */
+    createAppointment: (data, params = {}) =>
+      this.http.request({
+        path: `/appointments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name GetAppointment
+     * @request GET:/appointments/{id}
+     * @secure
+     */
+    getAppointment: (id, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name UpdateAppointment
+     * @summary Reschedules an appointment, or changes its truck or container. Its yard cannot change.
+     * @request PUT:/appointments/{id}
+     * @secure
+     */
+    updateAppointment: (id, data, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CancelAppointment
+     * @request POST:/appointments/{id}/cancel
+     * @secure
+     */
+    cancelAppointment: (id, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/cancel`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListYardAppointments
+     * @summary Today's appointments that are still to be admitted, and the trucks in the yard, by slot time.
+     * @request GET:/yards/{id}/appointments
+     * @secure
+     */
+    listYardAppointments: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/appointments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name ListGateSlots
+     * @summary The hours of one day that a yard can still be booked for.
+     * @request GET:/yards/{id}/gate-slots
+     * @secure
+     */
+    listGateSlots: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/gate-slots`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags appointments
+     * @name CreateWalkIn
+     * @summary Records a truck that came with no appointment. Admitting it needs an override.
+     * @request POST:/yards/{id}/walk-ins
+     * @secure
+     */
+    createWalkIn: (id, data, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/walk-ins`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  gate = {
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name RecordDeparture
+     * @summary Records that an admitted truck has left with no container, which ends its turnaround time.
+     * @request POST:/appointments/{id}/departure
+     * @secure
+     */
+    recordDeparture: (id, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/departure`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name RunGateChecks
+     * @summary What a decision with these readings would find. A reading of the right plate marks the truck `arrived`.
+     * @request POST:/appointments/{id}/gate-checks
+     * @secure
+     */
+    runGateChecks: (id, data, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/gate-checks`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name ListAppointmentEvents
+     * @summary An appointment's decisions, newest first.
+     * @request GET:/appointments/{id}/gate-events
+     * @secure
+     */
+    listAppointmentEvents: (id, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/gate-events`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name CreateGateEvent
+     * @summary Allows or denies a truck. Allowing a drop in opens its yard visit, and allowing a pickup out closes one.
+     * @request POST:/appointments/{id}/gate-events
+     * @secure
+     */
+    createGateEvent: (id, data, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/gate-events`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name DownloadInterchangeReceipt
+     * @request GET:/appointments/{id}/interchange-receipt
+     * @secure
+     */
+    downloadInterchangeReceipt: (id, params = {}) =>
+      this.http.request({
+        path: `/appointments/${id}/interchange-receipt`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name CreateGateScan
+     * @request POST:/gate-scans
+     * @secure
+     */
+    createGateScan: (data, params = {}) =>
+      this.http.request({
+        path: `/gate-scans`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name ListGateLog
+     * @summary A yard's decisions, newest first.
+     * @request GET:/yards/{id}/gate-events
+     * @secure
+     */
+    listGateLog: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/gate-events`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags gate
+     * @name GetGateSummary
+     * @request GET:/yards/{id}/gate-summary
+     * @secure
+     */
+    getGateSummary: (id, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/gate-summary`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   auth = {
     /**
      * No description
@@ -1601,6 +1886,92 @@ export class Api {
     removeDriver: (id, params = {}) =>
       this.http.request({
         path: `/drivers/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name EnrolDriverFace
+     * @request PUT:/drivers/{id}/face
+     * @secure
+     */
+    enrolDriverFace: (id, data, params = {}) =>
+      this.http.request({
+        path: `/drivers/${id}/face`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveDriverFace
+     * @request DELETE:/drivers/{id}/face
+     * @secure
+     */
+    removeDriverFace: (id, params = {}) =>
+      this.http.request({
+        path: `/drivers/${id}/face`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name GetOwnFace
+     * @summary The photo that the caller or one of the caller's fleets enrolled last.
+     * @request GET:/me/face
+     * @secure
+     */
+    getOwnFace: (params = {}) =>
+      this.http.request({
+        path: `/me/face`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name EnrolOwnFace
+     * @summary Enrols the caller's face with every fleet that the caller drives for.
+     * @request PUT:/me/face
+     * @secure
+     */
+    enrolOwnFace: (data, params = {}) =>
+      this.http.request({
+        path: `/me/face`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags drivers
+     * @name RemoveOwnFace
+     * @request DELETE:/me/face
+     * @secure
+     */
+    removeOwnFace: (params = {}) =>
+      this.http.request({
+        path: `/me/face`,
         method: "DELETE",
         secure: true,
         format: "json",

@@ -16,6 +16,13 @@ export const ACCOUNT_LINKS = [
     icon: 'calculator-outline',
     isShown: (user) => canCarryLoads(user) || canPostLoads(user),
   },
+  { route: 'ImportLoads', icon: 'document-attach-outline', isShown: canPostLoads },
+  { route: 'ImportVehicles', icon: 'document-attach-outline', isShown: canCarryLoads },
+  {
+    route: 'InviteYardStaff',
+    icon: 'people-outline',
+    isShown: (user) => user.org?.type === 'yard_operator' && user.roles.includes('org_owner'),
+  },
   { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
   { route: 'AlertSettings', icon: 'mail-outline', isShown: () => true },
 ];

@@ -5,6 +5,7 @@ import { Body, TabScreen } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
 import { Section } from '../../components/rows';
 import { EmptyState, QueryView } from '../../components/states';
+import { useGatePasses } from '../../hooks/appointments';
 import { useDriverTrips } from '../../hooks/driving';
 import { formatGreeting } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
@@ -17,6 +18,8 @@ export function DriverHomeScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const query = useDriverTrips();
+  // Caches the passes before the driver loses the network.
+  useGatePasses();
   const hasUnsentItems = useOutboxStore((state) => state.items.length > 0);
   const [trip, ...laterTrips] = query.data ?? [];
 

@@ -5,6 +5,7 @@ import { showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { IdentifierField, PhoneField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
+import { CardRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { useDrivers, useRemoveDriver, useSaveDriver } from '../../hooks/fleet';
 import { formatPhone } from '../../lib/identifiers';
@@ -35,6 +36,14 @@ function DriverForm({ driver, navigation }) {
         />
       )}
       <IdentifierField form={form} name="licenseNo" label={t('fleet.licence')} />
+      {driver && (
+        <CardRow
+          icon="person-circle-outline"
+          title={t('face.title')}
+          subtitle={t(driver.facePhotoUrl ? 'face.enrolled' : 'face.notEnrolled')}
+          onPress={() => navigation.navigate('Face', { driverId: driver.id })}
+        />
+      )}
     </FormBody>
   );
 }

@@ -38,6 +38,12 @@ export function TripMenu({ trip, navigation }) {
   const canCancel = isActive(trip) && (isAdmin || !hasReached(trip, 'loaded'));
   const actions = [
     isProvider &&
+      isActive(trip) && {
+        icon: 'calendar-outline',
+        title: t('appointment.book'),
+        onPress: openScreen('BookAppointment'),
+      },
+    isProvider &&
       isActive(trip) &&
       getCurrentLeg(trip).mode === 'road' && {
         icon: 'swap-horizontal-outline',

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod freight;
+mod gate;
 mod marketplace;
 mod money;
 mod yard;

@@ -2,6 +2,7 @@
 
 mod cast;
 mod freight;
+mod gate;
 mod marketplace;
 mod money;
 mod yard;
@@ -26,8 +27,8 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     money::seed_money(platform, &cast).await;
     set_hours_ago(platform, 7 * 24);
     freight::seed_freight(platform, &cast).await;
-    seed_yard(platform).await;
     marketplace::seed_offers(platform, &cast).await;
+    gate::seed_gate(platform, &cast, &seed_yard(platform).await).await;
     platform.fakes.clock.reset();
     platform.run_jobs().await;
     Ok(())

@@ -96,11 +96,12 @@ fn describe_examination(visit: &Visit) -> &'static str {
     }
 }
 
-/// The cells of a slot on a random stack. A few stacks are tried, so a block never fills completely.
+/// The cells of a slot on the lowest of a few random stacks, with the back rows filling first.
 fn take_slot(block_index: usize, heights: &mut [usize], random: &mut StdRng) -> Option<String> {
     let (name, _, bay_count, max_tier, ..) = BLOCKS[block_index];
-    let index =
-        (0..3).map(|_| random.random_range(0..heights.len())).find(|index| heights[*index] < max_tier)?;
+    let candidates = (0..5).map(|_| random.random_range(0..heights.len()));
+    let open_stacks = candidates.filter(|index| heights[*index] < max_tier);
+    let index = open_stacks.min_by_key(|index| 3 * heights[*index] + 2 * (index / bay_count as usize))?;
     heights[index] += 1;
     Some(format!(
         "{name},{},{},{}",

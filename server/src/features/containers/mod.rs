@@ -14,9 +14,8 @@ pub use self::gate_moves::{ContainerDetails, GateMove, check_release, record_gat
 pub use self::learning::{LearnYard, fetch_learning};
 pub use self::record::{Container, fetch_container, find_in_yard};
 pub use self::stock::{Stock, load_stock};
+use crate::jobs::scheduler::EVERY_HOUR;
 use crate::registry::Registry;
-
-const EVERY_HOUR: &str = "0 17 * * * *";
 
 pub fn register(registry: &mut Registry) {
     registry.add_routes(

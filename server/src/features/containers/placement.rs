@@ -30,8 +30,10 @@ enum SuggestionReason {
     Ground,
     SameBillOfLading,
     BelowLeaveLater,
-    /// A rehandle is likely here, and the strategy found no better stack.
+    /// A rehandle is likely here, and no stack at the lowest tier is safer.
     RehandleLikely,
+    /// A rehandle is likely here, but the safer stacks are worth more to later arrivals.
+    KeepsStacksFree,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -67,6 +69,7 @@ fn describe_choice(layout: &Layout, visit: &Visit, strategy: Strategy, choice: C
         None => SuggestionReason::Ground,
         Some(top) if top.shares_bill_with(visit) => SuggestionReason::SameBillOfLading,
         Some(_) if choice.rehandle_risk <= LOW_RISK_LIMIT => SuggestionReason::BelowLeaveLater,
+        Some(_) if strategy == Strategy::MinRehandles => SuggestionReason::KeepsStacksFree,
         Some(_) => SuggestionReason::RehandleLikely,
     };
     SlotSuggestion {

@@ -1,20 +1,31 @@
 //! A fleet's driver records.
 
+mod faces;
+
 use std::ops::RangeInclusive;
 
 use utoipa_axum::routes;
 
+pub use self::faces::find_enrolled_face;
 use crate::domain::phone::PhoneNumber;
 use crate::domain::text::ShortText;
 use crate::features::invitations::{Offer, send_invitation};
-use crate::features::uploads::{UploadUrl, attach_uploads};
+use crate::features::uploads::{UploadUrl, attach_uploads, read_upload};
 use crate::http::prelude::*;
 use crate::http::roles::Provider;
 use crate::registry::Registry;
 
 pub fn register(registry: &mut Registry) {
-    registry
-        .add_routes("drivers", [routes!(list_drivers, create_driver), routes!(update_driver, remove_driver)]);
+    registry.add_routes(
+        "drivers",
+        [
+            routes!(list_drivers, create_driver),
+            routes!(update_driver, remove_driver),
+            routes!(faces::enrol_driver_face, faces::remove_driver_face),
+            routes!(faces::get_own_face, faces::enrol_own_face, faces::remove_own_face),
+        ],
+    );
+    registry.add_job::<faces::DeleteFacePhoto>();
 }
 
 #[derive(Serialize, ToSchema)]
@@ -103,6 +114,7 @@ async fn list_drivers(
 /// Adds a driver and invites the holder of the mobile number.
 #[utoipa::path(post, path = "/drivers", request_body = DriverInput, responses((status = CREATED, body = Driver)))]
 async fn create_driver(
+    State(state): State<AppState>,
     provider: Provider,
     Mutation(mut tx, input): Mutation<DriverInput>,
 ) -> ApiResult<Created<Driver>> {
@@ -133,6 +145,9 @@ async fn create_driver(
     })?;
     attach_uploads(&mut tx, &provider.principal, "facePhotoUrl", &input.face_photo_url, &[provider.org_id])
         .await?;
+    if let Some(url) = &input.face_photo_url {
+        faces::check_face_photo(&state, read_upload(&state, url.to_id()).await?, "facePhotoUrl").await?;
+    }
     send_invitation(&mut tx, provider.org_id, &input.phone, Offer::Driver { driver_id: id }).await?;
 
     let driver = require_driver(&mut tx, provider.org_id, id).await?;
@@ -184,6 +199,7 @@ async fn remove_driver(
     )
     .fetch_one(&mut *tx)
     .await?;
+    faces::replace_face(&mut tx, &[id], None).await?;
     if let Some(user_id) = user_id {
         tx.invalidate_access(user_id);
     }

@@ -1,6 +1,7 @@
 //! Private files. One opens for its uploader, and for the viewers that a record adds by attaching it.
 
 mod content;
+mod photos;
 mod retention;
 
 use aws_lc_rs::digest;
@@ -13,6 +14,7 @@ use object_store::ObjectStoreExt;
 use utoipa_axum::router::UtoipaMethodRouterExt;
 use utoipa_axum::routes;
 
+pub use self::photos::{decode_photo, delete_unshared_upload, read_own_upload};
 use crate::domain::account::Role;
 use crate::domain::value::{InvalidValue, string_value};
 use crate::http::prelude::*;

@@ -3,6 +3,7 @@
 mod accounts;
 mod bad_input;
 mod freight;
+mod gate;
 mod marketplace;
 mod money;
 mod tracking;
@@ -81,6 +82,7 @@ async fn build_walk(app: &TestApp) -> Walk {
     tracking::add_cases(app, &mut walk).await;
     accounts::add_cases(app, &mut walk).await;
     freight::add_cases(app, &mut walk).await;
+    gate::add_cases(app, &mut walk).await;
     yard::add_cases(app, &mut walk).await;
     marketplace::add_cases(app, &mut walk).await;
     money::add_cases(app, &mut walk).await;

@@ -1,0 +1,159 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { ReasonSheet } from '../../components/ReasonSheet';
+import { FormBody } from '../../components/form/FormBody';
+import { PhotosField } from '../../components/form/PhotosField';
+import { ChoiceField } from '../../components/form/choiceFields';
+import { IdentifierField, TextField } from '../../components/form/textFields';
+import { omitBlank, useApiForm } from '../../components/form/useApiForm';
+import { CardRow } from '../../components/rows';
+import { useDecideGate } from '../../hooks/gate';
+import { formatArrivalWindow } from '../../lib/gate';
+
+const OTHER_REASON = 'other';
+const MAX_PHOTO_COUNT = 6;
+const REASONS_BY_CHECK = {
+  arrival: ['roadJam', 'breakdown', 'heldAtTerminal'],
+  face: ['licenceSeen'],
+  plate: ['truckChanged'],
+  container: ['containerChanged'],
+  appointment: ['customerConfirmed'],
+};
+
+function OverrideFields({ form, appointment, failedKinds }) {
+  const { t } = useTranslation();
+  const describeCause = () => {
+    if (failedKinds.includes('arrival')) return t('override.window', formatArrivalWindow(appointment));
+    if (!failedKinds.includes('appointment')) return t('override.checks');
+    return t(appointment.orgId ? 'override.lapsed' : 'override.walkIn');
+  };
+  const reasons = failedKinds
+    .flatMap((kind) => REASONS_BY_CHECK[kind])
+    .map((key) => t(`override.reasons.${key}`));
+  const options = [
+    ...reasons.map((label) => ({ value: label, label })),
+    { value: OTHER_REASON, label: t('override.other') },
+  ];
+  return (
+    <>
+      <Notice tone="error" message={`${describeCause()} ${t('override.prompt')}`} />
+      <ChoiceField
+        form={form}
+        name="overrideReason"
+        label={t('override.label')}
+        options={options}
+        isStretched={false}
+        findError={(reason) => (options.some(({ value }) => value === reason) ? null : 'required')}
+      />
+      {form.watch('overrideReason') === OTHER_REASON && (
+        <TextField form={form} name="otherReason" label={t('common.reason')} multiline maxLength={1000} />
+      )}
+    </>
+  );
+}
+
+function ConditionFields({ form }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen)
+    return (
+      <CardRow
+        icon="lock-closed-outline"
+        title={t('condition.title')}
+        subtitle={t('condition.hint')}
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  return (
+    <>
+      <IdentifierField form={form} name="sealNo" label={t('condition.sealNo')} isOptional />
+      <TextField
+        form={form}
+        name="damageNote"
+        label={t('condition.damage')}
+        multiline
+        maxLength={1000}
+        isOptional
+      />
+      <PhotosField
+        form={form}
+        name="photoUrls"
+        label={t('condition.photos')}
+        maxCount={MAX_PHOTO_COUNT}
+        isOptional
+      />
+    </>
+  );
+}
+
+/**
+ * `children` over the override, the container's condition, and Allow or Deny. Until every photo has been
+ * tried, the main button takes the next one.
+ * @param {{ result: import('../../api/generated/client').GateChecks }} props
+ */
+export function DecisionForm({ appointment, result, readings, isChecking, onDecided, children }) {
+  const { t } = useTranslation();
+  const decide = useDecideGate(appointment.id);
+  const [isDenying, setIsDenying] = useState(false);
+  const [hasSkippedPhotos, setHasSkippedPhotos] = useState(false);
+  const failedKinds = result.checks.filter(({ outcome }) => outcome !== 'passed').map(({ kind }) => kind);
+  const nextType = hasSkippedPhotos ? undefined : readings.nextType;
+  const isBusy = isChecking || Boolean(readings.pendingType);
+  const needsOverride = failedKinds.length > 0 && !nextType && !isBusy;
+  const form = useApiForm({
+    defaultValues: { overrideReason: null, otherReason: '', sealNo: '', damageNote: '', photoUrls: [] },
+    onSubmit: ({ overrideReason, otherReason, sealNo, damageNote, photoUrls }) =>
+      decide.mutateAsync({
+        ...readings.request,
+        decision: 'allow',
+        overrideReason: needsOverride
+          ? overrideReason === OTHER_REASON
+            ? otherReason
+            : overrideReason
+          : undefined,
+        sealNo: omitBlank(sealNo),
+        damageNote: omitBlank(damageNote),
+        photoUrls,
+      }),
+    onSuccess: onDecided,
+  });
+  const mainAction = {
+    ...form,
+    isPending: form.isPending || isBusy,
+    submit: nextType ? () => readings.setCameraType(nextType) : form.submit,
+  };
+  return (
+    <FormBody
+      form={mainAction}
+      submitLabel={nextType ? t(`scan.next.${nextType}`) : t(needsOverride ? 'override.allow' : 'gate.allow')}
+      secondaryAction={{ label: t('gate.deny'), variant: 'danger', onPress: () => setIsDenying(true) }}
+    >
+      {children}
+      {needsOverride && <OverrideFields form={form} appointment={appointment} failedKinds={failedKinds} />}
+      {readings.scanTypes.includes('container') && <ConditionFields form={form} />}
+      {nextType && (
+        <CardRow
+          icon="play-skip-forward-outline"
+          title={t('scan.skip')}
+          subtitle={t('scan.skipHint')}
+          onPress={() => setHasSkippedPhotos(true)}
+        />
+      )}
+      {isDenying && (
+        <ReasonSheet
+          title={t('gate.denyTitle')}
+          suggestions={['wrongTime', 'wrongTruck', 'papersMissing', 'damaged'].map((key) =>
+            t(`gate.denyReasons.${key}`),
+          )}
+          submitLabel={t('gate.deny')}
+          submitVariant="danger"
+          onSubmit={({ reason }) =>
+            decide.mutateAsync({ ...readings.request, decision: 'deny', denyReason: reason }).then(onDecided)
+          }
+          onClose={() => setIsDenying(false)}
+        />
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,171 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { CameraSheet } from '../../components/CameraSheet';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { showSuccess } from '../../components/feedback';
+import { SubmitButton } from '../../components/form/FormBody';
+import { IdentifierField } from '../../components/form/textFields';
+import { useApiForm } from '../../components/form/useApiForm';
+import { Card, Row } from '../../components/layout';
+import { EmptyState, QueryView } from '../../components/states';
+import { useAppointment } from '../../hooks/appointments';
+import { useGateChecks, useValidateReading } from '../../hooks/gate';
+import { formatDayAndTime } from '../../lib/dates';
+import { describePurpose, findNextDirection } from '../../lib/gate';
+import { AppointmentTag } from './AppointmentCard';
+import { AppointmentDetails, PickupStatus } from './AppointmentScreen';
+import { CheckRows } from './CheckRows';
+import { DecisionForm } from './DecisionForm';
+import { ScanGuide } from './ScanGuide';
+import { TYPED_FIELDS, useGateReadings } from './useGateReadings';
+
+/** @typedef {{ appointment: import('../../api/generated/client').Appointment }} Props */
+
+function TypingSheet({ appointmentId, scanType, readings, onClose }) {
+  const { t } = useTranslation();
+  const validate = useValidateReading(appointmentId);
+  const field = TYPED_FIELDS[scanType];
+  const form = useApiForm({
+    defaultValues: { [field]: readings.entries[scanType]?.typed ?? '' },
+    async onSubmit(values) {
+      await validate.mutateAsync({ direction: readings.request.direction, ...values });
+      readings.saveTyped(scanType, values[field]);
+    },
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet title={t('scan.type')} onClose={onClose}>
+      <IdentifierField
+        form={form}
+        name={field}
+        label={t(`check.${scanType}`)}
+        hint={t('scan.typeHint')}
+        autoFocus
+        onSubmitEditing={() => form.submit()}
+      />
+      <SubmitButton form={form} label={t('common.done')} />
+    </Sheet>
+  );
+}
+
+/** @param {Props} props */
+function AppointmentHeader({ appointment, navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Card gap="xs" onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}>
+      <Row justify="space-between">
+        <Text variant="label">{`${t('appointment.title')} ${appointment.reference}`}</Text>
+        <AppointmentTag appointment={appointment} />
+      </Row>
+      <Text variant="figure">{formatDayAndTime(appointment.slotStart)}</Text>
+      <Text variant="caption">
+        {[appointment.orgName ?? t('gate.walkIn'), appointment.driverName, describePurpose(appointment)].join(
+          ' · ',
+        )}
+      </Text>
+    </Card>
+  );
+}
+
+/** @param {Props} props */
+function GateCheck({ appointment, direction, plateScanId, onDecided, navigation }) {
+  const { t } = useTranslation();
+  const readings = useGateReadings(appointment, direction, plateScanId);
+  const checks = useGateChecks(appointment.id, readings.request);
+  const [typingType, setTypingType] = useState(null);
+  const { cameraType } = readings;
+
+  function startTyping(scanType) {
+    readings.setCameraType(undefined);
+    setTypingType(scanType);
+  }
+
+  if (checks.error?.fieldErrors?.[0]?.field === 'scanIds')
+    return (
+      <EmptyState
+        icon="camera-outline"
+        tone="warning"
+        title={describeError(checks.error)}
+        action={{ label: t('scan.retake'), onPress: readings.clear }}
+      />
+    );
+  const renderChecks = (result) => (
+    <DecisionForm
+      appointment={appointment}
+      result={result}
+      readings={readings}
+      isChecking={checks.isPlaceholderData}
+      onDecided={onDecided}
+    >
+      <AppointmentHeader appointment={appointment} navigation={navigation} />
+      <CheckRows result={result} appointment={appointment} readings={readings} onType={startTyping} />
+      {result.pickupContainer && <PickupStatus container={result.pickupContainer} />}
+      {!result.pickupContainer && appointment.appointmentType === 'pickup' && appointment.containerNo && (
+        <Notice tone="warning" message={t('errors.container_not_in_yard')} />
+      )}
+    </DecisionForm>
+  );
+  return (
+    <>
+      <QueryView query={checks}>{renderChecks}</QueryView>
+      {cameraType && (
+        <CameraSheet
+          key={cameraType}
+          title={t(`check.${cameraType}`)}
+          hint={t(`scan.hint.${cameraType}`)}
+          guide={<ScanGuide scanType={cameraType} />}
+          onCapture={readings.scanPhoto}
+          onClose={() => readings.setCameraType(undefined)}
+        >
+          {cameraType in TYPED_FIELDS && (
+            <Button variant="secondary" label={t('scan.type')} onPress={() => startTyping(cameraType)} />
+          )}
+        </CameraSheet>
+      )}
+      {typingType && (
+        <TypingSheet
+          appointmentId={appointment.id}
+          scanType={typingType}
+          readings={readings}
+          onClose={() => setTypingType(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Checks one passage, then shows the appointment with what follows from the decision. */
+export function GateCheckScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { appointmentId, direction, plateScanId } = route.params;
+  const query = useAppointment(appointmentId);
+  const [isDecided, setIsDecided] = useState(false);
+  function showDecision({ decision }) {
+    showSuccess(t(`gate.decided.${decision}`));
+    setIsDecided(true);
+  }
+  return (
+    <Screen title={t('gate.check')} subtitle={t(`gate.direction.${direction}`)}>
+      <QueryView query={query} hasStaleNotice={false} isFreshRequired>
+        {(appointment) =>
+          isDecided || findNextDirection(appointment) !== direction ? (
+            <AppointmentDetails query={query} navigation={navigation} isAfterDecision />
+          ) : (
+            <GateCheck
+              appointment={appointment}
+              direction={direction}
+              plateScanId={plateScanId}
+              onDecided={showDecision}
+              navigation={navigation}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

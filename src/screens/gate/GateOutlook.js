@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FigureTile } from '../../components/figures';
+import { Row } from '../../components/layout';
+import { Section } from '../../components/rows';
+import { useGateList, useGateSummary } from '../../hooks/gate';
+import { formatDuration } from '../../lib/dates';
+import { canOperateGate } from '../../lib/yard';
+import { useUser } from '../../session/sessionStore';
+import { AppointmentCard } from './AppointmentCard';
+
+const TRUCK_COUNT = 3;
+
+/** The gate's figures on the yard's Home. */
+export function GateFigures({ yardId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summary = useGateSummary(yardId).data;
+  const turnaround = summary?.medianTurnaroundSeconds;
+  return (
+    <Row gap="md" align="stretch">
+      <FigureTile
+        label={t('gate.expected')}
+        icon="calendar-outline"
+        value={summary?.expectedCount ?? '—'}
+        note={summary && t('gate.insideCount', { count: summary.insideCount })}
+        onPress={canOperateGate(useUser()) ? () => navigation.navigate('Gate') : undefined}
+      />
+      <FigureTile
+        label={t('gateLog.typicalTurnaround')}
+        icon="timer-outline"
+        value={Number.isFinite(turnaround) ? formatDuration(turnaround * 1000) : '—'}
+        note={t('gateLog.period')}
+        onPress={() => navigation.navigate('GateLog')}
+      />
+    </Row>
+  );
+}
+
+/** The next trucks due, on the yard's Home; nothing when there are none. */
+export function NextTrucks({ yardId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { items } = useGateList(yardId, { isInside: false });
+  const due = items.filter(({ status }) => ['booked', 'arrived'].includes(status)).slice(0, TRUCK_COUNT);
+  if (due.length === 0) return null;
+  return (
+    <Section title={t('gate.nextTrucks')}>
+      {due.map((appointment) => (
+        <AppointmentCard
+          key={appointment.id}
+          appointment={appointment}
+          isForGate
+          onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,157 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Body, Footer, Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { SuggestionCard } from '../../components/SuggestionCard';
+import { Text } from '../../components/Text';
+import { runMutation } from '../../components/feedback';
+import { SubmitButton } from '../../components/form/FormBody';
+import { StepperField } from '../../components/form/choiceFields';
+import { useApiForm } from '../../components/form/useApiForm';
+import { Row } from '../../components/layout';
+import { QueryView, Skeleton } from '../../components/states';
+import {
+  useBlockMap,
+  useContainer,
+  usePlaceContainer,
+  useSlotSuggestions,
+  useYards,
+} from '../../hooks/yards';
+import { formatContainerNumber } from '../../lib/identifiers';
+import { formatSlot } from '../../lib/yard';
+import { BlockChips } from './BlockChips';
+import { BlockView } from './map/BlockView';
+
+/** Chooses a stack by its numbers, for those who cannot tap it on the drawing. */
+function StackSheet({ block, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const form = useApiForm({ defaultValues: { row: 1, bay: 1 }, onSubmit: onSelect, onSuccess: onClose });
+  return (
+    <Sheet title={t('block.named', { name: block.name })} onClose={onClose}>
+      <Row>
+        <StepperField
+          form={form}
+          name="row"
+          label={t('placement.row')}
+          min={1}
+          max={block.rowCount}
+          isFlexible
+        />
+        <StepperField
+          form={form}
+          name="bay"
+          label={t('placement.bay')}
+          min={1}
+          max={block.bayCount}
+          isFlexible
+        />
+      </Row>
+      <SubmitButton form={form} label={t('common.done')} />
+    </Sheet>
+  );
+}
+
+/** The top of the stack that the user chose, or null if that stack is full. */
+function findFreeSlot({ block, containers }, { row, bay }, containerId) {
+  const tier =
+    containers.filter((other) => other.row === row && other.bay === bay && other.id !== containerId).length +
+    1;
+  return tier <= block.maxTier ? { block: block.name, row, bay, tier } : null;
+}
+
+/** @param {{ container: import('../../api/generated/client').Container }} props */
+function Placement({ container, navigation }) {
+  const { t } = useTranslation();
+  const yard = useYards().data?.find(({ id }) => id === container.yardId);
+  const blocks = yard?.blocks.filter(({ containerSize }) => containerSize === container.size) ?? [];
+  const suggestions = useSlotSuggestions(container.id);
+  const items = suggestions.isError ? [] : (suggestions.data?.items ?? []);
+  const place = usePlaceContainer();
+  // Either `{ strategy }`, or `{ blockId }` with the `row` and `bay` once a stack is chosen.
+  const [choice, setChoice] = useState({ strategy: 'lowest_tier' });
+  const [isTyping, setIsTyping] = useState(false);
+  const suggestion = items.find(({ strategy }) => strategy === choice.strategy);
+  const blockId =
+    choice.blockId ?? suggestion?.blockId ?? (suggestions.isPending ? undefined : blocks[0]?.id);
+  const map = useBlockMap(blockId);
+  const chosenSlot = useMemo(
+    () => choice.row && map.data && findFreeSlot(map.data, choice, container.id),
+    [choice, map.data, container.id],
+  );
+  const slot = suggestion ?? chosenSlot;
+  const selectStack = ({ row, bay }) => setChoice({ blockId, row, bay });
+
+  async function placeContainer() {
+    const successMessage = t('placement.placed', { slot: formatSlot(slot) });
+    if (await runMutation(place, { input: { id: container.id, slot }, successMessage })) navigation.goBack();
+  }
+
+  return (
+    <>
+      <Body>
+        {suggestions.isError && <Notice tone="error" message={describeError(suggestions.error)} />}
+        {suggestions.isPending && <Skeleton cardCount={2} />}
+        {items.map((item) => (
+          <SuggestionCard
+            key={item.strategy}
+            suggestion={item}
+            label={t(`suggestion.${item.strategy}`)}
+            trailing={<Icon name={item === suggestion ? 'checkmark-circle' : 'ellipse-outline'} />}
+            role="radio"
+            aria-checked={item === suggestion}
+            isSelected={item === suggestion}
+            onPress={() => setChoice({ strategy: item.strategy })}
+          />
+        ))}
+        {blocks.length > 1 && (
+          <BlockChips blocks={blocks} value={blockId} onChange={(id) => setChoice({ blockId: id })} />
+        )}
+        {blockId && (
+          <QueryView query={map} isInline skeleton={<Skeleton cardCount={1} />}>
+            {(data) => <BlockView key={blockId} map={data} highlight={slot} onPress={selectStack} />}
+          </QueryView>
+        )}
+      </Body>
+      <Footer>
+        <Text weight="semibold" align="center" color={slot ? 'ink' : 'secondary'} aria-live="polite">
+          {slot ? formatSlot(slot) : t(chosenSlot === null ? 'placement.stackFull' : 'placement.tapStack')}
+        </Text>
+        <Row align="stretch">
+          <Button
+            flex={2}
+            variant="secondary"
+            label={t('placement.otherSlot')}
+            isDisabled={!map.data}
+            onPress={() => setIsTyping(true)}
+          />
+          <Button
+            flex={3}
+            label={t('placement.placeHere')}
+            isDisabled={!slot}
+            isPending={place.isPending}
+            onPress={placeContainer}
+          />
+        </Row>
+      </Footer>
+      {isTyping && (
+        <StackSheet block={map.data.block} onSelect={selectStack} onClose={() => setIsTyping(false)} />
+      )}
+    </>
+  );
+}
+
+export function PlaceContainerScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useContainer(route.params.containerId);
+  return (
+    <Screen title={t('placement.title')} subtitle={query.data && formatContainerNumber(query.data.number)}>
+      <QueryView query={query}>
+        {(container) => <Placement container={container} navigation={navigation} />}
+      </QueryView>
+    </Screen>
+  );
+}
