@@ -2,8 +2,10 @@ use std::net::IpAddr;
 use std::path::PathBuf;
 use std::sync::Arc;
 
+use anyhow::Context;
 use clap::{Args, Parser};
 use haulyard_server::database::connect_database;
+use haulyard_server::domain::carrier::inspection::inspect_message;
 use haulyard_server::domain::phone::PhoneNumber;
 use haulyard_server::features::{self, users};
 use haulyard_server::http::openapi::build_document;
@@ -15,6 +17,7 @@ use haulyard_server::providers::outbound::{AddressPolicy, OutboundClient};
 use haulyard_server::providers::payments::DirectTransferGateway;
 use haulyard_server::providers::recognition::ModelRecognizer;
 use haulyard_server::providers::sms::{HttpSmsConfig, HttpSmsGateway};
+use haulyard_server::providers::tracking::dcsa::{self, DcsaClient};
 use haulyard_server::server::{build_router, serve};
 use haulyard_server::state::{AppState, Settings};
 use tokio::net::TcpListener;
@@ -34,6 +37,8 @@ enum Command {
         #[command(flatten)]
         database: DatabaseConfig,
     },
+    /// Prints, as JSON, what a DCSA reply or an EDI file holds.
+    InspectMessage { file: PathBuf },
     /// Prints the OpenAPI document.
     PrintOpenapi,
 }
@@ -76,6 +81,10 @@ async fn main() -> anyhow::Result<()> {
             users::grant_admin(&pool, &phone, SystemClock.now()).await?;
             println!("{phone} is an admin");
         }
+        Command::InspectMessage { file } => {
+            let content = std::fs::read(&file).with_context(|| format!("cannot read {}", file.display()))?;
+            println!("{:#}", inspect_message(&content, SystemClock.now())?);
+        }
         Command::PrintOpenapi => {
             println!("{}", build_document(features::build_registry().router).to_pretty_json()?)
         }
@@ -87,14 +96,16 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into());
     tracing_subscriber::fmt().json().with_env_filter(filter).init();
 
+    let outbound = OutboundClient::new(AddressPolicy::PublicOnly)?;
     let providers = Providers {
         clock: Arc::new(SystemClock),
         files: config.files.open_store()?,
         mail: Arc::new(SmtpMailer::new(config.smtp)?),
-        outbound: OutboundClient::new(AddressPolicy::PublicOnly)?,
+        outbound: outbound.clone(),
         payments: Arc::new(DirectTransferGateway),
         recognizer: Arc::new(ModelRecognizer::load(config.model_directory.as_slice())?),
         sms: Arc::new(HttpSmsGateway::new(config.sms)?),
+        tracking: Arc::new(DcsaClient::new(outbound, dcsa::REQUEST_TIMEOUT)),
     };
     let pool =
         connect_database(&config.database.database_url, config.database.database_connection_count).await?;

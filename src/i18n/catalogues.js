@@ -2,6 +2,7 @@
 export const catalogues = [
   { en: require('./en/common.json'), hi: require('./hi/common.json') },
   { en: require('./en/account.json'), hi: require('./hi/account.json') },
+  { en: require('./en/carriers.json'), hi: require('./hi/carriers.json') },
   { en: require('./en/fleet.json'), hi: require('./hi/fleet.json') },
   { en: require('./en/gate.json'), hi: require('./hi/gate.json') },
   { en: require('./en/home.json'), hi: require('./hi/home.json') },

@@ -10,6 +10,7 @@ export const RECORD_TYPES = {
   payment: { icon: 'wallet-outline', getRoute: (paymentId) => ['Payment', { paymentId }] },
   payout_account: { icon: 'business-outline', getRoute: () => ['PayoutAccount'] },
   profile: { icon: 'star-outline', getRoute: (orgId) => ['Profile', { orgId }] },
+  shipment: { icon: 'boat-outline', getRoute: (reference) => ['TrackContainer', { reference }] },
   trip: { icon: 'navigate-outline', getRoute: (tripId) => ['Trip', { tripId }] },
 };
 

@@ -1,5 +1,6 @@
 import { accountScreens } from '../screens/account';
 import { brokerScreens } from '../screens/brokers';
+import { carrierScreens } from '../screens/carriers';
 import { communityScreens } from '../screens/community';
 import { contractScreens } from '../screens/contracts';
 import { driverScreens } from '../screens/driver';
@@ -10,6 +11,7 @@ import { loadScreens } from '../screens/loads';
 import { matchScreens } from '../screens/matches';
 import { moneyScreens } from '../screens/money';
 import { notificationScreens } from '../screens/notifications';
+import { shipmentScreens } from '../screens/shipments';
 import { tripScreens } from '../screens/trips';
 import { yardScreens } from '../screens/yard';
 
@@ -17,6 +19,7 @@ import { yardScreens } from '../screens/yard';
 export const STACK_SCREENS = {
   ...accountScreens,
   ...brokerScreens,
+  ...carrierScreens,
   ...communityScreens,
   ...contractScreens,
   ...driverScreens,
@@ -27,6 +30,7 @@ export const STACK_SCREENS = {
   ...matchScreens,
   ...moneyScreens,
   ...notificationScreens,
+  ...shipmentScreens,
   ...tripScreens,
   ...yardScreens,
 };

@@ -5,6 +5,7 @@ import { GateScreen } from '../screens/gate/GateScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MarketScreen } from '../screens/loads/MarketScreen';
 import { WalletScreen } from '../screens/money/WalletScreen';
+import { TrackTabScreen } from '../screens/shipments/WatchListScreens';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { YardHomeScreen } from '../screens/yard/YardHomeScreen';
 import { YardScreen } from '../screens/yard/YardScreen';
@@ -17,6 +18,7 @@ export const TABS = {
   GatePass: { icon: 'ticket', component: GatePassScreen },
   Home: { icon: 'grid', component: HomeScreen },
   Market: { icon: 'storefront', component: MarketScreen },
+  Track: { icon: 'boat', component: TrackTabScreen },
   Trips: { icon: 'navigate', component: TripsScreen },
   Wallet: { icon: 'wallet', component: WalletScreen },
   Yard: { icon: 'layers', component: YardScreen },

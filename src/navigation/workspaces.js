@@ -16,7 +16,9 @@ const WORKSPACES = [
     icon: 'layers-outline',
     roles: ['yard_operator', 'gate_operator'],
     listTabs: (user) =>
-      ['YardHome', canPlanYard(user) && 'Yard', canOperateGate(user) && 'Gate', 'Account'].filter(Boolean),
+      ['YardHome', canPlanYard(user) && 'Yard', canOperateGate(user) && 'Gate', 'Track', 'Account'].filter(
+        Boolean,
+      ),
   },
   {
     name: 'driver',

@@ -8,6 +8,9 @@ export const EVENT_SCOPES = {
   'invitation.answered': ['fleet'],
   'load.status': ['loads', 'bids', 'home'],
   'notification.created': ['notifications', 'invitations'],
+  'track.eta': ['shipments'],
+  'track.updated': ['shipments'],
   'trip.status': ['trips', 'money', 'fleet', 'home'],
   'yard.changed': ['yard', 'gate'],
+  'yard.orders': ['yard'],
 };

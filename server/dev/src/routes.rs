@@ -17,6 +17,7 @@ use uuid::Uuid;
 
 use crate::fakes::payments::FakeOutcome;
 use crate::fakes::recognition::ScriptedReadings;
+use crate::fakes::tracking::TrackingRecord;
 use crate::platform::Platform;
 use crate::seed::TEST_LOGINS;
 
@@ -28,6 +29,7 @@ pub fn build_dev_router(platform: &Platform) -> Router {
         .route("/dev/orgs/{id}/verify", post(verify_org))
         .route("/dev/payment-outcome", put(set_payment_outcome))
         .route("/dev/recognition", put(set_readings))
+        .route("/dev/tracking-events", post(add_tracking_record))
         .route("/dev/logins", get(list_logins).post(sign_in))
         .with_state(platform.clone())
         .merge(build_router(&platform.state))
@@ -105,6 +107,15 @@ async fn set_readings(
     Json(readings): Json<ScriptedReadings>,
 ) -> Json<Value> {
     platform.fakes.recognizer.set_readings(readings);
+    Json(json!({}))
+}
+
+async fn add_tracking_record(
+    State(platform): State<Platform>,
+    Json(record): Json<TrackingRecord>,
+) -> Json<Value> {
+    platform.fakes.tracking.add_record(&record, platform.state.now());
+    platform.poll_carriers().await;
     Json(json!({}))
 }
 

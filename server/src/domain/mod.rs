@@ -4,6 +4,7 @@ pub mod account;
 pub mod amount_words;
 pub mod bank;
 pub mod calendar;
+pub mod carrier;
 pub mod city;
 pub mod container;
 pub mod gate;

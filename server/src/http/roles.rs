@@ -50,6 +50,23 @@ org_role_extractor!(YardStaff, &[Role::YardOperator, Role::GateOperator]);
 org_role_extractor!(Broker, &[Role::Broker]);
 org_role_extractor!(OrgOwner, &[Role::OrgOwner]);
 
+/// A platform admin.
+pub struct Admin {
+    pub principal: Principal,
+}
+
+impl FromRequestParts<AppState> for Admin {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let principal = Principal::from_request_parts(parts, state).await?;
+        principal
+            .has_any_role(&[Role::Admin])
+            .then_some(Self { principal })
+            .ok_or_else(|| build_role_error(&[Role::Admin]))
+    }
+}
+
 pub fn build_role_error(roles: &[Role]) -> ApiError {
     ApiError::forbidden("role_required", format!("the caller needs one of the roles {roles:?}"))
 }

@@ -7,6 +7,7 @@ pub mod outbound;
 pub mod payments;
 pub mod recognition;
 pub mod sms;
+pub mod tracking;
 
 use std::sync::Arc;
 
@@ -18,4 +19,5 @@ pub struct Providers {
     pub payments: Arc<dyn payments::PaymentGateway>,
     pub recognizer: Arc<dyn recognition::Recognizer>,
     pub sms: Arc<dyn sms::SmsGateway>,
+    pub tracking: Arc<dyn tracking::TrackingSource>,
 }

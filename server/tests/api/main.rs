@@ -6,6 +6,7 @@ mod auth;
 mod bids;
 mod bookings;
 mod brokers;
+mod carriers;
 mod community;
 mod contracts;
 mod disputes;

@@ -29,6 +29,18 @@ async fn dues_are_grouped_by_age_and_payments_by_month() {
 }
 
 #[tokio::test]
+async fn brokers_wallet_shows_the_commission_of_a_closed_trip() {
+    let app = TestApp::start().await;
+    let broker = app.create_org("agent_broker").await;
+    let brokerage = json!({ "clientId": broker.add_client("Kutch Ceramics").await, "percent": 2 });
+    let deal = Deal { shipper: broker, ..app.create_deal().await }
+        .book_again(40_000, json!({ "brokerage": brokerage }))
+        .await;
+    deal.close_trip().await;
+    assert_eq!(deal.shipper.fetch_wallet().await["commissionAmount"], to_paise(800));
+}
+
+#[tokio::test]
 async fn overdue_payer_is_reminded_once_a_week() {
     let app = TestApp::start().await;
     let (deal, _) = create_unpaid_invoice(&app).await;

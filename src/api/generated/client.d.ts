@@ -44,6 +44,14 @@ export type SuggestionReason =
   | "rehandle_likely"
   | "keeps_stacks_free";
 export type SlotStrategy = "lowest_tier" | "min_rehandles";
+export type ShipmentStage =
+  | "unknown"
+  | "booked"
+  | "at_sea"
+  | "arrived"
+  | "discharged"
+  | "gated_out"
+  | "returned";
 export type ScanType = "plate" | "container" | "face";
 /** Why a scan has no result. */
 export type ScanIssue =
@@ -75,13 +83,17 @@ export type OrgType =
   | "fleet_owner"
   | "shipper"
   | "yard_operator";
+export type OrderAction = "release" | "acceptance";
 export type Movement = "import" | "export" | "domestic";
+/** A failed inbound file may still have had messages that were applied. */
+export type MessageStatus = "pending" | "done" | "failed";
 export type LoadStatus =
   | "open"
   | "matched"
   | "booked"
   | "cancelled"
   | "expired";
+export type LinkKind = "dcsa" | "edi";
 /** How a block's shipping line suits a container, best first. */
 export type LineFit = "same_line" | "no_line" | "other_line";
 export type LegStep = "started" | "completed";
@@ -110,7 +122,15 @@ export type GateCheckKind =
   | "container"
   | "face";
 export type FleetPostStatus = "available" | "booked" | "withdrawn";
+/** `unavailable` means that the feed is slow, refusing or over its quota. */
+export type FeedStatus =
+  | "connected"
+  | "not_found"
+  | "unavailable"
+  | "not_connected"
+  | "carrier_unknown";
 export type Examination = "none" | "pending" | "done";
+export type Conveyance = "vessel" | "barge" | "rail" | "truck";
 export type ContractStatus = "proposed" | "active" | "declined" | "ended";
 export type ContainerType = "dry" | "reefer" | "open_top" | "flat_rack";
 export type ContainerEventKind =
@@ -121,12 +141,16 @@ export type ContainerEventKind =
   | "hold_released"
   | "examination_changed"
   | "gate_out";
+export type ClientAuthentication = "form" | "basic" | "assertion";
+/** Declared from the least certain to the most. */
+export type Classifier = "planned" | "estimated" | "actual";
 export type CityKind =
   | "city"
   | "port"
   | "depot"
   | "industrial_area"
   | "foreign_port";
+export type CarrierKind = "line" | "nvocc";
 export type BidStatus =
   | "active"
   | "withdrawn"
@@ -445,6 +469,82 @@ export interface Cancellation {
   /** 1 to 1,000 characters, trimmed. It may have line breaks. */
   reason: LongText;
 }
+export interface Carrier {
+  /** The carrier's SCAC, such as `MAEU`. */
+  id: string;
+  kind: CarrierKind;
+  name: string;
+  servesIndia: boolean;
+}
+/** The id of a carrier from `GET /carriers`. */
+export type CarrierId = string;
+/** A link as an admin sees it. It never holds a secret. */
+export interface CarrierLink {
+  carrier?: Carrier | null;
+  /** @format int64 */
+  failedMessageCount: number;
+  /**
+   * Failures since the last success.
+   * @format int32
+   */
+  failureCount: number;
+  hasClientSecret: boolean;
+  hasInboundSecret: boolean;
+  headerNames: string[];
+  /** @format uuid */
+  id: string;
+  /** For EDI: where the line posts its messages. */
+  inboundUrl?: string | null;
+  isEnabled: boolean;
+  kind: LinkKind;
+  lastFailure?: string | null;
+  /** @format date-time */
+  lastFailureAt?: string | null;
+  /** @format date-time */
+  lastSuccessAt?: string | null;
+  settings: LinkSettings;
+  /** The names of the yards in `settings`, by id. */
+  yardNames: Partial<Record<string, string>>;
+}
+export interface CarrierLinkInput {
+  /** Ignored on an update, as is `kind`. */
+  carrierId: CarrierId;
+  /** The OAuth client secret or PEM private key. Stored encrypted and never returned; omit to keep it. */
+  clientSecret?: string | null;
+  /** Sent with each request. Stored encrypted and never returned; omit to keep the stored ones. */
+  headers?: Partial<Record<string, string>> | null;
+  /** True by default. */
+  isEnabled?: boolean | null;
+  kind: LinkKind;
+  settings?: LinkSettings;
+}
+/** An inbound EDI file, or an outbound CODECO. */
+export interface CarrierMessage {
+  /** Set for a CODECO, as is `isGateIn`. */
+  containerNo?: string | null;
+  /** @format date-time */
+  createdAt: string;
+  /** In technical English, each with its segment's number. At most 50. */
+  errors: string[];
+  /** @format int32 */
+  eventCount: number;
+  /** @format uuid */
+  id: string;
+  isGateIn?: boolean | null;
+  /**
+   * Null for a CODECO that has no link to go by.
+   * @format uuid
+   */
+  linkId?: string | null;
+  /** @format int32 */
+  orderCount: number;
+  /** A failed inbound file may still have had messages that were applied. */
+  status: MessageStatus;
+  warnings: string[];
+}
+export type CatalogueEntry = Carrier & {
+  isConnected: boolean;
+};
 export interface City {
   /** The same as `name`; a load's `origin` and `destination` are read as `{ lat, lng, city }`. */
   city: string;
@@ -771,6 +871,18 @@ export type Empty = object;
 export interface EnrolledFace {
   photoUrl?: string | null;
 }
+export interface Equipment {
+  /** @format int32 */
+  containerSize: number;
+  containerType: ContainerType;
+  isHighCube: boolean;
+}
+export interface EtaChange {
+  /** @format date-time */
+  eta: string;
+  /** @format date-time */
+  recordedAt: string;
+}
 /** An e-way bill number: 12 digits. */
 export type EwayBillNumber = string;
 export interface ExaminationInput {
@@ -838,6 +950,11 @@ export interface FleetPostInput {
   /** @format uuid */
   vehicleId: string;
 }
+/**
+ * The days, from discharge, for which the line charges nothing: 1 to 90.
+ * @format int32
+ */
+export type FreeDays = number;
 export interface GateCheck {
   isTyped: boolean;
   kind: GateCheckKind;
@@ -1066,6 +1183,9 @@ export interface ImportReport {
    */
   skippedCount: number;
 }
+export interface InboundSecret {
+  secret: string;
+}
 export interface InsightGroup {
   /** `customer`, `shippingLine`, `cargoType` or `examination`: the container list's filter for `name`. */
   dimension: string;
@@ -1188,6 +1308,20 @@ export interface InvoiceInput {
   /** An amount in paise, from 0 to ₹10 crore. */
   unloadingFee?: Paise;
 }
+/** A step at a gate, in a yard or on the road. */
+export interface LandEvent {
+  city: City;
+  /** A yard's container event kind, or a trip's status. */
+  kind: string;
+  /** @format date-time */
+  occurredAt: string;
+  /** The yard's name, or the trip's reference. */
+  place: string;
+  /** `yard` or `trip`. */
+  source: string;
+  /** @format uuid */
+  tripId?: string | null;
+}
 export interface Lane {
   destination: City;
   origin: City;
@@ -1228,6 +1362,76 @@ export interface LegStepInput {
   /** @format date-time */
   occurredAt: string;
   step: LegStep;
+}
+export interface LineOrder {
+  action: OrderAction;
+  carrier?: Carrier | null;
+  containerNo?: string | null;
+  /**
+   * The gate moves since the order arrived that name its container or its reference.
+   * @format int64
+   */
+  doneCount: number;
+  /** @format date */
+  dueDate?: string | null;
+  equipment?: Equipment | null;
+  /** @format uuid */
+  id: string;
+  isFull?: boolean | null;
+  /** @format int32 */
+  quantity: number;
+  /** Usually the booking. */
+  reference: string;
+  sizeType?: string | null;
+}
+export interface LinkSettings {
+  /** @default null */
+  oauth?: OAuthSettings | null;
+  /** @default {} */
+  queryParameters?: Partial<Record<string, string>>;
+  /**
+   * 6,000 by default.
+   * @default null
+   */
+  requestsPerDay?: RequestLimit | null;
+  /**
+   * 10 by default.
+   * @default null
+   */
+  requestsPerMinute?: RequestLimit | null;
+  /**
+   * For EDI: the DCSA code for a status code that this line uses in its own way.
+   * @default {}
+   */
+  statusCodes?: Partial<Record<string, string>>;
+  /**
+   * For DCSA, the events URL. For EDI, where CODECO is posted, if anywhere.
+   * @default null
+   */
+  url?: string | null;
+  /**
+   * For EDI: the yards that get this line's orders and report to it.
+   * @default []
+   */
+  yards?: LinkedYard[];
+}
+export interface LinkTest {
+  /** @min 0 */
+  eventCount: number;
+  /** The cause of a failure, in technical English. */
+  failure?: string | null;
+  /** Whether the carrier accepted the credentials, even if it does not know the reference. */
+  isWorking: boolean;
+}
+export interface LinkTestInput {
+  /** A container number, or a bill of lading number of 6 to 35 letters and digits. */
+  reference: TrackingReference;
+}
+export interface LinkedYard {
+  /** What the line calls the yard in `UNB` or `LOC`. */
+  code: ShortText;
+  /** @format uuid */
+  yardId: string;
 }
 export type Load = LoadSummary & {
   /** @format int32 */
@@ -1441,6 +1645,16 @@ export interface Notification {
   /** What the alert opens, such as `load` or `trip`. */
   recordType: string;
 }
+/** OAuth 2 client credentials. */
+export interface OAuthSettings {
+  authentication: ClientAuthentication;
+  /** The `x5t` of an assertion: the certificate's SHA-1 thumbprint in base64url. */
+  certificateThumbprint?: ShortText | null;
+  /** One line of 1 to 120 characters, trimmed. */
+  clientId: ShortText;
+  scope?: ShortText | null;
+  tokenUrl: string;
+}
 /** @format int32 */
 export type OpeningHour = number;
 /** An org as its own members see it. */
@@ -1575,6 +1789,71 @@ export interface PageBrokerClient {
      */
     vehicleCount: number;
   }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageCarrierLink {
+  items: {
+    carrier?: Carrier | null;
+    /** @format int64 */
+    failedMessageCount: number;
+    /**
+     * Failures since the last success.
+     * @format int32
+     */
+    failureCount: number;
+    hasClientSecret: boolean;
+    hasInboundSecret: boolean;
+    headerNames: string[];
+    /** @format uuid */
+    id: string;
+    /** For EDI: where the line posts its messages. */
+    inboundUrl?: string | null;
+    isEnabled: boolean;
+    kind: LinkKind;
+    lastFailure?: string | null;
+    /** @format date-time */
+    lastFailureAt?: string | null;
+    /** @format date-time */
+    lastSuccessAt?: string | null;
+    settings: LinkSettings;
+    /** The names of the yards in `settings`, by id. */
+    yardNames: Partial<Record<string, string>>;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageCarrierMessage {
+  items: {
+    /** Set for a CODECO, as is `isGateIn`. */
+    containerNo?: string | null;
+    /** @format date-time */
+    createdAt: string;
+    /** In technical English, each with its segment's number. At most 50. */
+    errors: string[];
+    /** @format int32 */
+    eventCount: number;
+    /** @format uuid */
+    id: string;
+    isGateIn?: boolean | null;
+    /**
+     * Null for a CODECO that has no link to go by.
+     * @format uuid
+     */
+    linkId?: string | null;
+    /** @format int32 */
+    orderCount: number;
+    /** A failed inbound file may still have had messages that were applied. */
+    status: MessageStatus;
+    warnings: string[];
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageCatalogueEntry {
+  items: (Carrier & {
+    isConnected: boolean;
+  })[];
   /** @format uuid */
   nextCursor?: string | null;
 }
@@ -1877,6 +2156,31 @@ export interface PageInvitation {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageLineOrder {
+  items: {
+    action: OrderAction;
+    carrier?: Carrier | null;
+    containerNo?: string | null;
+    /**
+     * The gate moves since the order arrived that name its container or its reference.
+     * @format int64
+     */
+    doneCount: number;
+    /** @format date */
+    dueDate?: string | null;
+    equipment?: Equipment | null;
+    /** @format uuid */
+    id: string;
+    isFull?: boolean | null;
+    /** @format int32 */
+    quantity: number;
+    /** Usually the booking. */
+    reference: string;
+    sizeType?: string | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageLoadMatch {
   items: (MatchRank & {
     /** A load as lists show it. */
@@ -2097,6 +2401,44 @@ export interface PageSavedLane {
     /** @format uuid */
     id: string;
     origin: City;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageShipmentSummary {
+  items: {
+    carrier?: Carrier | null;
+    containerNo: string;
+    dischargeCity?: City | null;
+    dischargePort?: string | null;
+    equipment?: Equipment | null;
+    /**
+     * The vessel's arrival at the port of discharge. Where the port's time zone is unknown, its local time as UTC.
+     * @format date-time
+     */
+    eta?: string | null;
+    /**
+     * The first ETA that the line gave.
+     * @format date-time
+     */
+    firstEta?: string | null;
+    /** @format int32 */
+    freeDays?: number | null;
+    /**
+     * The caller's subscription, if any.
+     * @format uuid
+     */
+    id?: string | null;
+    /** The code of the latest actual event. */
+    lastEvent?: string | null;
+    /** @format date */
+    lastFreeDay?: string | null;
+    stage: ShipmentStage;
+    /**
+     * When the line last answered or sent a message about it.
+     * @format date-time
+     */
+    updatedAt?: string | null;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -2445,6 +2787,8 @@ export interface ReportInput {
   /** @format date-time */
   occurredAt: string;
 }
+/** @format int32 */
+export type RequestLimit = number;
 export interface RetrievalMove {
   container: Container;
   /** Absent when the yard has no room for it. */
@@ -2521,6 +2865,40 @@ export interface ShareLink {
   /** @format date-time */
   expiresAt: string;
   url: string;
+}
+export interface ShipmentSummary {
+  carrier?: Carrier | null;
+  containerNo: string;
+  dischargeCity?: City | null;
+  dischargePort?: string | null;
+  equipment?: Equipment | null;
+  /**
+   * The vessel's arrival at the port of discharge. Where the port's time zone is unknown, its local time as UTC.
+   * @format date-time
+   */
+  eta?: string | null;
+  /**
+   * The first ETA that the line gave.
+   * @format date-time
+   */
+  firstEta?: string | null;
+  /** @format int32 */
+  freeDays?: number | null;
+  /**
+   * The caller's subscription, if any.
+   * @format uuid
+   */
+  id?: string | null;
+  /** The code of the latest actual event. */
+  lastEvent?: string | null;
+  /** @format date */
+  lastFreeDay?: string | null;
+  stage: ShipmentStage;
+  /**
+   * When the line last answered or sent a message about it.
+   * @format date-time
+   */
+  updatedAt?: string | null;
 }
 /** One line of 1 to 120 characters, trimmed. */
 export type ShortText = string;
@@ -2606,6 +2984,36 @@ export type Tier = number;
  * @format double
  */
 export type Tonnes = number;
+export interface TrackSubscriptionInput {
+  carrierId?: CarrierId | null;
+  /** A container, or a bill of lading for all of its containers. */
+  containerNo: TrackingReference;
+  freeDays?: FreeDays | null;
+}
+/** `events`, `eta`, `updatedAt`, `etaHistory` and `landEvents` are those of the first of `containers`. */
+export interface Tracking {
+  /** The carrier that was asked. */
+  carrier?: Carrier | null;
+  containers: ShipmentSummary[];
+  /** @format date-time */
+  eta?: string | null;
+  etaHistory: EtaChange[];
+  /** Oldest first. */
+  events: VoyageEvent[];
+  /** `unavailable` means that the feed is slow, refusing or over its quota. */
+  feedStatus: FeedStatus;
+  isContainer: boolean;
+  /** Only those that the caller's org took part in. */
+  landEvents: LandEvent[];
+  /** The places that Haulyard lists among the events' locations, by UN/LOCODE. */
+  ports: Partial<Record<string, City>>;
+  /** A container number, or a bill of lading number of 6 to 35 letters and digits. */
+  reference: TrackingReference;
+  /** @format date-time */
+  updatedAt?: string | null;
+}
+/** A container number, or a bill of lading number of 6 to 35 letters and digits. */
+export type TrackingReference = string;
 export interface Trail {
   /** Oldest first, thinned evenly to at most 400, and always with the latest. */
   positions: Position[];
@@ -2892,6 +3300,30 @@ export interface VehicleInput {
   /** A state, Delhi or BH series plate, stored with district and serial zero-padded: `GJ06Y7317`. */
   plate: Plate;
 }
+/** What happened, where and when. Anyone who knows the container's number may see it. */
+export interface VoyageEvent {
+  /** The code as the carrier sent it. */
+  carrierCode: string;
+  /** Declared from the least certain to the most. */
+  classifier: Classifier;
+  /** DCSA's code, such as `DISC`. Null when the carrier's code has no equivalent. */
+  code?: string | null;
+  description?: string | null;
+  isEmpty?: boolean | null;
+  /** The wall-clock time at the location. Null when the message had no valid time. */
+  localTime?: string | null;
+  /** A UN/LOCODE. */
+  locationCode?: string | null;
+  locationName?: string | null;
+  mode?: Conveyance | null;
+  /**
+   * Null when the location's time zone is unknown.
+   * @format date-time
+   */
+  occurredAt?: string | null;
+  vesselName?: string | null;
+  voyage?: string | null;
+}
 export interface WalkInInput {
   appointmentType: AppointmentType;
   /** For a drop. */
@@ -2903,6 +3335,11 @@ export interface WalkInInput {
   plate: Plate;
 }
 export interface Wallet {
+  /**
+   * What a broker's clients owe it on closed trips. It is not part of `receivableAmount`.
+   * @format int64
+   */
+  commissionAmount: number;
   /** @format int64 */
   payableAmount: number;
   /** @format int64 */
@@ -3247,6 +3684,231 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageReview>>;
+  };
+  carriers: {
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name ListCarrierLinks
+     * @request GET:/admin/carrier-links
+     * @secure
+     */
+    listCarrierLinks: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCarrierLink>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name CreateCarrierLink
+     * @summary Connects a carrier. It may have one link of each kind.
+     * @request POST:/admin/carrier-links
+     * @secure
+     */
+    createCarrierLink: (
+      data: CarrierLinkInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierLink>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name GetCarrierLink
+     * @request GET:/admin/carrier-links/{id}
+     * @secure
+     */
+    getCarrierLink: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierLink>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name UpdateCarrierLink
+     * @request PUT:/admin/carrier-links/{id}
+     * @secure
+     */
+    updateCarrierLink: (
+      id: string,
+      data: CarrierLinkInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierLink>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name RenewInboundSecret
+     * @summary Makes the secret with which the line posts to an EDI link, in place of any earlier one. It is shown only here.
+     * @request POST:/admin/carrier-links/{id}/inbound-secret
+     * @secure
+     */
+    renewInboundSecret: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<InboundSecret>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name TestCarrierLink
+     * @summary Asks a DCSA link about a reference now, even while the link is paused or off. No event is stored.
+     * @request POST:/admin/carrier-links/{id}/test
+     * @secure
+     */
+    testCarrierLink: (
+      id: string,
+      data: LinkTestInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<LinkTest>>;
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name ListCarriers
+     * @summary Every catalogued line and NVOCC, those that serve India first.
+     * @request GET:/carriers
+     * @secure
+     */
+    listCarriers: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCatalogueEntry>>;
+  };
+  edi: {
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListLinkMessages
+     * @summary A link's messages in both directions, newest first.
+     * @request GET:/admin/carrier-links/{id}/messages
+     * @secure
+     */
+    listLinkMessages: (
+      id: string,
+      query?: {
+        /** Lists only the failures. */
+        isFailed?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCarrierMessage>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name UploadEdi
+     * @summary Takes a file from an admin as if the line had posted it.
+     * @request POST:/admin/carrier-links/{id}/messages
+     * @secure
+     */
+    uploadEdi: (
+      id: string,
+      data: FileForm,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierMessage>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ReplayCarrierMessage
+     * @summary Reads an inbound file again, or sends an undelivered CODECO again.
+     * @request POST:/admin/carrier-messages/{id}/replay
+     * @secure
+     */
+    replayCarrierMessage: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierMessage>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name DownloadCarrierMessage
+     * @summary The message as a file: any for an admin, and its own CODECOs for a yard.
+     * @request GET:/carrier-messages/{id}/file
+     * @secure
+     */
+    downloadCarrierMessage: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ReceiveEdi
+     * @summary Where a line posts an EDIFACT or X12 file of at most 10 MiB, with the link's secret as its bearer token. The file is kept even if it has errors, which the reply lists. Posting it again changes nothing.
+     * @request POST:/edi/{id}
+     * @secure
+     */
+    receiveEdi: (
+      id: string,
+      data: AccountNumber,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CarrierMessage>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListGateReports
+     * @summary The yard's CODECOs, newest first.
+     * @request GET:/yards/{id}/gate-reports
+     * @secure
+     */
+    listGateReports: (
+      id: string,
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageCarrierMessage>>;
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListLineOrders
+     * @summary The yard's orders that are not cancelled, newest first.
+     * @request GET:/yards/{id}/line-orders
+     * @secure
+     */
+    listLineOrders: (
+      id: string,
+      query?: {
+        /** Only the orders for this container or this booking. */
+        search?: string;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageLineOrder>>;
   };
   invoices: {
     /**
@@ -5456,6 +6118,62 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<TripSharing>>;
+  };
+  shipments: {
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name ListTrackSubscriptions
+     * @summary The caller's watch list in one page, most urgent first: by the last free day once a container has landed, and by the ETA until then. A returned container stays at the end for a week.
+     * @request GET:/track/subscriptions
+     * @secure
+     */
+    listTrackSubscriptions: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageShipmentSummary>>;
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name CreateTrackSubscription
+     * @summary Subscribes to the container's present shipment, or changes the free days of that subscription. Repeating it changes nothing. For a bill of lading it returns the first container's subscription.
+     * @request POST:/track/subscriptions
+     * @secure
+     */
+    createTrackSubscription: (
+      data: TrackSubscriptionInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ShipmentSummary>>;
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name DeleteTrackSubscription
+     * @request DELETE:/track/subscriptions/{id}
+     * @secure
+     */
+    deleteTrackSubscription: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name GetTracking
+     * @summary Tracks a container, or all the containers of a bill of lading. A slow feed is given 4 seconds; after that, and when it refuses, the stored events are returned with `feedStatus` `unavailable`.
+     * @request GET:/track/{containerNo}
+     * @secure
+     */
+    getTracking: (
+      containerNo: string,
+      query?: {
+        /** The carrier to ask. By default the one that last reported on it, or that its prefix suggests. */
+        carrierId?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Tracking>>;
   };
   trips: {
     /**

@@ -258,6 +258,257 @@ export class Api {
         ...params,
       }),
   };
+  carriers = {
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name ListCarrierLinks
+     * @request GET:/admin/carrier-links
+     * @secure
+     */
+    listCarrierLinks: (params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name CreateCarrierLink
+     * @summary Connects a carrier. It may have one link of each kind.
+     * @request POST:/admin/carrier-links
+     * @secure
+     */
+    createCarrierLink: (data, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name GetCarrierLink
+     * @request GET:/admin/carrier-links/{id}
+     * @secure
+     */
+    getCarrierLink: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name UpdateCarrierLink
+     * @request PUT:/admin/carrier-links/{id}
+     * @secure
+     */
+    updateCarrierLink: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name RenewInboundSecret
+     * @summary Makes the secret with which the line posts to an EDI link, in place of any earlier one. It is shown only here.
+     * @request POST:/admin/carrier-links/{id}/inbound-secret
+     * @secure
+     */
+    renewInboundSecret: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}/inbound-secret`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name TestCarrierLink
+     * @summary Asks a DCSA link about a reference now, even while the link is paused or off. No event is stored.
+     * @request POST:/admin/carrier-links/{id}/test
+     * @secure
+     */
+    testCarrierLink: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}/test`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags carriers
+     * @name ListCarriers
+     * @summary Every catalogued line and NVOCC, those that serve India first.
+     * @request GET:/carriers
+     * @secure
+     */
+    listCarriers: (params = {}) =>
+      this.http.request({
+        path: `/carriers`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  edi = {
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListLinkMessages
+     * @summary A link's messages in both directions, newest first.
+     * @request GET:/admin/carrier-links/{id}/messages
+     * @secure
+     */
+    listLinkMessages: (id, query, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}/messages`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name UploadEdi
+     * @summary Takes a file from an admin as if the line had posted it.
+     * @request POST:/admin/carrier-links/{id}/messages
+     * @secure
+     */
+    uploadEdi: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-links/${id}/messages`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "multipart/form-data",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ReplayCarrierMessage
+     * @summary Reads an inbound file again, or sends an undelivered CODECO again.
+     * @request POST:/admin/carrier-messages/{id}/replay
+     * @secure
+     */
+    replayCarrierMessage: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/carrier-messages/${id}/replay`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name DownloadCarrierMessage
+     * @summary The message as a file: any for an admin, and its own CODECOs for a yard.
+     * @request GET:/carrier-messages/{id}/file
+     * @secure
+     */
+    downloadCarrierMessage: (id, params = {}) =>
+      this.http.request({
+        path: `/carrier-messages/${id}/file`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ReceiveEdi
+     * @summary Where a line posts an EDIFACT or X12 file of at most 10 MiB, with the link's secret as its bearer token. The file is kept even if it has errors, which the reply lists. Posting it again changes nothing.
+     * @request POST:/edi/{id}
+     * @secure
+     */
+    receiveEdi: (id, data, params = {}) =>
+      this.http.request({
+        path: `/edi/${id}`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "text/plain",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListGateReports
+     * @summary The yard's CODECOs, newest first.
+     * @request GET:/yards/{id}/gate-reports
+     * @secure
+     */
+    listGateReports: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/gate-reports`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags edi
+     * @name ListLineOrders
+     * @summary The yard's orders that are not cancelled, newest first.
+     * @request GET:/yards/{id}/line-orders
+     * @secure
+     */
+    listLineOrders: (id, query, params = {}) =>
+      this.http.request({
+        path: `/yards/${id}/line-orders`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   invoices = {
     /**
      * No description
@@ -2766,6 +3017,78 @@ export class Api {
       this.http.request({
         path: `/trips/${id}/share-link`,
         method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  shipments = {
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name ListTrackSubscriptions
+     * @summary The caller's watch list in one page, most urgent first: by the last free day once a container has landed, and by the ETA until then. A returned container stays at the end for a week.
+     * @request GET:/track/subscriptions
+     * @secure
+     */
+    listTrackSubscriptions: (params = {}) =>
+      this.http.request({
+        path: `/track/subscriptions`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name CreateTrackSubscription
+     * @summary Subscribes to the container's present shipment, or changes the free days of that subscription. Repeating it changes nothing. For a bill of lading it returns the first container's subscription.
+     * @request POST:/track/subscriptions
+     * @secure
+     */
+    createTrackSubscription: (data, params = {}) =>
+      this.http.request({
+        path: `/track/subscriptions`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name DeleteTrackSubscription
+     * @request DELETE:/track/subscriptions/{id}
+     * @secure
+     */
+    deleteTrackSubscription: (id, params = {}) =>
+      this.http.request({
+        path: `/track/subscriptions/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags shipments
+     * @name GetTracking
+     * @summary Tracks a container, or all the containers of a bill of lading. A slow feed is given 4 seconds; after that, and when it refuses, the stored events are returned with `feedStatus` `unavailable`.
+     * @request GET:/track/{containerNo}
+     * @secure
+     */
+    getTracking: (containerNo, query, params = {}) =>
+      this.http.request({
+        path: `/track/${containerNo}`,
+        method: "GET",
+        query: query,
         secure: true,
         format: "json",
         ...params,

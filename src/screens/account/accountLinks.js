@@ -1,4 +1,4 @@
-import { canCarryLoads, canPostLoads } from '../../lib/roles';
+import { canCarryLoads, canPostLoads, hasAnyRole } from '../../lib/roles';
 
 /** The rows of the Account tab. Each is labelled by `accountLinks.<route>`. */
 export const ACCOUNT_LINKS = [
@@ -23,6 +23,7 @@ export const ACCOUNT_LINKS = [
     icon: 'people-outline',
     isShown: (user) => user.org?.type === 'yard_operator' && user.roles.includes('org_owner'),
   },
+  { route: 'CarrierLinks', icon: 'git-network-outline', isShown: (user) => hasAnyRole(user, 'admin') },
   { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
   { route: 'AlertSettings', icon: 'mail-outline', isShown: () => true },
 ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { CameraSheet } from '../../components/CameraSheet';
+import { MatchingLineOrders } from '../../components/LineOrderCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -104,6 +105,7 @@ function GateCheck({ appointment, direction, plateScanId, onDecided, navigation 
     >
       <AppointmentHeader appointment={appointment} navigation={navigation} />
       <CheckRows result={result} appointment={appointment} readings={readings} onType={startTyping} />
+      <MatchingLineOrders yardId={appointment.yardId} containerNo={appointment.containerNo} />
       {result.pickupContainer && <PickupStatus container={result.pickupContainer} />}
       {!result.pickupContainer && appointment.appointmentType === 'pickup' && appointment.containerNo && (
         <Notice tone="warning" message={t('errors.container_not_in_yard')} />

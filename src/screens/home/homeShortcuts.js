@@ -5,6 +5,7 @@ export const HOME_SHORTCUTS = [
   { route: 'PostLoad', icon: 'add', isShown: canPostLoads },
   { route: 'PostFleet', icon: 'add-circle-outline', isShown: canCarryLoads },
   { route: 'Appointments', icon: 'calendar-outline', isShown: canCarryLoads },
+  { route: 'WatchList', icon: 'boat-outline', isShown: () => true },
   { route: 'Fleet', icon: 'bus-outline', isShown: canCarryLoads },
   { route: 'Contracts', icon: 'document-text-outline', isShown: () => true },
   { route: 'Clients', icon: 'people-outline', isShown: (user) => hasAnyRole(user, 'broker') },

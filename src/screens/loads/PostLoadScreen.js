@@ -11,8 +11,10 @@ import { Row } from '../../components/layout';
 import { QueryView } from '../../components/states';
 import { useActiveContracts, useContract } from '../../hooks/contracts';
 import { useLoad, useSaveLoad } from '../../hooks/loads';
+import { useTracking } from '../../hooks/shipments';
 import { toIndiaDate } from '../../lib/dates';
 import { CONTAINER_SIZES, CONTAINER_TYPES } from '../../lib/loads';
+import { toLoadDraft } from '../../lib/shipments';
 import { useUser } from '../../session/sessionStore';
 import { BrokerageFields } from '../brokers/BrokerageFields';
 import { LaneField } from './LaneField';
@@ -109,24 +111,29 @@ function toContractValues({ id, origin, destination, containerSize, validFrom, v
   return toFormValues({ contractId: id, origin, destination, containerSize, pickupDate });
 }
 
-/** Posts a new load, edits `loadId`, posts a copy of `repostId`, or books under `contractId`. */
+/** Posts a new load, a copy of `repostId` or one for the tracked `shipmentReference`; edits `loadId`; or books under `contractId`. */
 export function PostLoadScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { loadId, repostId, contractId } = route.params ?? {};
+  const { loadId, repostId, contractId, shipmentReference } = route.params ?? {};
+  const tracking = useTracking(shipmentReference);
   const contract = useContract(contractId, { enabled: Boolean(contractId) });
   const sourceId = loadId ?? repostId;
   const load = useLoad(sourceId, { enabled: Boolean(sourceId) });
   const renderForm = (source) => (
     <LoadForm
-      defaultValues={contractId ? toContractValues(source) : toFormValues(source, { isRepost: !loadId })}
+      defaultValues={
+        contractId
+          ? toContractValues(source)
+          : toFormValues(shipmentReference ? toLoadDraft(source) : source, { isRepost: Boolean(repostId) })
+      }
       editedId={loadId}
       navigation={navigation}
     />
   );
   return (
     <Screen title={t(loadId ? 'postLoad.editTitle' : 'postLoad.title')}>
-      {sourceId || contractId ? (
-        <QueryView query={contractId ? contract : load} isFreshRequired>
+      {sourceId || contractId || shipmentReference ? (
+        <QueryView query={contractId ? contract : shipmentReference ? tracking : load} isFreshRequired>
           {renderForm}
         </QueryView>
       ) : (

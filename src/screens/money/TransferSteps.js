@@ -1,27 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
+import { CopyRow } from '../../components/CopyRow';
 import { runMutation, showError, showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { IdentifierField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { ListRow, RowGroup, Section } from '../../components/rows';
+import { RowGroup, Section } from '../../components/rows';
 import { useCancelPayment, useSubmitBankReference } from '../../hooks/money';
-
-function CopyRow({ label, value }) {
-  const { t } = useTranslation();
-  const copyValue = () => setStringAsync(value).then(() => showSuccess(t('common.copied')));
-  return (
-    <ListRow
-      title={value}
-      subtitle={label}
-      trailing={
-        <IconButton icon="copy-outline" isPlain label={t('common.copy', { label })} onPress={copyValue} />
-      }
-    />
-  );
-}
 
 /**
  * What the payer of a direct transfer does: pay from a bank or UPI app, then enter the bank's reference.

@@ -6,6 +6,8 @@ import { TabScreen } from '../../components/Screen';
 import { Segments } from '../../components/choices';
 import { FigureTile } from '../../components/figures';
 import { Row } from '../../components/layout';
+import { CardRow } from '../../components/rows';
+import { useIsBroker } from '../../hooks/brokers';
 import { usePayoutAccount, useWallet } from '../../hooks/money';
 import { formatMoney } from '../../lib/money';
 import { canCarryLoads } from '../../lib/roles';
@@ -16,6 +18,7 @@ function WalletSummary({ navigation }) {
   const { t } = useTranslation();
   const wallet = useWallet().data;
   const isPayee = canCarryLoads(useUser());
+  const isBroker = useIsBroker();
   const lacksAccount = usePayoutAccount({ enabled: isPayee }).data?.account === null;
   const describe = (amount, count) =>
     wallet ? { value: formatMoney(amount), note: t('wallet.tripCount', { count }) } : { value: '–' };
@@ -40,6 +43,14 @@ function WalletSummary({ navigation }) {
           {...describe(wallet?.payableAmount, wallet?.payableCount)}
         />
       </Row>
+      {isBroker && (
+        <CardRow
+          icon="people-outline"
+          title={t('wallet.commissions')}
+          subtitle={wallet && t('wallet.commissionsDue', { amount: wallet.commissionAmount })}
+          onPress={() => navigation.navigate('Commissions')}
+        />
+      )}
     </>
   );
 }

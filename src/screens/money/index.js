@@ -1,4 +1,5 @@
 import { BillingScreen } from './BillingScreen';
+import { CommissionsScreen } from './CommissionsScreen';
 import { CounterpartyScreen } from './CounterpartyScreen';
 import { InvoiceScreen } from './InvoiceScreen';
 import { PayScreen } from './PayScreen';
@@ -8,6 +9,7 @@ import { StatementScreen } from './StatementScreen';
 
 export const moneyScreens = {
   Billing: BillingScreen,
+  Commissions: CommissionsScreen,
   Counterparty: CounterpartyScreen,
   Invoice: InvoiceScreen,
   Pay: PayScreen,

@@ -24,6 +24,7 @@ const SHORTCUTS = [
   { route: 'ContainerForm', icon: 'add', isShown: canPlanYard },
   { route: 'YardInsights', icon: 'bar-chart-outline', isShown: canPlanYard },
   { route: 'ImportStock', icon: 'document-attach-outline', isShown: canPlanYard },
+  { route: 'LineOrders', icon: 'document-text-outline', isShown: () => true },
 ];
 
 /** @typedef {{ yard: import('../../api/generated/client').Yard }} Props */

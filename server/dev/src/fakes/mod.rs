@@ -3,6 +3,7 @@ pub mod mail;
 pub mod payments;
 pub mod recognition;
 pub mod sms;
+pub mod tracking;
 
 use std::sync::Arc;
 
@@ -17,6 +18,7 @@ pub struct Fakes {
     pub payments: Arc<payments::FakePaymentGateway>,
     pub recognizer: Arc<recognition::FakeRecognizer>,
     pub sms: Arc<sms::FakeSmsGateway>,
+    pub tracking: Arc<tracking::FakeTrackingSource>,
 }
 
 impl Fakes {
@@ -29,6 +31,7 @@ impl Fakes {
             payments: self.payments.clone(),
             recognizer: self.recognizer.clone(),
             sms: self.sms.clone(),
+            tracking: self.tracking.clone(),
         }
     }
 }

@@ -1,6 +1,7 @@
 //! The steps that people take, each through the public API. The seed and the tests are made of these.
 
 mod accounts;
+mod carriers;
 mod freight;
 mod gate;
 mod marketplace;
@@ -10,6 +11,7 @@ mod yard;
 use haulyard_server::domain::city::search_cities;
 
 pub use self::accounts::{Account, Truck};
+pub use self::carriers::{EdiLine, build_interchange};
 pub use self::freight::Deal;
 pub use self::marketplace::build_legs;
 pub use self::yard::{TestYard, build_block, build_container_details, build_container_number};

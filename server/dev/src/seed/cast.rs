@@ -13,10 +13,11 @@ pub struct TestLogin {
 }
 
 const FLEET: TestLogin = TestLogin { label: "Fleet owner", phone: "9820000001" };
-const SHIPPER: TestLogin = TestLogin { label: "Shipper", phone: "9820000002" };
+pub const SHIPPER: TestLogin = TestLogin { label: "Shipper", phone: "9820000002" };
 const DRIVER: TestLogin = TestLogin { label: "Driver", phone: "9820000003" };
 const BROKER: TestLogin = TestLogin { label: "Broker", phone: "9820000004" };
 const TRANSPORTER: TestLogin = TestLogin { label: "Transport company", phone: "9820000005" };
+pub const ADMIN: TestLogin = TestLogin { label: "Admin", phone: "9820000099" };
 pub const YARD: TestLogin = TestLogin { label: "Yard operator", phone: "9820000031" };
 pub const GATE: TestLogin = TestLogin { label: "Gate operator", phone: "9820000032" };
 
@@ -28,6 +29,7 @@ pub const TEST_LOGINS: &[TestLogin] = &[
     TRANSPORTER,
     YARD,
     GATE,
+    ADMIN,
     // One login a line.
 ];
 

@@ -1,5 +1,6 @@
 //! A working week, played through the API with the clock set back.
 
+mod carriers;
 mod cast;
 mod freight;
 mod gate;
@@ -18,7 +19,7 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     let has_users: bool =
         sqlx::query_scalar("SELECT EXISTS(SELECT FROM users)").fetch_one(&platform.state.pool).await?;
     if has_users {
-        return Ok(());
+        return carriers::start_voyages(platform).await;
     }
     tracing::info!("seeding the database");
     set_hours_ago(platform, 7 * 24);
@@ -29,6 +30,7 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     freight::seed_freight(platform, &cast).await;
     marketplace::seed_offers(platform, &cast).await;
     gate::seed_gate(platform, &cast, &seed_yard(platform).await).await;
+    carriers::seed_carriers(platform, &cast).await?;
     platform.fakes.clock.reset();
     platform.run_jobs().await;
     Ok(())

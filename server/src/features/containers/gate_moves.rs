@@ -7,6 +7,7 @@ use crate::domain::container::{ContainerNumber, ContainerSize, ContainerType};
 use crate::domain::text::ShortText;
 use crate::domain::yard::layout::build_blocked_error;
 use crate::domain::yard::{ContainerEventKind, Examination};
+use crate::features::edi::report_gate_move;
 use crate::features::yards::{LockedYard, lock_own_yard};
 use crate::http::prelude::*;
 use crate::http::roles::YardOperator;
@@ -131,6 +132,7 @@ async fn record_gate_move(
     kind: ContainerEventKind,
     gate_move: GateMove<'_>,
 ) -> ApiResult<Container> {
+    report_gate_move(tx, container_id, gate_move.plate, gate_move.seal_no).await?;
     record_event(tx, yard, container_id, gate_move.actor, kind, gate_move.plate).await
 }
 

@@ -7,7 +7,6 @@ use super::editing::{InvoiceInput, store_charges};
 use super::history::NewInvoiceEvent;
 use super::view::{Invoice, respond_with_invoice};
 use super::workflow::{Approval, finalize_invoice, lock_invoiced_trip, share_receipts};
-use crate::domain::account::Role;
 use crate::domain::invoice::{InvoiceEventKind, InvoiceStatus};
 use crate::domain::text::LongText;
 use crate::features::notifications::Alert;
@@ -16,7 +15,7 @@ use crate::features::trips::{TripViewer, publish_change};
 use crate::features::uploads::{UploadUrl, attach_uploads};
 use crate::http::extract::check_list_length;
 use crate::http::prelude::*;
-use crate::http::roles::build_role_error;
+use crate::http::roles::Admin;
 use crate::realtime::hub::ADMIN_AUDIENCE;
 
 const MAX_EVIDENCE_COUNT: usize = 6;
@@ -124,12 +123,9 @@ pub async fn decide_dispute(
 #[utoipa::path(get, path = "/admin/disputes", params(PageQuery), responses((status = OK, body = Page<Dispute>)))]
 pub async fn list_disputes(
     State(state): State<AppState>,
-    principal: Principal,
+    _: Admin,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Dispute>>> {
-    if !principal.has_any_role(&[Role::Admin]) {
-        return Err(build_role_error(&[Role::Admin]));
-    }
     let disputes = sqlx::query_as!(
         Dispute,
         r#"SELECT invoices.id AS invoice_id, trip_id, trips.reference AS trip_reference, invoices.total,

@@ -4,7 +4,7 @@ use crate::domain::account::{Role, TRADER_ROLES};
 use crate::domain::payment::{PaymentKind, PaymentStatus};
 use crate::features::orgs::OrgSummary;
 use crate::http::prelude::*;
-use crate::http::roles::{Trader, build_role_error};
+use crate::http::roles::{Admin, Trader};
 use crate::providers::payments::TransferInstructions;
 
 /// `out` for the payer and `in` for the payee.
@@ -145,12 +145,9 @@ pub async fn list_payments(
 #[utoipa::path(get, path = "/admin/payments", params(PageQuery), responses((status = OK, body = Page<Payment>)))]
 pub async fn list_unconfirmed_payments(
     State(state): State<AppState>,
-    principal: Principal,
+    _: Admin,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Payment>>> {
-    if !principal.has_any_role(&[Role::Admin]) {
-        return Err(build_role_error(&[Role::Admin]));
-    }
     let mut connection = state.pool.acquire().await?;
     let ids = sqlx::query_scalar!(
         "SELECT id FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL AND id = transfer_id AND id < $1

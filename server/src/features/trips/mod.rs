@@ -17,8 +17,9 @@ use utoipa_axum::routes;
 
 pub use self::access::{LockedTrip, TripViewer, lock_trip};
 pub use self::creation::{NewTrips, create_trips};
-pub use self::detail::{Trip, fetch_trip};
+pub use self::detail::{Trip, TripLeg, fetch_trip, list_legs};
 pub use self::expenses::list_expenses;
+pub use self::legs::{LegStep, apply_leg_step};
 pub use self::summary::{TripSummary, fetch_trip_summaries, fetch_visible_trip_summary};
 pub use self::timeline::{NewEvent, publish_change, record_event, set_status};
 use crate::registry::Registry;

@@ -16,6 +16,8 @@ pub struct Wallet {
     pub receivable_count: i64,
     pub payable_amount: i64,
     pub payable_count: i64,
+    /// What a broker's clients owe it on closed trips. It is not part of `receivableAmount`.
+    pub commission_amount: i64,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -52,7 +54,8 @@ pub async fn fetch_wallet(connection: &mut PgConnection, org_id: Uuid) -> sqlx::
         r#"SELECT coalesce(sum(amount) FILTER (WHERE amount > 0), 0)::bigint AS "receivable_amount!",
                   count(*) FILTER (WHERE amount > 0) AS "receivable_count!",
                   coalesce(-sum(amount) FILTER (WHERE amount < 0), 0)::bigint AS "payable_amount!",
-                  count(*) FILTER (WHERE amount < 0) AS "payable_count!"
+                  count(*) FILTER (WHERE amount < 0) AS "payable_count!",
+                  (SELECT coalesce(sum(amount), 0)::bigint FROM commission_dues WHERE org_id = $1 AND received_at IS NULL) AS "commission_amount!"
            FROM org_dues WHERE org_id = $1"#,
         org_id,
     )

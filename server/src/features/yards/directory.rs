@@ -2,10 +2,11 @@
 
 use sqlx::types::Json as SqlJson;
 
+use crate::domain::account::{PROVIDER_ROLES, Role};
 use crate::domain::city::{City, search_cities};
 use crate::features::orgs::OrgSummary;
 use crate::http::prelude::*;
-use crate::http::roles::Provider;
+use crate::http::roles::build_role_error;
 
 const MAX_CITY_COUNT: usize = 20;
 
@@ -30,10 +31,14 @@ pub struct DirectoryQuery {
 #[utoipa::path(get, path = "/yard-directory", params(DirectoryQuery, PageQuery), responses((status = OK, body = Page<YardListing>)))]
 pub async fn search_yards(
     State(state): State<AppState>,
-    _: Provider,
+    principal: Principal,
     Query(query): Query<DirectoryQuery>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<YardListing>>> {
+    // An admin picks from it the yards of a carrier link.
+    if !principal.has_any_role(PROVIDER_ROLES) && !principal.has_any_role(&[Role::Admin]) {
+        return Err(build_role_error(PROVIDER_ROLES));
+    }
     let search = query.search.unwrap_or_default();
     let city_ids: Vec<i32> = search_cities(&search, MAX_CITY_COUNT).iter().map(|city| city.id).collect();
     let yards = sqlx::query_as!(

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod bad_input;
+mod carriers;
 mod freight;
 mod gate;
 mod marketplace;
@@ -33,6 +34,8 @@ pub enum Access {
     Private,
     /// Only an admin.
     PrivateOrAdmin,
+    /// Nobody: it takes a secret of its own in place of a user's token.
+    OwnSecret,
 }
 
 pub struct Case {
@@ -81,6 +84,7 @@ async fn build_walk(app: &TestApp) -> Walk {
     let mut walk = Walk::default();
     tracking::add_cases(app, &mut walk).await;
     accounts::add_cases(app, &mut walk).await;
+    carriers::add_cases(app, &mut walk).await;
     freight::add_cases(app, &mut walk).await;
     gate::add_cases(app, &mut walk).await;
     yard::add_cases(app, &mut walk).await;
@@ -158,6 +162,7 @@ async fn no_role_reads_or_writes_another_orgs_records() {
                 Access::Public | Access::SignedIn => !is_denied,
                 Access::Roles(roles) if has_role(&outsider, roles) => !is_denied,
                 Access::Roles(_) => status == 403,
+                Access::OwnSecret => status == 401,
                 Access::PrivateOrAdmin if is_admin => !is_denied,
                 Access::Private | Access::PrivateOrAdmin => [403, 404].contains(&status),
             };

@@ -18,7 +18,7 @@ pub async fn add_cases(app: &TestApp, walk: &mut Walk) {
     walk.cases.extend([
         Case::new("GET /yards", Roles(&["yard_operator", "gate_operator"])),
         Case::new("POST /yards", Roles(&["yard_operator"])),
-        Case::new("GET /yard-directory", Roles(PROVIDERS)),
+        Case::new("GET /yard-directory", Roles(&["fleet_provider", "broker", "admin"])),
         Case::new("POST /load-imports", Roles(SHIPPERS)),
         Case::new("POST /vehicle-imports", Roles(PROVIDERS)),
         build_yard_case("GET /yards/{id}"),

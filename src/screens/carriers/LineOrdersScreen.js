@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LineOrderCard } from '../../components/LineOrderCard';
+import { PagedList } from '../../components/PagedList';
+import { Screen, Toolbar } from '../../components/Screen';
+import { Segments } from '../../components/choices';
+import { EmptyState, QueryView } from '../../components/states';
+import { useGateReports, useLineOrders } from '../../hooks/carrierLinks';
+import { useYards } from '../../hooks/yards';
+import { MessageCard } from './MessageCard';
+
+function describeNoOrders(t) {
+  return {
+    icon: 'document-text-outline',
+    title: t('lineOrders.emptyTitle'),
+    message: t('lineOrders.emptyMessage'),
+  };
+}
+
+function OrderList({ yardId }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useLineOrders(yardId, {})}
+      renderItem={(order) => <LineOrderCard order={order} />}
+      empty={describeNoOrders(t)}
+    />
+  );
+}
+
+function GateReportList({ yardId }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useGateReports(yardId)}
+      renderItem={(message) => <MessageCard message={message} />}
+      empty={{
+        icon: 'swap-horizontal-outline',
+        title: t('lineOrders.noReportsTitle'),
+        message: t('lineOrders.noReportsMessage'),
+      }}
+    />
+  );
+}
+
+const VIEWS = { orders: OrderList, reports: GateReportList };
+
+/** A yard's exchange with the shipping lines: their orders, and its reports of gate moves. */
+export function LineOrdersScreen() {
+  const { t } = useTranslation();
+  const yards = useYards();
+  const [view, setView] = useState('orders');
+  const List = VIEWS[view];
+  return (
+    <Screen title={t('shortcuts.LineOrders')} subtitle={yards.current?.name}>
+      <Toolbar>
+        <Segments
+          options={Object.keys(VIEWS).map((value) => ({ value, label: t(`lineOrders.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </Toolbar>
+      <QueryView query={yards} hasStaleNotice={false}>
+        {() => (yards.current ? <List yardId={yards.current.id} /> : <EmptyState {...describeNoOrders(t)} />)}
+      </QueryView>
+    </Screen>
+  );
+}
