@@ -13,6 +13,7 @@ use crate::domain::calendar::to_india_date;
 use crate::http::idempotency::IdempotencyClaim;
 use crate::jobs::Job;
 use crate::realtime::hub::Broadcast;
+use crate::realtime::webhooks::{WEBHOOK_EVENT_TYPES, WebhookEvent, enqueue_webhook_events};
 use crate::state::AppState;
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
@@ -38,6 +39,7 @@ pub struct Tx {
     transaction: PgTransaction<'static>,
     state: AppState,
     broadcasts: Vec<Broadcast>,
+    webhook_events: Vec<WebhookEvent>,
     has_jobs: bool,
     pub now: DateTime<Utc>,
     pub idempotency_claim: Option<IdempotencyClaim>,
@@ -49,6 +51,7 @@ impl Tx {
             transaction: state.pool.begin().await?,
             state: state.clone(),
             broadcasts: Vec::new(),
+            webhook_events: Vec::new(),
             has_jobs: false,
             now: state.now(),
             idempotency_claim: None,
@@ -60,8 +63,17 @@ impl Tx {
         to_india_date(self.now)
     }
 
-    /// After the commit, sends `{ type, data }` to the sockets of the users and orgs in `audience`.
+    /// After the commit, sends `{ type, data }` to the sockets of the users and orgs in `audience`, and to
+    /// those orgs' webhooks if it is one of `WEBHOOK_EVENT_TYPES`.
     pub fn publish(&mut self, audience: &[Uuid], event_type: &str, data: impl Serialize) {
+        if WEBHOOK_EVENT_TYPES.contains(&event_type) {
+            self.webhook_events.push(WebhookEvent {
+                audience: audience.to_vec(),
+                event_type: event_type.to_owned(),
+                data: serde_json::json!(data),
+            });
+            self.webhook_events.dedup();
+        }
         self.broadcasts.push(Broadcast::new_event(audience, event_type, data));
     }
 
@@ -84,7 +96,9 @@ impl Tx {
         Ok(())
     }
 
-    pub async fn commit(self) -> sqlx::Result<()> {
+    pub async fn commit(mut self) -> sqlx::Result<()> {
+        let webhook_events = std::mem::take(&mut self.webhook_events);
+        enqueue_webhook_events(&mut self, webhook_events).await?;
         self.transaction.commit().await?;
         for broadcast in self.broadcasts {
             if let Broadcast::AccessChanged { user_id } = broadcast {

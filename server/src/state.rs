@@ -40,6 +40,15 @@ pub struct Settings {
     pub codes_per_address: i32,
     #[command(flatten)]
     pub tax_rates: TaxRates,
+    /// Requests a minute for one API key.
+    #[arg(long, env, default_value_t = 600)]
+    pub api_key_requests_per_minute: i32,
+    /// The number that Support's call button dials. Without it the button is hidden.
+    #[arg(long, env)]
+    pub support_phone: Option<String>,
+    /// The link that opens Support's chat in a messaging app. Without it the button is hidden.
+    #[arg(long, env)]
+    pub support_messaging_url: Option<url::Url>,
 }
 
 fn parse_secret_key(input: &str) -> Result<String, String> {

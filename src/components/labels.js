@@ -23,6 +23,7 @@ const STATUS_TONES = {
   load: { open: 'info', matched: 'warning', booked: 'success' },
   commission: { due: 'warning', received: 'success' },
   contract: { proposed: 'warning', active: 'success', declined: 'error' },
+  delivery: { pending: 'warning', delivered: 'success', failed: 'error' },
   fleetPost: { available: 'success', booked: 'info' },
   leg: { moving: 'info', done: 'success' },
   bid: { active: 'info', accepted: 'success', rejected: 'error' },

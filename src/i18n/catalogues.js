@@ -1,5 +1,6 @@
 /** One pair of files an area. They are merged, so any area may add to `errors` and `alerts`. */
 export const catalogues = [
+  { en: require('./en/admin.json'), hi: require('./hi/admin.json') },
   { en: require('./en/common.json'), hi: require('./hi/common.json') },
   { en: require('./en/account.json'), hi: require('./hi/account.json') },
   { en: require('./en/carriers.json'), hi: require('./hi/carriers.json') },
@@ -11,6 +12,8 @@ export const catalogues = [
   { en: require('./en/marketplace.json'), hi: require('./hi/marketplace.json') },
   { en: require('./en/money.json'), hi: require('./hi/money.json') },
   { en: require('./en/road.json'), hi: require('./hi/road.json') },
+  { en: require('./en/settings.json'), hi: require('./hi/settings.json') },
+  { en: require('./en/support.json'), hi: require('./hi/support.json') },
   { en: require('./en/trips.json'), hi: require('./hi/trips.json') },
   { en: require('./en/yard.json'), hi: require('./hi/yard.json') },
 ];

@@ -71,7 +71,8 @@ export function listRouteAhead(route, position) {
 
 /** Whether `user` drives the trip's current leg. */
 export function isDrivenBy(trip, user) {
-  return getCurrentLeg(trip).driverPhone === user.phone;
+  const leg = getCurrentLeg(trip);
+  return leg.driverUserId === user.id && (leg.seq === 1 || Boolean(leg.startedAt));
 }
 
 export const DOCUMENT_NAMES = ['containerNo', 'sealNo', 'lorryReceiptNo', 'ewayBillNo'];

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OnboardingScreen } from '../screens/account/ProfileSetupScreen';
+import { RestoreScreen, SuspendedScreen } from '../screens/account/deletionScreens';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { useSessionStore } from '../session/sessionStore';
+import { useSessionStore, useUser } from '../session/sessionStore';
 import { TabNavigator } from './TabNavigator';
 import { STACK_SCREENS } from './screens';
 import { useWorkspaces } from './workspaces';
@@ -10,11 +11,18 @@ const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.token !== null);
+  const user = useUser();
   const hasWorkspace = useWorkspaces().current !== undefined;
 
   function listScreens() {
     if (!isSignedIn) return { SignIn: SignInScreen };
-    return hasWorkspace ? { Tabs: TabNavigator, ...STACK_SCREENS } : { Onboarding: OnboardingScreen };
+    if (user.deletionRequestedAt) return { Restore: RestoreScreen };
+    if (hasWorkspace) return { Tabs: TabNavigator, ...STACK_SCREENS };
+    const { DeleteAccount, SupportChat } = STACK_SCREENS;
+    const firstScreen = user.org?.suspensionReason
+      ? { Suspended: SuspendedScreen }
+      : { Onboarding: OnboardingScreen };
+    return { ...firstScreen, DeleteAccount, SupportChat };
   }
 
   return (

@@ -1,6 +1,7 @@
 /** For each `recordType` of an alert or a task: the arguments of `navigate` that open it, and its icon. */
 export const RECORD_TYPES = {
   appointment: { icon: 'calendar-outline', getRoute: (appointmentId) => ['Appointment', { appointmentId }] },
+  company: { icon: 'shield-checkmark-outline', getRoute: () => ['Company'] },
   contract: { icon: 'document-text-outline', getRoute: (contractId) => ['Contract', { contractId }] },
   due: { icon: 'wallet-outline', getRoute: (tripId) => ['Pay', { tripId }] },
   invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },
@@ -11,6 +12,7 @@ export const RECORD_TYPES = {
   payout_account: { icon: 'business-outline', getRoute: () => ['PayoutAccount'] },
   profile: { icon: 'star-outline', getRoute: (orgId) => ['Profile', { orgId }] },
   shipment: { icon: 'boat-outline', getRoute: (reference) => ['TrackContainer', { reference }] },
+  support: { icon: 'chatbubbles-outline', getRoute: () => ['SupportChat'] },
   trip: { icon: 'navigate-outline', getRoute: (tripId) => ['Trip', { tripId }] },
 };
 

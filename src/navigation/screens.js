@@ -1,4 +1,5 @@
 import { accountScreens } from '../screens/account';
+import { adminScreens } from '../screens/admin';
 import { brokerScreens } from '../screens/brokers';
 import { carrierScreens } from '../screens/carriers';
 import { communityScreens } from '../screens/community';
@@ -12,12 +13,15 @@ import { matchScreens } from '../screens/matches';
 import { moneyScreens } from '../screens/money';
 import { notificationScreens } from '../screens/notifications';
 import { shipmentScreens } from '../screens/shipments';
+import { partnerScreens } from '../screens/partners';
+import { supportScreens } from '../screens/support';
 import { tripScreens } from '../screens/trips';
 import { yardScreens } from '../screens/yard';
 
 /** Every screen that opens over the tabs, by route name. Params are strings, so that each has a link. */
 export const STACK_SCREENS = {
   ...accountScreens,
+  ...adminScreens,
   ...brokerScreens,
   ...carrierScreens,
   ...communityScreens,
@@ -31,6 +35,8 @@ export const STACK_SCREENS = {
   ...moneyScreens,
   ...notificationScreens,
   ...shipmentScreens,
+  ...partnerScreens,
+  ...supportScreens,
   ...tripScreens,
   ...yardScreens,
 };

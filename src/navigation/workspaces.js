@@ -24,7 +24,13 @@ const WORKSPACES = [
     name: 'driver',
     icon: 'navigate-outline',
     roles: ['driver'],
-    listTabs: () => ['DriverHome', 'GatePass', 'Account'],
+    listTabs: () => ['DriverHome', 'GatePass', 'Help', 'Account'],
+  },
+  {
+    name: 'admin',
+    icon: 'shield-outline',
+    roles: ['admin'],
+    listTabs: () => ['AdminHome', 'Review', 'AdminMoney', 'Inbox', 'Account'],
   },
 ];
 

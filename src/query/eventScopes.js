@@ -1,8 +1,11 @@
 /** The query scopes that each socket event makes stale. */
 export const EVENT_SCOPES = {
   'appointment.changed': ['gate'],
+  'admin.queue': ['admin'],
   'bid.created': ['bids', 'loads', 'home'],
   'bid.status': ['bids', 'loads', 'home'],
+  'chat.message': ['support', 'admin'],
+  'chat.read': ['support', 'admin'],
   'contract.status': ['contracts', 'loads', 'home'],
   'driver.face_changed': ['fleet', 'gate'],
   'invitation.answered': ['fleet'],
@@ -13,4 +16,5 @@ export const EVENT_SCOPES = {
   'trip.status': ['trips', 'money', 'fleet', 'home'],
   'yard.changed': ['yard', 'gate'],
   'yard.orders': ['yard'],
+  'webhook.attempted': ['partners'],
 };

@@ -9,7 +9,7 @@ import { watchConnectivity } from '../query/connectivity';
 import { clearQueryCache, persistQueryCache, restoreQueryCache } from '../query/persistence';
 import { startLivePositions } from '../realtime/livePositions';
 import { startPhoneAlerts } from '../realtime/phoneAlerts';
-import { startRealtime } from '../realtime/realtime';
+import { startRealtime, subscribeToEvent } from '../realtime/realtime';
 import { restorePreferences } from './preferences';
 import { refreshSession } from './refreshSession';
 import { restoreSession, saveUser, selectSignedInUserId, useSessionStore } from './sessionStore';
@@ -30,6 +30,7 @@ function startUserServices(userId) {
     startLivePositions(),
     startPhoneAlerts(userId),
     startRealtime(),
+    subscribeToEvent('account.changed', refreshSession),
   ];
   return () => {
     stopFunctions.forEach((stop) => stop());

@@ -37,6 +37,9 @@ pub fn build_dev_settings(public_url: &str) -> Settings {
         codes_per_recipient: 10,
         codes_per_address: CODES_PER_ADDRESS,
         tax_rates: Default::default(),
+        api_key_requests_per_minute: 600,
+        support_phone: Some("+919820000900".to_owned()),
+        support_messaging_url: "sms:+919820000900".parse().ok(),
     }
 }
 

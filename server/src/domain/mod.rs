@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod amount_words;
+pub mod api_scope;
 pub mod bank;
 pub mod calendar;
 pub mod carrier;

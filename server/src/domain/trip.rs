@@ -14,7 +14,8 @@ database_enum!(
     TripStatus = "trip_status" { Assigned, AtPickup, Loaded, InTransit, Delivered, Closed, Cancelled }
 );
 database_enum!(TripEventKind = "trip_event_kind" {
-    Status, LoadingConfirmed, ReachedDestination, Delay, Reassigned, LegStarted, LegCompleted, GateIn, GateOut
+    Status, LoadingConfirmed, ReachedDestination, Delay, Reassigned, LegStarted, LegCompleted, GateIn, GateOut,
+    Reinstated
 });
 
 string_value!(

@@ -1,5 +1,6 @@
 //! One module a feature. A feature calls another only through its public functions, and never in a cycle.
 
+pub mod admin;
 pub mod appointments;
 pub mod auth;
 pub mod bids;
@@ -11,6 +12,7 @@ pub mod cities;
 pub mod community;
 pub mod containers;
 pub mod contracts;
+pub mod deletion;
 pub mod drivers;
 pub mod edi;
 pub mod fleet_posts;
@@ -26,11 +28,13 @@ pub mod notifications;
 pub mod one_time_codes;
 pub mod orgs;
 pub mod papers;
+pub mod partners;
 pub mod payments;
 pub mod positions;
 pub mod posting;
 pub mod share_links;
 pub mod shipments;
+pub mod support;
 pub mod system;
 pub mod trips;
 pub mod uploads;
@@ -45,6 +49,7 @@ use crate::registry::Registry;
 pub fn build_registry() -> Registry {
     let mut registry = Registry::default();
     appointments::register(&mut registry);
+    admin::register(&mut registry);
     auth::register(&mut registry);
     bids::register(&mut registry);
     billing::register(&mut registry);
@@ -55,6 +60,7 @@ pub fn build_registry() -> Registry {
     containers::register(&mut registry);
     community::register(&mut registry);
     contracts::register(&mut registry);
+    deletion::register(&mut registry);
     drivers::register(&mut registry);
     fleet_posts::register(&mut registry);
     gate::register(&mut registry);
@@ -69,11 +75,13 @@ pub fn build_registry() -> Registry {
     notifications::register(&mut registry);
     orgs::register(&mut registry);
     papers::register(&mut registry);
+    partners::register(&mut registry);
     payments::register(&mut registry);
     positions::register(&mut registry);
     share_links::register(&mut registry);
     posting::register(&mut registry);
     shipments::register(&mut registry);
+    support::register(&mut registry);
     system::register(&mut registry);
     trips::register(&mut registry);
     uploads::register(&mut registry);

@@ -10,6 +10,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::audit::AdminAction;
 use super::error::{ApiError, ApiResult, FieldExt};
 use super::extract::{parse_json, read_body};
 use super::principal::Principal;
@@ -83,6 +84,7 @@ async fn begin_mutation<T: DeserializeOwned>(
     let key = parts.headers.get(HEADER_NAME).map(|value| String::from_utf8_lossy(value.as_bytes()));
     let key = key.map(|key| normalize_text(&key, MAX_KEY_LENGTH)).transpose().for_field(HEADER_NAME)?;
     let request_line = format!("{} {}\n", parts.method, parts.uri);
+    let admin_action = AdminAction::from_request(&principal, &parts);
     let body = read_body(Request::from_parts(parts, body)).await?;
     let input = parse_json(&body)?;
 
@@ -91,6 +93,9 @@ async fn begin_mutation<T: DeserializeOwned>(
         let request_hash = digest::digest(&digest::SHA256, &[request_line.as_bytes(), &body].concat());
         claim_key(&mut tx, IdempotencyClaim { actor_id: principal.user_id, key }, request_hash.as_ref())
             .await?;
+    }
+    if let Some(action) = admin_action {
+        action.record(&mut tx, &body).await?;
     }
     Ok((tx, input))
 }

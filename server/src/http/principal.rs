@@ -1,21 +1,27 @@
 use std::sync::Arc;
 use std::time::Duration;
 
-use axum::extract::FromRequestParts;
+use aws_lc_rs::digest;
+use axum::extract::{FromRequestParts, MatchedPath};
 use axum::http::request::Parts;
 use axum::http::{HeaderMap, header};
+use chrono::TimeDelta;
 use moka::sync::Cache;
 use uuid::Uuid;
 
 use super::error::{ApiError, ApiResult};
+use super::rate_limit::enforce_rate_limit;
 use crate::domain::account::Role;
+use crate::domain::api_scope::is_route_in_scope;
 use crate::state::AppState;
 
 /// Bounds how long a revoked session works on a server that missed the broadcast.
 const CACHE_LIFETIME: Duration = Duration::from_secs(4);
 const CACHE_CAPACITY: u64 = 200_000;
+pub const API_KEY_PREFIX: &str = "hy_";
 
-/// The authenticated caller. As an extractor it admits anyone who is signed in.
+/// The authenticated caller: a user's session, or an org's API key, whose id is then the `user_id`.
+/// As an extractor it admits anyone who is signed in.
 #[derive(Clone)]
 pub struct Principal {
     pub user_id: Uuid,
@@ -23,6 +29,8 @@ pub struct Principal {
     pub org_id: Option<Uuid>,
     pub roles: Arc<[Role]>,
     token_expiry: i64,
+    /// Set for an API key.
+    scopes: Option<Arc<[String]>>,
 }
 
 impl Principal {
@@ -67,9 +75,53 @@ impl FromRequestParts<AppState> for Principal {
             return Ok(principal.clone());
         }
         let principal = authenticate_token(state, read_bearer_token(&parts.headers)?).await?;
+        if let Some(scopes) = &principal.scopes {
+            admit_api_key(state, parts, principal.user_id, scopes).await?;
+        }
         parts.extensions.insert(principal.clone());
         Ok(principal)
     }
+}
+
+async fn admit_api_key(state: &AppState, parts: &Parts, key_id: Uuid, scopes: &[String]) -> ApiResult<()> {
+    let route = parts.extensions.get::<MatchedPath>().map_or("", MatchedPath::as_str);
+    if !is_route_in_scope(scopes, route, parts.method.is_safe()) {
+        return Err(ApiError::forbidden(
+            "scope_required",
+            format!("scopes {scopes:?} do not cover {} {route}", parts.method),
+        ));
+    }
+    enforce_rate_limit(
+        state,
+        &format!("api_key:{key_id}"),
+        state.settings.api_key_requests_per_minute,
+        TimeDelta::minutes(1),
+    )
+    .await
+}
+
+/// A key has 256 random bits, so a plain hash protects it.
+pub fn hash_api_key(token: &str) -> Vec<u8> {
+    digest::digest(&digest::SHA256, token.as_bytes()).as_ref().to_vec()
+}
+
+/// A key has the roles of its org's type, and never `org_owner`.
+async fn fetch_key_principal(state: &AppState, token: &str) -> ApiResult<Principal> {
+    let key = sqlx::query!(
+        "UPDATE api_keys SET last_used_at = $2 FROM orgs WHERE orgs.id = org_id AND token_hash = $1 AND NOT is_hidden
+         RETURNING api_keys.id, org_id, org_type, scopes",
+        hash_api_key(token), state.now(),
+    )
+    .fetch_optional(&state.pool).await?
+    .ok_or_else(|| ApiError::unauthorized("unauthenticated", "the API key is unknown or revoked"))?;
+    Ok(Principal {
+        user_id: key.id,
+        session_id: Uuid::nil(),
+        org_id: Some(key.org_id),
+        roles: key.org_type.list_roles().into(),
+        token_expiry: i64::MAX,
+        scopes: Some(key.scopes.into()),
+    })
 }
 
 pub fn read_bearer_token(headers: &HeaderMap) -> ApiResult<&str> {
@@ -99,9 +151,12 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Prin
 }
 
 async fn fetch_principal(state: &AppState, token: &str) -> ApiResult<Principal> {
+    if token.starts_with(API_KEY_PREFIX) {
+        return fetch_key_principal(state, token).await;
+    }
     let claims = state.signing_keys.decode_token(token)?;
     let user = sqlx::query!(
-        r#"SELECT users.id, users.org_id, list_user_roles(users) AS "roles!"
+        r#"SELECT users.id, get_acting_org_id(users) AS org_id, list_user_roles(users) AS "roles!"
            FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1"#,
         claims.sid,
     )
@@ -114,5 +169,6 @@ async fn fetch_principal(state: &AppState, token: &str) -> ApiResult<Principal> 
         org_id: user.org_id,
         roles: user.roles.into(),
         token_expiry: claims.exp,
+        scopes: None,
     })
 }

@@ -30,7 +30,8 @@ export type TripEventKind =
   | "leg_started"
   | "leg_completed"
   | "gate_in"
-  | "gate_out";
+  | "gate_out"
+  | "reinstated";
 export type TransportMode = "road" | "rail" | "sea" | "multimodal";
 export type TrackingStatus =
   | "live"
@@ -167,6 +168,17 @@ export type AppointmentStatus =
   | "cancelled";
 /** Where an urgent alert goes, besides the app. */
 export type AlertChannel = "sms" | "email" | "none";
+export interface AbuseReport {
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  loadReference?: string | null;
+  /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+  org: OrgSummary;
+  reason: string;
+  reporterOrgName?: string | null;
+}
 export interface AbuseReportInput {
   /** @format uuid */
   loadId?: string | null;
@@ -180,6 +192,16 @@ export interface AbuseReportInput {
 }
 /** A bank account number of 9 to 18 digits. */
 export type AccountNumber = string;
+export interface AccountUnlock {
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+  /** How the admin checked who is asking. It goes to the audit log. */
+  reason: LongText;
+}
+export interface AdminReason {
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
+}
 export interface AgeBand {
   /**
    * Null for the oldest band.
@@ -201,6 +223,25 @@ export interface AgeingBand {
   /** @format int32 */
   minDays: number;
 }
+export interface ApiKey {
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  /** @format date-time */
+  lastUsedAt?: string | null;
+  name: string;
+  scopes: string[];
+  /** The token's last four characters. */
+  tokenSuffix: string;
+}
+export interface ApiKeyInput {
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  scopes: ApiScope[];
+}
+/** `loads`, `trips`, `money`, `fleet`, `yard` or `tracking`, then `:read` or `:write`. Writing includes reading. */
+export type ApiScope = string;
 export interface Appointment {
   /** @format date-time */
   admittedAt?: string | null;
@@ -281,6 +322,22 @@ export interface Assignment {
   driverId?: string | null;
   /** @format uuid */
   vehicleId: string;
+}
+export interface AuditEntry {
+  /** Empty if the user has given none. */
+  actorName: string;
+  actorPhone?: string | null;
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  reason?: string | null;
+  /** @format uuid */
+  recordId?: string | null;
+  /** The method and route, such as `POST /trips/{id}/cancel`. */
+  route: string;
+  /** The record's name or reference. */
+  subject?: string | null;
 }
 /** A transfer's UTR: 12 to 22 letters and digits. */
 export type BankReference = string;
@@ -750,6 +807,24 @@ export interface ContractRate {
   /** @format int64 */
   ratePerContainer: number;
 }
+export interface Conversation {
+  /** @format date-time */
+  lastMessageAt: string;
+  /** @format uuid */
+  lastMessageId: string;
+  /** Null for a photo alone. */
+  lastText?: string | null;
+  name: string;
+  orgName?: string | null;
+  phone: string;
+  /**
+   * The user's messages that no admin has read.
+   * @format int64
+   */
+  unreadCount: number;
+  /** @format uuid */
+  userId: string;
+}
 export interface CounterpartyDues {
   /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
   org: OrgSummary;
@@ -765,6 +840,21 @@ export interface DailyTeu {
   date: string;
   /** @format int64 */
   teu: number;
+}
+export interface DeletionPreview {
+  /** Whether the org's profile and offers go with the account. */
+  isSoleMember: boolean;
+  /** Up to 100 trips that are under way or unpaid. They continue for the other party. */
+  openTrips: TripSummary[];
+  /** The members among whom a last owner must name a successor; empty if none is needed. */
+  successors: Member[];
+}
+export interface DeletionRequest {
+  /**
+   * Required of a last owner who has staff.
+   * @format uuid
+   */
+  successorUserId?: string | null;
 }
 export interface Dispute {
   /** @format date-time */
@@ -905,6 +995,15 @@ export interface FaceInput {
   hasConsent: boolean;
   /** A URL from `POST /uploads`, relative to the server. */
   photoUrl: UploadUrl;
+}
+/** A job that has used all its attempts. Its payload is left out, since it may hold a user's message. */
+export interface FailedJob {
+  /** @format date-time */
+  failedAt: string;
+  /** @format uuid */
+  id: string;
+  kind: string;
+  lastError?: string | null;
 }
 export interface FieldError {
   code: string;
@@ -1619,6 +1718,17 @@ export interface MatchRank {
   /** @format double */
   score: number;
 }
+export interface Member {
+  /** @format uuid */
+  id: string;
+  name: string;
+  phone: string;
+  roles: Role[];
+}
+export interface MemberRoles {
+  /** One or more of the org type's roles, and optionally `org_owner`. */
+  roles: Role[];
+}
 export interface MonthlyCashFlow {
   /**
    * The first day of the month.
@@ -1629,6 +1739,18 @@ export interface MonthlyCashFlow {
   paidAmount: number;
   /** @format int64 */
   receivedAmount: number;
+}
+export interface NewApiKey {
+  /** @format uuid */
+  id: string;
+  /** The bearer token. Only its hash is stored, so it cannot be shown again. */
+  token: string;
+}
+export interface NewWebhook {
+  /** @format uuid */
+  id: string;
+  /** The Standard Webhooks signing secret, shown only here. */
+  secret: string;
 }
 export interface Notification {
   /** @format date-time */
@@ -1663,14 +1785,37 @@ export interface Org {
   /** @format uuid */
   id: string;
   name: string;
+  /**
+   * Rises with each change to the name, tax ID or documents.
+   * @format int32
+   */
+  profileVersion: number;
   /** @format double */
   ratingAvg: number;
   /** @format int32 */
   ratingCount: number;
+  rejectionReason?: string | null;
+  /** Set while the org is suspended. */
+  suspensionReason?: string | null;
   taxId: string;
   type: OrgType;
   verifyStatus: VerifyStatus;
 }
+export interface OrgApproval {
+  /**
+   * The `profileVersion` that the admin saw.
+   * @format int32
+   */
+  expectedVersion: number;
+}
+/** An org as an admin sees it. */
+export type OrgFile = Org & {
+  /** @format date-time */
+  createdAt: string;
+  /** Up to ten other orgs with the same PAN, alone or inside a GSTIN. */
+  duplicates: OrgSummary[];
+  ownerPhone?: string | null;
+};
 export interface OrgInput {
   /** Up to 5 uploads. With none, the org is `unverified` instead of `pending`. */
   docUrls?: UploadUrl[];
@@ -1681,6 +1826,15 @@ export interface OrgInput {
   type: OrgType;
   /** The caller's own name. */
   userName?: ShortText | null;
+}
+export interface OrgRejection {
+  /**
+   * The `profileVersion` that the admin saw.
+   * @format int32
+   */
+  expectedVersion: number;
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
 }
 /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
 export interface OrgSummary {
@@ -1693,6 +1847,44 @@ export interface OrgSummary {
   ratingCount: number;
   type: OrgType;
   verifyStatus: VerifyStatus;
+}
+export interface OrgUpdate {
+  docUrls: UploadUrl[];
+  /** One line of 1 to 120 characters, trimmed. */
+  name: ShortText;
+  /** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
+  taxId: TaxId;
+}
+export interface PageAbuseReport {
+  items: {
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    loadReference?: string | null;
+    /** An org as everyone sees it. Select it as `summarize_org(orgs) AS "name!: SqlJson<OrgSummary>"`. */
+    org: OrgSummary;
+    reason: string;
+    reporterOrgName?: string | null;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageApiKey {
+  items: {
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    /** @format date-time */
+    lastUsedAt?: string | null;
+    name: string;
+    scopes: string[];
+    /** The token's last four characters. */
+    tokenSuffix: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
 }
 export interface PageAppointment {
   items: {
@@ -1737,6 +1929,26 @@ export interface PageAppointment {
     yardName: string;
     /** @format uuid */
     yardOrgId: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageAuditEntry {
+  items: {
+    /** Empty if the user has given none. */
+    actorName: string;
+    actorPhone?: string | null;
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    reason?: string | null;
+    /** @format uuid */
+    recordId?: string | null;
+    /** The method and route, such as `POST /trips/{id}/cancel`. */
+    route: string;
+    /** The record's name or reference. */
+    subject?: string | null;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -1985,6 +2197,28 @@ export interface PageContract {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageConversation {
+  items: {
+    /** @format date-time */
+    lastMessageAt: string;
+    /** @format uuid */
+    lastMessageId: string;
+    /** Null for a photo alone. */
+    lastText?: string | null;
+    name: string;
+    orgName?: string | null;
+    phone: string;
+    /**
+     * The user's messages that no admin has read.
+     * @format int64
+     */
+    unreadCount: number;
+    /** @format uuid */
+    userId: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageDispute {
   items: {
     /** @format date-time */
@@ -2052,6 +2286,18 @@ export interface PageDue {
     /** @format uuid */
     tripId: string;
     tripReference: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageFailedJob {
+  items: {
+    /** @format date-time */
+    failedAt: string;
+    /** @format uuid */
+    id: string;
+    kind: string;
+    lastError?: string | null;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -2258,6 +2504,17 @@ export interface PageNotification {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageOrgFile {
+  items: (Org & {
+    /** @format date-time */
+    createdAt: string;
+    /** Up to ten other orgs with the same PAN, alone or inside a GSTIN. */
+    duplicates: OrgSummary[];
+    ownerPhone?: string | null;
+  })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageOrgSummary {
   items: {
     /** @format uuid */
@@ -2443,6 +2700,21 @@ export interface PageShipmentSummary {
   /** @format uuid */
   nextCursor?: string | null;
 }
+export interface PageSignedInDevice {
+  items: {
+    deviceName?: string | null;
+    /**
+     * The session's id.
+     * @format uuid
+     */
+    id: string;
+    isCurrent: boolean;
+    /** @format date-time */
+    lastUsedAt: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
 export interface PageSlotSuggestion {
   items: (YardSlot & {
     /** @format uuid */
@@ -2459,6 +2731,24 @@ export interface PageSlotSuggestion {
     rehandleRisk: number;
     strategy: SlotStrategy;
   })[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageSupportMessage {
+  items: {
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    isFromSupport: boolean;
+    photoUrl?: string | null;
+    /** @format date-time */
+    readAt?: string | null;
+    text?: string | null;
+    /** @format uuid */
+    tripId?: string | null;
+    tripReference?: string | null;
+  }[];
   /** @format uuid */
   nextCursor?: string | null;
 }
@@ -2540,6 +2830,40 @@ export interface PageVehicle {
     /** @format uuid */
     orgId: string;
     plate: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageWebhook {
+  items: {
+    /** @format date-time */
+    createdAt: string;
+    /** @format uuid */
+    id: string;
+    url: string;
+  }[];
+  /** @format uuid */
+  nextCursor?: string | null;
+}
+export interface PageWebhookDelivery {
+  items: {
+    /** @format int32 */
+    attemptCount: number;
+    /** @format date-time */
+    createdAt: string;
+    eventType: string;
+    /**
+     * Sent as `webhook-id`.
+     * @format uuid
+     */
+    id: string;
+    /**
+     * Of the last attempt; null if it got no reply.
+     * @format int32
+     */
+    responseStatus?: number | null;
+    /** `pending`, `delivered` or `failed`. */
+    status: string;
   }[];
   /** @format uuid */
   nextCursor?: string | null;
@@ -2649,6 +2973,16 @@ export interface PayoutSettings {
  * @format int32
  */
 export type Percent = number;
+export interface PhoneChange {
+  /** One line of 1 to 120 characters, trimmed. */
+  code: ShortText;
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+}
+export interface PhoneCodeRequest {
+  /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
+  phone: PhoneNumber;
+}
 /** An Indian mobile number in any usual spelling, stored as `+919876543210`. */
 export type PhoneNumber = string;
 export type PlacedBid = Bid & {
@@ -2761,6 +3095,20 @@ export type Profile = OrgSummary & {
   /** @format int64 */
   vehicleCount: number;
 };
+export interface QueueCounts {
+  /** @format int64 */
+  abuseReportCount: number;
+  /** @format int64 */
+  disputeCount: number;
+  /** @format int64 */
+  failedJobCount: number;
+  /** @format int64 */
+  paymentCount: number;
+  /** @format int64 */
+  unreadConversationCount: number;
+  /** @format int64 */
+  verificationCount: number;
+}
 /** Per container. `low` and `high` are the weighted 20th and 80th percentiles. */
 export interface RateRange {
   /** Which bookings a range comes from, closest first. */
@@ -2780,6 +3128,10 @@ export interface ReadReceipt {
    * @format uuid
    */
   id?: string | null;
+}
+export interface Reinstatement {
+  /** 1 to 1,000 characters, trimmed. It may have line breaks. */
+  reason: LongText;
 }
 export interface ReportInput {
   kind: ReportKind;
@@ -2902,6 +3254,17 @@ export interface ShipmentSummary {
 }
 /** One line of 1 to 120 characters, trimmed. */
 export type ShortText = string;
+export interface SignedInDevice {
+  deviceName?: string | null;
+  /**
+   * The session's id.
+   * @format uuid
+   */
+  id: string;
+  isCurrent: boolean;
+  /** @format date-time */
+  lastUsedAt: string;
+}
 /** @format int32 */
 export type SlotCapacity = number;
 export interface SlotInput {
@@ -2952,6 +3315,35 @@ export interface Stop {
   contactName?: ShortText | null;
   contactPhone?: PhoneNumber | null;
 }
+export interface Support {
+  /** Opens the platform's chat in a messaging app. Null if it has none. */
+  messagingUrl?: string | null;
+  /** Null if the platform has no support line. */
+  phone?: string | null;
+  /** @format int64 */
+  unreadCount: number;
+}
+export interface SupportMessage {
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  isFromSupport: boolean;
+  photoUrl?: string | null;
+  /** @format date-time */
+  readAt?: string | null;
+  text?: string | null;
+  /** @format uuid */
+  tripId?: string | null;
+  tripReference?: string | null;
+}
+export interface SupportMessageInput {
+  photoUrl?: UploadUrl | null;
+  /** Required without `photoUrl`. */
+  text?: LongText | null;
+  /** @format uuid */
+  tripId?: string | null;
+}
 /** A GSTIN with a correct check character, or a PAN. Stored in upper case. */
 export type TaxId = string;
 /** A party as an invoice names it. */
@@ -2973,6 +3365,11 @@ export interface TaxRates {
   reverseChargePercent: number;
   /** The TDS rates that a payer may choose. */
   tdsPercents: number[];
+}
+export interface Team {
+  /** The open staff invitations. `id` is the invitation's, and `name` is empty. */
+  invitations: Member[];
+  members: Member[];
 }
 /**
  * 1 is the ground and 5 the highest.
@@ -3356,6 +3753,36 @@ export interface WalletInsights {
   /** The last six months, oldest first. */
   months: MonthlyCashFlow[];
 }
+export interface Webhook {
+  /** @format date-time */
+  createdAt: string;
+  /** @format uuid */
+  id: string;
+  url: string;
+}
+export interface WebhookDelivery {
+  /** @format int32 */
+  attemptCount: number;
+  /** @format date-time */
+  createdAt: string;
+  eventType: string;
+  /**
+   * Sent as `webhook-id`.
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Of the last attempt; null if it got no reply.
+   * @format int32
+   */
+  responseStatus?: number | null;
+  /** `pending`, `delivered` or `failed`. */
+  status: string;
+}
+export interface WebhookInput {
+  /** A public HTTPS address. */
+  url: LongText;
+}
 export interface Yard {
   blocks: BlockUsage[];
   city: City;
@@ -3685,6 +4112,257 @@ export declare class Api<SecurityDataType extends unknown> {
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageReview>>;
   };
+  admin: {
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListAbuseReports
+     * @summary The open reports, oldest first.
+     * @request GET:/admin/abuse-reports
+     * @secure
+     */
+    listAbuseReports: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageAbuseReport>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name DismissAbuseReport
+     * @request POST:/admin/abuse-reports/{id}/dismiss
+     * @secure
+     */
+    dismissAbuseReport: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name UnlockAccount
+     * @summary Lets an account that has been unused for 90 days sign in with a code alone.
+     * @request POST:/admin/account-unlocks
+     * @secure
+     */
+    unlockAccount: (
+      data: AccountUnlock,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListAuditEntries
+     * @summary Every admin action and gate override, newest first.
+     * @request GET:/admin/audit-log
+     * @secure
+     */
+    listAuditEntries: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageAuditEntry>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListFailedJobs
+     * @request GET:/admin/failed-jobs
+     * @secure
+     */
+    listFailedJobs: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageFailedJob>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name RetryJob
+     * @summary Queues a failed job again, with a full set of attempts.
+     * @request POST:/admin/failed-jobs/{id}/retry
+     * @secure
+     */
+    retryJob: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListOrgFiles
+     * @summary The orgs that await verification, or those that match `search`; oldest first.
+     * @request GET:/admin/orgs
+     * @secure
+     */
+    listOrgFiles: (
+      query?: {
+        /** Part of a name, or a whole tax ID. Without it, the list is the verification queue. */
+        search?: ShortText;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageOrgFile>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name GetOrgFile
+     * @request GET:/admin/orgs/{id}
+     * @secure
+     */
+    getOrgFile: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<OrgFile>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ApproveOrg
+     * @request POST:/admin/orgs/{id}/approve
+     * @secure
+     */
+    approveOrg: (
+      id: string,
+      data: OrgApproval,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name RejectOrg
+     * @request POST:/admin/orgs/{id}/reject
+     * @secure
+     */
+    rejectOrg: (
+      id: string,
+      data: OrgRejection,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name SuspendOrg
+     * @summary Takes the org's roles and API keys away, hides it, withdraws its offers and closes the reports about it.
+     * @request POST:/admin/orgs/{id}/suspend
+     * @secure
+     */
+    suspendOrg: (
+      id: string,
+      data: AdminReason,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name LiftSuspension
+     * @request POST:/admin/orgs/{id}/unsuspend
+     * @secure
+     */
+    liftSuspension: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name GetQueueCounts
+     * @request GET:/admin/queues
+     * @secure
+     */
+    getQueueCounts: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<QueueCounts>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListReportedPayments
+     * @summary The transfers that a payer has reported and the payee has not confirmed, oldest first.
+     * @request GET:/admin/reported-payments
+     * @secure
+     */
+    listReportedPayments: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePayment>>;
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name SearchTrips
+     * @request GET:/admin/trip-search
+     * @secure
+     */
+    searchTrips: (
+      query: {
+        /** A trip's reference, with or without `T-`, or a container number. */
+        search: ShortText;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageTripSummary>>;
+  };
   carriers: {
     /**
      * No description
@@ -3909,6 +4587,149 @@ export declare class Api<SecurityDataType extends unknown> {
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<PageLineOrder>>;
+  };
+  support: {
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListConversations
+     * @summary The conversations, by their latest message.
+     * @request GET:/admin/conversations
+     * @secure
+     */
+    listConversations: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageConversation>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name GetConversation
+     * @summary `id` is the user's.
+     * @request GET:/admin/conversations/{id}
+     * @secure
+     */
+    getConversation: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Conversation>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListConversationMessages
+     * @request GET:/admin/conversations/{id}/messages
+     * @secure
+     */
+    listConversationMessages: (
+      id: string,
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSupportMessage>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name SendReply
+     * @summary Replies, and alerts the user unless an earlier reply is still unread.
+     * @request POST:/admin/conversations/{id}/messages
+     * @secure
+     */
+    sendReply: (
+      id: string,
+      data: SupportMessageInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<SupportMessage>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name MarkConversationRead
+     * @request POST:/admin/conversations/{id}/read
+     * @secure
+     */
+    markConversationRead: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name GetSupport
+     * @request GET:/support
+     * @secure
+     */
+    getSupport: (params?: RequestParams) => Promise<AxiosResponse<Support>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListSupportMessages
+     * @summary The caller's conversation, newest first.
+     * @request GET:/support/messages
+     * @secure
+     */
+    listSupportMessages: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSupportMessage>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name SendSupportMessage
+     * @request POST:/support/messages
+     * @secure
+     */
+    sendSupportMessage: (
+      data: SupportMessageInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<SupportMessage>>;
+    /**
+     * No description
+     *
+     * @tags support
+     * @name MarkSupportRead
+     * @request POST:/support/read
+     * @secure
+     */
+    markSupportRead: (params?: RequestParams) => Promise<AxiosResponse<Empty>>;
   };
   invoices: {
     /**
@@ -4252,6 +5073,136 @@ export declare class Api<SecurityDataType extends unknown> {
       data: PaymentInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Payment>>;
+  };
+  partners: {
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListApiKeys
+     * @request GET:/api-keys
+     * @secure
+     */
+    listApiKeys: (params?: RequestParams) => Promise<AxiosResponse<PageApiKey>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name CreateApiKey
+     * @summary Creates a key, up to 10. `Idempotency-Key` is ignored, because a replay would need the token to be stored.
+     * @request POST:/api-keys
+     * @secure
+     */
+    createApiKey: (
+      data: ApiKeyInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<NewApiKey>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name RevokeApiKey
+     * @request DELETE:/api-keys/{id}
+     * @secure
+     */
+    revokeApiKey: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name GetApiReference
+     * @request GET:/docs
+     * @secure
+     */
+    getApiReference: (params?: RequestParams) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name GetOpenapiDocument
+     * @request GET:/openapi.json
+     * @secure
+     */
+    getOpenapiDocument: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListWebhooks
+     * @request GET:/webhooks
+     * @secure
+     */
+    listWebhooks: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageWebhook>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name CreateWebhook
+     * @summary Adds an address that receives the org's events, up to 5. `Idempotency-Key` is ignored, as the reply holds a secret.
+     * @request POST:/webhooks
+     * @secure
+     */
+    createWebhook: (
+      data: WebhookInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<NewWebhook>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name RemoveWebhook
+     * @request DELETE:/webhooks/{id}
+     * @secure
+     */
+    removeWebhook: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListWebhookDeliveries
+     * @summary The last 30 days' deliveries, newest first.
+     * @request GET:/webhooks/{id}/deliveries
+     * @secure
+     */
+    listWebhookDeliveries: (
+      id: string,
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageWebhookDelivery>>;
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name SendTestEvent
+     * @summary Queues a `webhook.test` event.
+     * @request POST:/webhooks/{id}/test
+     * @secure
+     */
+    sendTestEvent: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
   };
   appointments: {
     /**
@@ -5980,6 +6931,41 @@ export declare class Api<SecurityDataType extends unknown> {
      * No description
      *
      * @tags users
+     * @name PreviewDeletion
+     * @summary What deleting the caller's account would leave behind.
+     * @request GET:/me/deletion
+     * @secure
+     */
+    previewDeletion: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<DeletionPreview>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestDeletion
+     * @summary Hides the account, takes its roles away, stops its messages and signs out its other devices.
+     * @request POST:/me/deletion
+     * @secure
+     */
+    requestDeletion: (
+      data: DeletionRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RestoreAccount
+     * @summary Restores the account. Offers that were withdrawn stay so.
+     * @request DELETE:/me/deletion
+     * @secure
+     */
+    restoreAccount: (params?: RequestParams) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
      * @name ConfirmEmail
      * @summary Sets the caller's email address, given the code sent to it.
      * @request PUT:/me/email
@@ -6000,6 +6986,152 @@ export declare class Api<SecurityDataType extends unknown> {
      */
     requestEmailCode: (
       data: EmailCodeRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ExportData
+     * @summary The caller's own records as one JSON file, with the org's if the caller is its owner.
+     * @request GET:/me/export
+     * @secure
+     */
+    exportData: (params?: RequestParams) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ChangePhone
+     * @summary Moves the account and its driver records to a new number, signs out the other devices, and tells the old number.
+     * @request PUT:/me/phone
+     * @secure
+     */
+    changePhone: (
+      data: PhoneChange,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<User>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestPhoneCode
+     * @summary Sends a code to the number that the caller wants to move to.
+     * @request POST:/me/phone/code
+     * @secure
+     */
+    requestPhoneCode: (
+      data: PhoneCodeRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ListSessions
+     * @summary The caller's sessions, newest first.
+     * @request GET:/me/sessions
+     * @secure
+     */
+    listSessions: (
+      query?: {
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PageSignedInDevice>>;
+    /**
+     * No description
+     *
+     * @tags users
+     * @name EndSession
+     * @request DELETE:/me/sessions/{id}
+     * @secure
+     */
+    endSession: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+  };
+  orgs: {
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name UpdateOrg
+     * @summary Replaces the org's name, tax ID and documents, and sends it for verification. A verified org stays so unless its name or tax ID changes.
+     * @request PUT:/me/org
+     * @secure
+     */
+    updateOrg: (
+      data: OrgUpdate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Org>>;
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CreateOrg
+     * @summary Creates an org with the caller as its owner.
+     * @request POST:/orgs
+     * @secure
+     */
+    createOrg: (
+      data: OrgInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Org>>;
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name GetTeam
+     * @request GET:/team
+     * @secure
+     */
+    getTeam: (params?: RequestParams) => Promise<AxiosResponse<Team>>;
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CancelInvitation
+     * @request DELETE:/team/invitations/{id}
+     * @secure
+     */
+    cancelInvitation: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name SetMemberRoles
+     * @request PUT:/team/members/{id}
+     * @secure
+     */
+    setMemberRoles: (
+      id: string,
+      data: MemberRoles,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name RemoveMember
+     * @request DELETE:/team/members/{id}
+     * @secure
+     */
+    removeMember: (
+      id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
   };
@@ -6051,21 +7183,6 @@ export declare class Api<SecurityDataType extends unknown> {
     countUnread: (
       params?: RequestParams,
     ) => Promise<AxiosResponse<UnreadCount>>;
-  };
-  orgs: {
-    /**
-     * No description
-     *
-     * @tags orgs
-     * @name CreateOrg
-     * @summary Creates an org with the caller as its owner.
-     * @request POST:/orgs
-     * @secure
-     */
-    createOrg: (
-      data: OrgInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Org>>;
   };
   shareLinks: {
     /**
@@ -6344,6 +7461,20 @@ export declare class Api<SecurityDataType extends unknown> {
       data: PodInput,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Pod>>;
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ReinstateTrip
+     * @summary Returns a cancelled trip to the furthest step recorded on it, short of delivery. Its container must not have been booked again.
+     * @request POST:/trips/{id}/reinstate
+     * @secure
+     */
+    reinstateTrip: (
+      id: string,
+      data: Reinstatement,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Trip>>;
     /**
      * No description
      *

@@ -258,6 +258,269 @@ export class Api {
         ...params,
       }),
   };
+  admin = {
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListAbuseReports
+     * @summary The open reports, oldest first.
+     * @request GET:/admin/abuse-reports
+     * @secure
+     */
+    listAbuseReports: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/abuse-reports`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name DismissAbuseReport
+     * @request POST:/admin/abuse-reports/{id}/dismiss
+     * @secure
+     */
+    dismissAbuseReport: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/abuse-reports/${id}/dismiss`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name UnlockAccount
+     * @summary Lets an account that has been unused for 90 days sign in with a code alone.
+     * @request POST:/admin/account-unlocks
+     * @secure
+     */
+    unlockAccount: (data, params = {}) =>
+      this.http.request({
+        path: `/admin/account-unlocks`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListAuditEntries
+     * @summary Every admin action and gate override, newest first.
+     * @request GET:/admin/audit-log
+     * @secure
+     */
+    listAuditEntries: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/audit-log`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListFailedJobs
+     * @request GET:/admin/failed-jobs
+     * @secure
+     */
+    listFailedJobs: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/failed-jobs`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name RetryJob
+     * @summary Queues a failed job again, with a full set of attempts.
+     * @request POST:/admin/failed-jobs/{id}/retry
+     * @secure
+     */
+    retryJob: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/failed-jobs/${id}/retry`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListOrgFiles
+     * @summary The orgs that await verification, or those that match `search`; oldest first.
+     * @request GET:/admin/orgs
+     * @secure
+     */
+    listOrgFiles: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name GetOrgFile
+     * @request GET:/admin/orgs/{id}
+     * @secure
+     */
+    getOrgFile: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ApproveOrg
+     * @request POST:/admin/orgs/{id}/approve
+     * @secure
+     */
+    approveOrg: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs/${id}/approve`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name RejectOrg
+     * @request POST:/admin/orgs/{id}/reject
+     * @secure
+     */
+    rejectOrg: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs/${id}/reject`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name SuspendOrg
+     * @summary Takes the org's roles and API keys away, hides it, withdraws its offers and closes the reports about it.
+     * @request POST:/admin/orgs/{id}/suspend
+     * @secure
+     */
+    suspendOrg: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs/${id}/suspend`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name LiftSuspension
+     * @request POST:/admin/orgs/{id}/unsuspend
+     * @secure
+     */
+    liftSuspension: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/orgs/${id}/unsuspend`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name GetQueueCounts
+     * @request GET:/admin/queues
+     * @secure
+     */
+    getQueueCounts: (params = {}) =>
+      this.http.request({
+        path: `/admin/queues`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name ListReportedPayments
+     * @summary The transfers that a payer has reported and the payee has not confirmed, oldest first.
+     * @request GET:/admin/reported-payments
+     * @secure
+     */
+    listReportedPayments: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/reported-payments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags admin
+     * @name SearchTrips
+     * @request GET:/admin/trip-search
+     * @secure
+     */
+    searchTrips: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/trip-search`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   carriers = {
     /**
      * No description
@@ -504,6 +767,163 @@ export class Api {
         path: `/yards/${id}/line-orders`,
         method: "GET",
         query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  support = {
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListConversations
+     * @summary The conversations, by their latest message.
+     * @request GET:/admin/conversations
+     * @secure
+     */
+    listConversations: (query, params = {}) =>
+      this.http.request({
+        path: `/admin/conversations`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name GetConversation
+     * @summary `id` is the user's.
+     * @request GET:/admin/conversations/{id}
+     * @secure
+     */
+    getConversation: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/conversations/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListConversationMessages
+     * @request GET:/admin/conversations/{id}/messages
+     * @secure
+     */
+    listConversationMessages: (id, query, params = {}) =>
+      this.http.request({
+        path: `/admin/conversations/${id}/messages`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name SendReply
+     * @summary Replies, and alerts the user unless an earlier reply is still unread.
+     * @request POST:/admin/conversations/{id}/messages
+     * @secure
+     */
+    sendReply: (id, data, params = {}) =>
+      this.http.request({
+        path: `/admin/conversations/${id}/messages`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name MarkConversationRead
+     * @request POST:/admin/conversations/{id}/read
+     * @secure
+     */
+    markConversationRead: (id, params = {}) =>
+      this.http.request({
+        path: `/admin/conversations/${id}/read`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name GetSupport
+     * @request GET:/support
+     * @secure
+     */
+    getSupport: (params = {}) =>
+      this.http.request({
+        path: `/support`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name ListSupportMessages
+     * @summary The caller's conversation, newest first.
+     * @request GET:/support/messages
+     * @secure
+     */
+    listSupportMessages: (query, params = {}) =>
+      this.http.request({
+        path: `/support/messages`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name SendSupportMessage
+     * @request POST:/support/messages
+     * @secure
+     */
+    sendSupportMessage: (data, params = {}) =>
+      this.http.request({
+        path: `/support/messages`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags support
+     * @name MarkSupportRead
+     * @request POST:/support/read
+     * @secure
+     */
+    markSupportRead: (params = {}) =>
+      this.http.request({
+        path: `/support/read`,
+        method: "POST",
         secure: true,
         format: "json",
         ...params,
@@ -919,6 +1339,175 @@ export class Api {
         body: data,
         secure: true,
         type: "application/json",
+        format: "json",
+        ...params,
+      }),
+  };
+  partners = {
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListApiKeys
+     * @request GET:/api-keys
+     * @secure
+     */
+    listApiKeys: (params = {}) =>
+      this.http.request({
+        path: `/api-keys`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name CreateApiKey
+     * @summary Creates a key, up to 10. `Idempotency-Key` is ignored, because a replay would need the token to be stored.
+     * @request POST:/api-keys
+     * @secure
+     */
+    createApiKey: (data, params = {}) =>
+      this.http.request({
+        path: `/api-keys`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name RevokeApiKey
+     * @request DELETE:/api-keys/{id}
+     * @secure
+     */
+    revokeApiKey: (id, params = {}) =>
+      this.http.request({
+        path: `/api-keys/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name GetApiReference
+     * @request GET:/docs
+     * @secure
+     */
+    getApiReference: (params = {}) =>
+      this.http.request({
+        path: `/docs`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name GetOpenapiDocument
+     * @request GET:/openapi.json
+     * @secure
+     */
+    getOpenapiDocument: (params = {}) =>
+      this.http.request({
+        path: `/openapi.json`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListWebhooks
+     * @request GET:/webhooks
+     * @secure
+     */
+    listWebhooks: (params = {}) =>
+      this.http.request({
+        path: `/webhooks`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name CreateWebhook
+     * @summary Adds an address that receives the org's events, up to 5. `Idempotency-Key` is ignored, as the reply holds a secret.
+     * @request POST:/webhooks
+     * @secure
+     */
+    createWebhook: (data, params = {}) =>
+      this.http.request({
+        path: `/webhooks`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name RemoveWebhook
+     * @request DELETE:/webhooks/{id}
+     * @secure
+     */
+    removeWebhook: (id, params = {}) =>
+      this.http.request({
+        path: `/webhooks/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name ListWebhookDeliveries
+     * @summary The last 30 days' deliveries, newest first.
+     * @request GET:/webhooks/{id}/deliveries
+     * @secure
+     */
+    listWebhookDeliveries: (id, query, params = {}) =>
+      this.http.request({
+        path: `/webhooks/${id}/deliveries`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags partners
+     * @name SendTestEvent
+     * @summary Queues a `webhook.test` event.
+     * @request POST:/webhooks/{id}/test
+     * @secure
+     */
+    sendTestEvent: (id, params = {}) =>
+      this.http.request({
+        path: `/webhooks/${id}/test`,
+        method: "POST",
+        secure: true,
         format: "json",
         ...params,
       }),
@@ -2845,6 +3434,59 @@ export class Api {
      * No description
      *
      * @tags users
+     * @name PreviewDeletion
+     * @summary What deleting the caller's account would leave behind.
+     * @request GET:/me/deletion
+     * @secure
+     */
+    previewDeletion: (params = {}) =>
+      this.http.request({
+        path: `/me/deletion`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestDeletion
+     * @summary Hides the account, takes its roles away, stops its messages and signs out its other devices.
+     * @request POST:/me/deletion
+     * @secure
+     */
+    requestDeletion: (data, params = {}) =>
+      this.http.request({
+        path: `/me/deletion`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RestoreAccount
+     * @summary Restores the account. Offers that were withdrawn stay so.
+     * @request DELETE:/me/deletion
+     * @secure
+     */
+    restoreAccount: (params = {}) =>
+      this.http.request({
+        path: `/me/deletion`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
      * @name ConfirmEmail
      * @summary Sets the caller's email address, given the code sent to it.
      * @request PUT:/me/email
@@ -2876,6 +3518,200 @@ export class Api {
         body: data,
         secure: true,
         type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ExportData
+     * @summary The caller's own records as one JSON file, with the org's if the caller is its owner.
+     * @request GET:/me/export
+     * @secure
+     */
+    exportData: (params = {}) =>
+      this.http.request({
+        path: `/me/export`,
+        method: "GET",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ChangePhone
+     * @summary Moves the account and its driver records to a new number, signs out the other devices, and tells the old number.
+     * @request PUT:/me/phone
+     * @secure
+     */
+    changePhone: (data, params = {}) =>
+      this.http.request({
+        path: `/me/phone`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name RequestPhoneCode
+     * @summary Sends a code to the number that the caller wants to move to.
+     * @request POST:/me/phone/code
+     * @secure
+     */
+    requestPhoneCode: (data, params = {}) =>
+      this.http.request({
+        path: `/me/phone/code`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name ListSessions
+     * @summary The caller's sessions, newest first.
+     * @request GET:/me/sessions
+     * @secure
+     */
+    listSessions: (query, params = {}) =>
+      this.http.request({
+        path: `/me/sessions`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags users
+     * @name EndSession
+     * @request DELETE:/me/sessions/{id}
+     * @secure
+     */
+    endSession: (id, params = {}) =>
+      this.http.request({
+        path: `/me/sessions/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  orgs = {
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name UpdateOrg
+     * @summary Replaces the org's name, tax ID and documents, and sends it for verification. A verified org stays so unless its name or tax ID changes.
+     * @request PUT:/me/org
+     * @secure
+     */
+    updateOrg: (data, params = {}) =>
+      this.http.request({
+        path: `/me/org`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CreateOrg
+     * @summary Creates an org with the caller as its owner.
+     * @request POST:/orgs
+     * @secure
+     */
+    createOrg: (data, params = {}) =>
+      this.http.request({
+        path: `/orgs`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name GetTeam
+     * @request GET:/team
+     * @secure
+     */
+    getTeam: (params = {}) =>
+      this.http.request({
+        path: `/team`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name CancelInvitation
+     * @request DELETE:/team/invitations/{id}
+     * @secure
+     */
+    cancelInvitation: (id, params = {}) =>
+      this.http.request({
+        path: `/team/invitations/${id}`,
+        method: "DELETE",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name SetMemberRoles
+     * @request PUT:/team/members/{id}
+     * @secure
+     */
+    setMemberRoles: (id, data, params = {}) =>
+      this.http.request({
+        path: `/team/members/${id}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags orgs
+     * @name RemoveMember
+     * @request DELETE:/team/members/{id}
+     * @secure
+     */
+    removeMember: (id, params = {}) =>
+      this.http.request({
+        path: `/team/members/${id}`,
+        method: "DELETE",
+        secure: true,
         format: "json",
         ...params,
       }),
@@ -2930,27 +3766,6 @@ export class Api {
         path: `/notifications/unread-count`,
         method: "GET",
         secure: true,
-        format: "json",
-        ...params,
-      }),
-  };
-  orgs = {
-    /**
-     * No description
-     *
-     * @tags orgs
-     * @name CreateOrg
-     * @summary Creates an org with the caller as its owner.
-     * @request POST:/orgs
-     * @secure
-     */
-    createOrg: (data, params = {}) =>
-      this.http.request({
-        path: `/orgs`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
         format: "json",
         ...params,
       }),
@@ -3290,6 +4105,25 @@ export class Api {
     createPod: (id, data, params = {}) =>
       this.http.request({
         path: `/trips/${id}/pod`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags trips
+     * @name ReinstateTrip
+     * @summary Returns a cancelled trip to the furthest step recorded on it, short of delivery. Its container must not have been booked again.
+     * @request POST:/trips/{id}/reinstate
+     * @secure
+     */
+    reinstateTrip: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/reinstate`,
         method: "POST",
         body: data,
         secure: true,

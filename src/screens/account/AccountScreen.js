@@ -12,6 +12,7 @@ import { ListRow, RowGroup, Section } from '../../components/rows';
 import { signOut } from '../../hooks/account';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { formatPhone } from '../../lib/identifiers';
+import { hasAnyRole } from '../../lib/roles';
 import { switchWorkspace, useWorkspaces } from '../../navigation/workspaces';
 import { useOutboxStore } from '../../outbox/outbox';
 import { setLanguage } from '../../session/preferences';
@@ -19,6 +20,16 @@ import { refreshSession } from '../../session/refreshSession';
 import { useUser } from '../../session/sessionStore';
 import { Invitations } from './Invitations';
 import { ACCOUNT_LINKS } from './accountLinks';
+
+const OWNER_LINKS = [
+  { route: 'Company', icon: 'shield-checkmark-outline' },
+  { route: 'Team', icon: 'people-outline' },
+  { route: 'PartnerAccess', icon: 'key-outline' },
+];
+const GENERAL_LINKS = [
+  { route: 'Support', icon: 'help-buoy-outline' },
+  { route: 'Settings', icon: 'settings-outline' },
+];
 
 function ProfileCard() {
   const { t } = useTranslation();
@@ -75,21 +86,24 @@ export function AccountScreen({ navigation }) {
       signOut();
   }
 
+  const renderLink = ({ route, icon }) => (
+    <ListRow
+      key={route}
+      icon={icon}
+      title={t(`accountLinks.${route}`)}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
   return (
     <TabScreen eyebrow={t('common.appName')} title={t('tabs.Account')}>
       <Body onRefresh={refreshSession}>
         <ProfileCard />
         <Invitations />
         <WorkspaceSection />
+        <RowGroup>{ACCOUNT_LINKS.filter((link) => link.isShown(user)).map(renderLink)}</RowGroup>
         <RowGroup>
-          {ACCOUNT_LINKS.filter((link) => link.isShown(user)).map(({ route, icon }) => (
-            <ListRow
-              key={route}
-              icon={icon}
-              title={t(`accountLinks.${route}`)}
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
+          {hasAnyRole(user, 'org_owner') && OWNER_LINKS.map(renderLink)}
+          {GENERAL_LINKS.map(renderLink)}
         </RowGroup>
         <Section title={t('account.language')}>
           <Segments

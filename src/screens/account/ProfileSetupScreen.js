@@ -9,6 +9,7 @@ import { OptionList } from '../../components/form/choiceFields';
 import { IdentifierField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
+import { ListRow, RowGroup } from '../../components/rows';
 import { signOut, useCreateOrg } from '../../hooks/account';
 import { formatPhone } from '../../lib/identifiers';
 import { useUser } from '../../session/sessionStore';
@@ -38,7 +39,25 @@ function OrgTypeField({ form }) {
   );
 }
 
-function ProfileForm({ onCreated, children }) {
+/** Holds `name`, `taxId` and `docUrls`. */
+export function CompanyFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField form={form} name="name" label={t('profile.companyName')} autoCapitalize="words" />
+      <IdentifierField form={form} name="taxId" label={t('profile.taxId')} hint={t('profile.taxIdHint')} />
+      <PhotosField
+        form={form}
+        name="docUrls"
+        label={t('profile.document')}
+        hint={t('profile.documentHint')}
+        maxCount={3}
+      />
+    </>
+  );
+}
+
+function ProfileForm({ onCreated, footer, children }) {
   const { t } = useTranslation();
   const user = useUser();
   const createOrg = useCreateOrg();
@@ -61,21 +80,14 @@ function ProfileForm({ onCreated, children }) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <TextField form={form} name="name" label={t('profile.companyName')} autoCapitalize="words" />
-      <IdentifierField form={form} name="taxId" label={t('profile.taxId')} hint={t('profile.taxIdHint')} />
-      <PhotosField
-        form={form}
-        name="docUrls"
-        label={t('profile.document')}
-        hint={t('profile.documentHint')}
-        maxCount={3}
-      />
+      <CompanyFields form={form} />
+      {footer}
     </FormBody>
   );
 }
 
 /** The first screen of a new number: accept an invitation, or set up a company. */
-export function OnboardingScreen() {
+export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   return (
@@ -84,7 +96,15 @@ export function OnboardingScreen() {
       title={t('profile.title')}
       actions={<LinkButton label={t('account.signOut')} onPress={signOut} />}
     >
-      <ProfileForm>
+      <ProfileForm
+        footer={
+          <RowGroup>
+            <ListRow title={t('support.chat')} onPress={() => navigation.navigate('SupportChat')} />
+            <ListRow title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+          </RowGroup>
+        }
+      >
+        {' '}
         <Invitations />
       </ProfileForm>
     </TabScreen>

@@ -66,6 +66,11 @@ export function DriverActions({ trip }) {
             onPress={() => callNumber(trip.providerPhone)}
           />
         )}
+        <ListRow
+          icon="help-buoy-outline"
+          title={t('support.aboutTrip')}
+          onPress={() => navigation.navigate('SupportChat', { tripId: trip.id, reference: trip.reference })}
+        />
       </RowGroup>
       {openSheet === 'delay' && (
         <ReasonSheet

@@ -10,7 +10,7 @@ import { useHome } from '../../hooks/home';
 import { useTrips } from '../../hooks/trips';
 import { formatGreeting } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
-import { canCarryLoads } from '../../lib/roles';
+import { canCarryLoads, hasAnyRole } from '../../lib/roles';
 import { openRecord, RECORD_TYPES } from '../../navigation/records';
 import { useUser } from '../../session/sessionStore';
 import { HomeFigures } from './HomeFigures';
@@ -83,11 +83,17 @@ export function HomeScreen({ navigation }) {
       <QueryView query={home} skeleton={<Skeleton hasTiles cardCount={2} />}>
         {(data) => (
           <Body onRefresh={() => Promise.all([home.refetch(), trips.refetch()])}>
-            {user.org.verifyStatus !== 'verified' && (
+            {user.org && user.org.verifyStatus !== 'verified' && (
               <Notice
                 tone="warning"
                 icon="shield-outline"
                 message={t(`home.verification.${user.org.verifyStatus}`)}
+                action={
+                  hasAnyRole(user, 'org_owner') && {
+                    label: t('company.review'),
+                    onPress: () => navigation.navigate('Company'),
+                  }
+                }
               />
             )}
             <HomeFigures home={data} navigation={navigation} />

@@ -6,6 +6,7 @@ import { runMutation } from '../../components/feedback';
 import { useConfirmLoading } from '../../hooks/trips';
 import { computePayableAmount } from '../../lib/invoices';
 import { getCurrentLeg, hasReached, isActive } from '../../lib/trips';
+import { ReinstateBar } from '../admin/toolScreens';
 
 /** @typedef {import('../../api/generated/client').Trip} Trip */
 
@@ -44,6 +45,7 @@ export function TripActionBar({ trip, navigation }) {
   const { t } = useTranslation();
   const confirmLoading = useConfirmLoading(trip.id);
   const action = findNextAction(trip);
+  if (trip.viewer.isAdmin && trip.status === 'cancelled') return <ReinstateBar trip={trip} />;
   if (!action) return null;
   if (action.name === 'legStep')
     return (

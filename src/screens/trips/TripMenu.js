@@ -66,6 +66,11 @@ export function TripMenu({ trip, navigation }) {
       title: t('loads.repost'),
       onPress: () => navigation.navigate('PostLoad', { repostId: trip.loadId }),
     },
+    (isShipper || isProvider) && {
+      icon: 'help-buoy-outline',
+      title: t('support.aboutTrip'),
+      onPress: () => navigation.navigate('SupportChat', { tripId: trip.id, reference: trip.reference }),
+    },
     canCancel && {
       icon: 'close-circle-outline',
       tone: 'error',

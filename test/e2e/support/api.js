@@ -7,6 +7,7 @@ export const SEEDED = {
   driver: '9820000003',
   broker: '9820000004',
   transporter: '9820000005',
+  admin: '9820000099',
 };
 
 let serial = Date.now() % 10_000_000;

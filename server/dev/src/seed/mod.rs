@@ -1,5 +1,6 @@
 //! A working week, played through the API with the clock set back.
 
+mod admin;
 mod carriers;
 mod cast;
 mod freight;
@@ -31,6 +32,7 @@ pub async fn seed_if_empty(platform: &Platform) -> anyhow::Result<()> {
     marketplace::seed_offers(platform, &cast).await;
     gate::seed_gate(platform, &cast, &seed_yard(platform).await).await;
     carriers::seed_carriers(platform, &cast).await?;
+    admin::seed_admin(platform, &cast).await;
     platform.fakes.clock.reset();
     platform.run_jobs().await;
     Ok(())

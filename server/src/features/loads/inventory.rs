@@ -112,7 +112,49 @@ impl LockedLoad {
     /// Takes back the container of a cancelled trip. Returns whether it is on offer again.
     pub async fn release_container(&self, tx: &mut Tx) -> ApiResult<bool> {
         let status = self.set_booked_count(tx, self.booked_count - 1).await?;
-        Ok(status.is_listed(self.pickup_date, tx.today()))
+        let is_listed = status.is_listed(self.pickup_date, tx.today());
+        if is_listed
+            && sqlx::query_scalar!("SELECT is_hidden FROM orgs WHERE id = $1", self.poster_org_id)
+                .fetch_one(&mut **tx)
+                .await?
+        {
+            lock_load(tx, self.id).await?.cancel_remainder(tx).await?;
+            return Ok(false);
+        }
+        Ok(is_listed)
+    }
+
+    /// Books the container of a reinstated trip again.
+    pub async fn retake_container(&self, tx: &mut Tx) -> ApiResult<()> {
+        if self.booked_count == self.container_count {
+            return Err(ApiError::conflict(
+                "container_rebooked",
+                format!("every container of load {} is booked", self.id),
+            ));
+        }
+        self.reserve_containers(tx, 1).await?;
+        if self.status == LoadStatus::Cancelled && self.contract_id.is_none() {
+            lock_load(tx, self.id).await?.cancel_remainder(tx).await?;
+        }
+        Ok(())
+    }
+
+    /// Takes the unbooked containers off the market.
+    pub async fn cancel_remainder(&self, tx: &mut Tx) -> ApiResult<()> {
+        let (status, container_count) = match self.booked_count {
+            0 => (LoadStatus::Cancelled, self.container_count),
+            booked_count => (LoadStatus::Booked, booked_count),
+        };
+        sqlx::query!(
+            "UPDATE loads SET status = $2, container_count = $3 WHERE id = $1",
+            self.id,
+            status as _,
+            container_count
+        )
+        .execute(&mut **tx)
+        .await?;
+        tx.publish(&[self.poster_org_id], "load.status", json!({ "loadId": self.id, "status": status }));
+        self.close_bids(tx, BidClosure::Cancelled).await
     }
 
     async fn set_booked_count(&self, tx: &mut Tx, booked_count: i32) -> ApiResult<LoadStatus> {

@@ -5,7 +5,7 @@ use super::view::{Load, fetch_load};
 use crate::domain::city::CityId;
 use crate::domain::container::{ContainerSize, ContainerType};
 use crate::domain::load::{
-    ContainerCount, DEFAULT_ADVANCE_PERCENT, LegPlan, LoadStatus, Movement, Stop, TransportMode, check_legs,
+    ContainerCount, DEFAULT_ADVANCE_PERCENT, LegPlan, Movement, Stop, TransportMode, check_legs,
     check_pickup_date, compute_distance_km,
 };
 use crate::domain::money::{Paise, Percent, PositivePaise};
@@ -183,19 +183,7 @@ pub async fn cancel_load(
 ) -> ApiResult<Json<Load>> {
     let current = lock_load(&mut tx, id).await?.require_poster(shipper.org_id)?;
     current.check_listed(tx.today())?;
-    let (status, container_count) = match current.booked_count {
-        0 => (LoadStatus::Cancelled, current.container_count),
-        booked_count => (LoadStatus::Booked, booked_count),
-    };
-    sqlx::query!(
-        "UPDATE loads SET status = $2, container_count = $3 WHERE id = $1",
-        id,
-        status as _,
-        container_count
-    )
-    .execute(&mut *tx)
-    .await?;
-    current.close_bids(&mut tx, BidClosure::Cancelled).await?;
+    current.cancel_remainder(&mut tx).await?;
     let load = fetch_load(&mut tx, id, shipper.org_id).await?;
     tx.respond(load).await
 }

@@ -1,20 +1,34 @@
 //! Company profiles, and the limit on those not yet verified.
 
+mod profile;
+mod team;
+
 use sqlx::types::Json as SqlJson;
 use utoipa_axum::routes;
 
+pub use self::team::{Member, fetch_members, lock_members};
 use crate::domain::account::{OrgType, Role, UNVERIFIED_OPEN_LIMIT, VerifyStatus};
 use crate::domain::tax_id::TaxId;
 use crate::domain::text::ShortText;
 use crate::features::uploads::{UploadUrl, attach_uploads};
 use crate::http::extract::check_list_length;
 use crate::http::prelude::*;
+use crate::realtime::hub::ADMIN_AUDIENCE;
 use crate::registry::Registry;
 
 const MAX_DOCUMENT_COUNT: usize = 5;
 
 pub fn register(registry: &mut Registry) {
-    registry.add_routes("orgs", [routes!(create_org)]);
+    registry.add_routes(
+        "orgs",
+        [
+            routes!(create_org),
+            routes!(profile::update_org),
+            routes!(team::get_team),
+            routes!(team::set_member_roles, team::remove_member),
+            routes!(team::cancel_invitation),
+        ],
+    );
 }
 
 /// An org as its own members see it.
@@ -28,6 +42,11 @@ pub struct Org {
     pub tax_id: String,
     pub verify_status: VerifyStatus,
     pub doc_urls: Vec<String>,
+    /// Rises with each change to the name, tax ID or documents.
+    pub profile_version: i32,
+    pub rejection_reason: Option<String>,
+    /// Set while the org is suspended.
+    pub suspension_reason: Option<String>,
     pub rating_avg: f64,
     pub rating_count: i32,
 }
@@ -68,7 +87,9 @@ struct OrgInput {
 pub async fn fetch_org(connection: &mut PgConnection, org_id: Uuid) -> sqlx::Result<Org> {
     sqlx::query_as!(
         Org,
-        "SELECT id, org_type, name, tax_id, verify_status, doc_urls, rating_avg, rating_count FROM orgs WHERE id = $1",
+        "SELECT id, org_type, name, tax_id, verify_status, doc_urls, profile_version, rejection_reason, suspension_reason,
+             rating_avg, rating_count
+         FROM orgs WHERE id = $1",
         org_id,
     )
     .fetch_one(connection)
@@ -108,13 +129,14 @@ async fn create_org(
     .await?;
     attach_uploads(&mut tx, &principal, "docUrls", &input.doc_urls, &[org_id]).await?;
 
+    tx.publish(&[ADMIN_AUDIENCE], "admin.queue", Empty {});
     let org = fetch_org(&mut tx, org_id).await?;
     tx.respond_created(org).await
 }
 
 pub async fn join_org(tx: &mut Tx, user_id: Uuid, org_id: Uuid, roles: &[Role]) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE users SET org_id = $2, org_roles = $3 WHERE id = $1 AND org_id IS NULL RETURNING id",
+        "UPDATE users SET org_id = $2, org_roles = $3 WHERE id = $1 AND org_id IS NULL AND deletion_requested_at IS NULL RETURNING id",
         user_id,
         org_id,
         roles as _,

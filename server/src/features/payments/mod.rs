@@ -9,6 +9,7 @@ mod view;
 
 use utoipa_axum::routes;
 
+pub use self::view::{Payment, fetch_payment};
 use crate::jobs::scheduler::EVERY_MINUTE;
 use crate::registry::Registry;
 

@@ -1,7 +1,9 @@
 //! Puts a load or a trailer on the market, with what follows: a contract's booking, or alerts to the other side.
 
+use serde_json::json;
 use utoipa_axum::routes;
 
+use crate::domain::load::LoadStatus;
 use crate::features::bookings::{Agreement, create_booking};
 use crate::features::contracts::{find_load_contract, require_contract};
 use crate::features::fleet_posts::{FleetPost, FleetPostInput, insert_fleet_post};
@@ -19,6 +21,7 @@ pub fn register(registry: &mut Registry) {
 /// Lists a new load and alerts the fleets that match it. Returns its id.
 pub async fn publish_load(tx: &mut Tx, org_id: Uuid, input: &LoadInput) -> ApiResult<Uuid> {
     let load_id = insert_load(tx, org_id, input).await?;
+    tx.publish(&[org_id], "load.status", json!({ "loadId": load_id, "status": LoadStatus::Open }));
     tx.enqueue(AnnounceLoad { load_id, org_id }).await?;
     Ok(load_id)
 }

@@ -9,6 +9,7 @@ mod documents;
 mod expenses;
 mod legs;
 mod pod;
+mod reinstatement;
 mod steps;
 mod summary;
 mod timeline;
@@ -37,6 +38,7 @@ pub fn register(registry: &mut Registry) {
             routes!(legs::record_leg_step),
             routes!(legs::set_leg_reference),
             routes!(pod::create_pod),
+            routes!(reinstatement::reinstate_trip),
             routes!(steps::record_step),
             routes!(steps::record_report),
             routes!(steps::confirm_loading),

@@ -1,6 +1,9 @@
 //! The caller's own account.
 
+mod devices;
 mod email;
+mod export;
+mod phone;
 
 use sqlx::PgPool;
 use utoipa_axum::routes;
@@ -19,6 +22,11 @@ pub fn register(registry: &mut Registry) {
             routes!(get_current_user, update_current_user),
             routes!(email::request_email_code),
             routes!(email::confirm_email),
+            routes!(phone::request_phone_code),
+            routes!(phone::change_phone),
+            routes!(devices::list_sessions),
+            routes!(devices::end_session),
+            routes!(export::export_data),
         ],
     );
 }

@@ -164,8 +164,10 @@ async fn no_route_answers_bad_input_with_a_server_error() {
     let app = TestApp::start().await;
     let walk = build_walk(&app).await;
     app.create_admin(&app.generate_phone()).await;
-    let phones: Vec<String> =
-        sqlx::query_scalar("SELECT phone FROM users ORDER BY id").fetch_all(&app.state.pool).await.unwrap();
+    let phones: Vec<String> = sqlx::query_scalar("SELECT phone FROM users WHERE phone LIKE '+%' ORDER BY id")
+        .fetch_all(&app.state.pool)
+        .await
+        .unwrap();
     let accounts = futures_util::future::join_all(phones.iter().map(|phone| app.sign_in(phone))).await;
     let document = serde_json::to_value(build_document(build_registry().router)).unwrap();
 

@@ -7,6 +7,7 @@ mod freight;
 mod gate;
 mod marketplace;
 mod money;
+mod platform;
 mod tracking;
 mod yard;
 
@@ -82,6 +83,7 @@ pub struct Walk {
 
 async fn build_walk(app: &TestApp) -> Walk {
     let mut walk = Walk::default();
+    platform::add_cases(app, &mut walk).await;
     tracking::add_cases(app, &mut walk).await;
     accounts::add_cases(app, &mut walk).await;
     carriers::add_cases(app, &mut walk).await;

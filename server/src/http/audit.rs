@@ -1,0 +1,44 @@
+//! Records each write by an admin in the write's own transaction, so that no admin route can omit it.
+
+use axum::extract::MatchedPath;
+use axum::http::request::Parts;
+use serde_json::Value;
+use uuid::Uuid;
+
+use super::principal::Principal;
+use crate::database::Tx;
+use crate::domain::account::Role;
+
+/// An admin's own account and the support chat.
+const UNAUDITED_PREFIXES: [&str; 6] =
+    ["/auth", "/me", "/notifications", "/invitations", "/support", "/admin/conversations"];
+
+pub struct AdminAction {
+    actor_user_id: Uuid,
+    route: String,
+    record_id: Option<Uuid>,
+}
+
+impl AdminAction {
+    pub fn from_request(principal: &Principal, parts: &Parts) -> Option<Self> {
+        let path = parts.extensions.get::<MatchedPath>()?.as_str();
+        let is_audited = principal.has_any_role(&[Role::Admin])
+            && !UNAUDITED_PREFIXES.iter().any(|prefix| path.starts_with(prefix));
+        is_audited.then(|| Self {
+            actor_user_id: principal.user_id,
+            route: format!("{} {path}", parts.method),
+            record_id: parts.uri.path().split('/').find_map(|segment| segment.parse().ok()),
+        })
+    }
+
+    /// Keeps only the `reason` or `note` of `body`, since the rest may hold secrets.
+    pub async fn record(self, tx: &mut Tx, body: &[u8]) -> sqlx::Result<()> {
+        let body: Value = serde_json::from_slice(body).unwrap_or_default();
+        sqlx::query!(
+            "INSERT INTO admin_actions (id, actor_user_id, route, record_id, reason, created_at) VALUES ($1, $2, $3, $4, left($5, 1000), $6)",
+            Uuid::now_v7(), self.actor_user_id, self.route, self.record_id, body["reason"].as_str().or(body["note"].as_str()), tx.now,
+        )
+        .execute(&mut **tx).await?;
+        Ok(())
+    }
+}

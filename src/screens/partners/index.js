@@ -1,0 +1,6 @@
+import { PartnerAccessScreen, WebhookScreen } from './PartnerScreens';
+
+export const partnerScreens = {
+  PartnerAccess: PartnerAccessScreen,
+  Webhook: WebhookScreen,
+};
