@@ -74,6 +74,12 @@ async fn each_kind_of_bad_row_is_named() {
 }
 
 #[tokio::test]
+async fn bad_row_does_not_blame_the_container_above_it() {
+    let app = TestApp::start().await;
+    assert_eq!(preview_stock(&app, STOCK.replace("2026-06-01", "soon")).await["problemCount"], 1);
+}
+
+#[tokio::test]
 async fn missing_column_is_named() {
     let app = TestApp::start().await;
     let problem = &preview_stock(&app, STOCK.replace("Customer", "Notes")).await["problems"][0];

@@ -21,7 +21,7 @@ const REASONS_BY_CHECK = {
   appointment: ['customerConfirmed'],
 };
 
-function OverrideFields({ form, appointment, failedKinds }) {
+function OverrideFields({ form, appointment, failedKinds, isOtherContainer }) {
   const { t } = useTranslation();
   const describeCause = () => {
     if (failedKinds.includes('arrival')) return t('override.window', formatArrivalWindow(appointment));
@@ -38,6 +38,7 @@ function OverrideFields({ form, appointment, failedKinds }) {
   return (
     <>
       <Notice tone="error" message={`${describeCause()} ${t('override.prompt')}`} />
+      {isOtherContainer && <Notice tone="warning" message={t('override.otherContainer')} />}
       <ChoiceField
         form={form}
         name="overrideReason"
@@ -130,7 +131,16 @@ export function DecisionForm({ appointment, result, readings, isChecking, onDeci
       secondaryAction={{ label: t('gate.deny'), variant: 'danger', onPress: () => setIsDenying(true) }}
     >
       {children}
-      {needsOverride && <OverrideFields form={form} appointment={appointment} failedKinds={failedKinds} />}
+      {needsOverride && (
+        <OverrideFields
+          form={form}
+          appointment={appointment}
+          failedKinds={failedKinds}
+          isOtherContainer={result.checks.some(
+            ({ kind, outcome }) => kind === 'container' && outcome === 'mismatch',
+          )}
+        />
+      )}
       {readings.scanTypes.includes('container') && <ConditionFields form={form} />}
       {nextType && (
         <CardRow

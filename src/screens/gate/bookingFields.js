@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OrgLabel } from '../../components/OrgLabel';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -119,6 +120,7 @@ export function SlotField({ form, yardId, date, bookedSlot }) {
                 key={slot.slotStart}
                 role="radio"
                 label={describeSlot(slot)}
+                style={styles.slot}
                 isSelected={slot.slotStart === value}
                 onPress={() => onChange(slot.slotStart)}
               />
@@ -161,3 +163,5 @@ export function toPurposeInput({ appointmentType, containerNo, container }) {
     container: appointmentType === 'drop' ? toDetailInput(container) : undefined,
   };
 }
+
+const styles = StyleSheet.create({ slot: { minWidth: '22.5%', paddingHorizontal: 6 } });

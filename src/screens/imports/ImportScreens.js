@@ -79,6 +79,7 @@ function Preview({ kind, report: { addedCount, skippedCount, ignoredColumns, sam
       )}
       {samples.length > 0 && (
         <Section title={t('imports.firstRows')}>
+          {kind !== 'vehicles' && <Text variant="caption">{t('imports.dayFirst')}</Text>}
           <RowGroup>
             {samples.map((sample, index) => {
               const [title, ...facts] = IMPORT_KINDS[kind].describeRow(t, sample);

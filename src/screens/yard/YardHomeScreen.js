@@ -19,12 +19,16 @@ import { canPlanYard, toPercent } from '../../lib/yard';
 import { useUser } from '../../session/sessionStore';
 import { GateFigures, NextTrucks } from '../gate/GateOutlook';
 
+const isGateOnly = (user) => !canPlanYard(user);
+
 const SHORTCUTS = [
+  { route: 'Gate', icon: 'scan-outline', isShown: isGateOnly },
   { route: 'Containers', icon: 'search-outline', isShown: () => true },
   { route: 'ContainerForm', icon: 'add', isShown: canPlanYard },
   { route: 'YardInsights', icon: 'bar-chart-outline', isShown: canPlanYard },
   { route: 'ImportStock', icon: 'document-attach-outline', isShown: canPlanYard },
   { route: 'LineOrders', icon: 'document-text-outline', isShown: () => true },
+  { route: 'WalkIn', icon: 'walk-outline', isShown: isGateOnly },
 ];
 
 /** @typedef {{ yard: import('../../api/generated/client').Yard }} Props */

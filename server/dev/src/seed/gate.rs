@@ -8,6 +8,8 @@ use serde_json::json;
 use super::cast::{Cast, Fleet, GATE};
 use super::set_hours_ago;
 use crate::client::JsonExt;
+use crate::fakes::recognition::ScriptedReadings;
+use crate::images::draw_document;
 use crate::platform::Platform;
 use crate::scenario::{TestYard, build_container_number};
 
@@ -36,11 +38,17 @@ pub async fn seed_gate(platform: &Platform, cast: &Cast, yard: &TestYard) {
     book_truck(&cast.sahyadri, 5, 0, json!({ "containerNo": "CSQU3054383" })).await;
     book_truck(&cast.narmada, 0, 2, pickup).await;
 
+    // Two drivers pass the face check on a scripted score, and then withdraw their drawn photos.
+    platform.fakes.recognizer.set_readings(ScriptedReadings { face_match: Some(0.91), ..Default::default() });
+    for truck in &cast.konkan.trucks {
+        cast.konkan.owner.enrol_face(truck, &draw_document(0)).await.expect_ok();
+    }
     for (appointment, turnaround_minutes) in passages {
         platform.fakes.clock.freeze(
             serde_json::from_value(appointment["slotStart"].clone()).expect("slotStart is an instant"),
         );
-        let decision = json!({ "overrideReason": "Licence checked by hand", "sealNo": "IN448120" });
+        let face = guard.scan_photo("face", &draw_document(0), &appointment).await.expect_ok();
+        let decision = json!({ "scanIds": [face["id"]], "overrideReason": "Licence checked by hand", "sealNo": "IN448120" });
         let container_id = guard.decide_gate(&appointment, decision).await.expect_ok()["containerId"].clone();
         let Some(minutes) = turnaround_minutes else { continue };
         platform.fakes.clock.advance(TimeDelta::minutes(minutes));
@@ -49,4 +57,8 @@ pub async fn seed_gate(platform: &Platform, cast: &Cast, yard: &TestYard) {
         yard.operator.put(&format!("{path}/slot"), slot).await.expect_ok();
         guard.post_action(&format!("/appointments/{}/departure", appointment.get_id())).await.expect_ok();
     }
+    for truck in &cast.konkan.trucks {
+        truck.driver.delete("/me/face").await.expect_ok();
+    }
+    platform.fakes.recognizer.set_readings(ScriptedReadings::default());
 }

@@ -17,8 +17,11 @@ const DAY_COUNT: f64 = 64.0;
 const MEAN_STOCK: f64 = 215.0;
 const RANDOM_SEED: u64 = 7;
 
-/// Name, rows, bays, tiers, size and shipping line. Block R has reefer plugs.
-const BLOCKS: [(&str, i16, i16, usize, i16, Option<&str>); 4] = [
+/// Name, rows, bays, tiers, size and shipping line.
+type BlockPlan = (&'static str, i16, i16, usize, i16, Option<&'static str>);
+
+/// Block R has reefer plugs.
+const BLOCKS: [BlockPlan; 4] = [
     ("A", 4, 4, 5, 40, Some("Maersk")),
     ("B", 5, 5, 5, 40, None),
     ("C", 4, 6, 4, 20, None),

@@ -5,7 +5,7 @@ use std::f64::consts::PI;
 
 use serde::{Deserialize, Serialize};
 
-use super::{Visit, to_teu};
+use super::Visit;
 
 /// What a yard with no history is assumed to be like.
 const PRIOR_MEDIAN_DAYS: f64 = 5.0;
@@ -132,17 +132,16 @@ impl DwellModel {
     }
 
     /// The expected TEU after each of the next `day_count` days: what remains of `stock`, plus new arrivals.
+    /// Each entry of `stock` is the TEU of some like containers, and one of them.
     pub fn forecast_teu(
         &self,
-        stock: &[Visit],
+        stock: &[(f64, Visit)],
         arriving_teu_per_day: f64,
         now: f64,
         day_count: u32,
     ) -> Vec<f64> {
-        let departures: Vec<_> = stock
-            .iter()
-            .map(|visit| (to_teu(visit.size) as f64, self.predict_departure(visit, now)))
-            .collect();
+        let departures: Vec<_> =
+            stock.iter().map(|(teu, visit)| (*teu, self.predict_departure(visit, now))).collect();
         let mut arrived_teu = 0.0;
         (1..=day_count)
             .map(f64::from)

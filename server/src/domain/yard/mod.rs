@@ -106,8 +106,3 @@ impl Visit {
 pub fn to_epoch_days(instant: DateTime<Utc>) -> f64 {
     instant.timestamp() as f64 / SECONDS_PER_DAY
 }
-
-/// Twenty-foot equivalent units. A 45 ft container counts as 2.
-pub fn to_teu(container_size: i16) -> i64 {
-    i64::from(container_size / 20)
-}

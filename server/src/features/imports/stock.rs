@@ -187,7 +187,10 @@ pub(super) async fn import_stock(
     let mut tx = state.begin().await?;
     let yard = lock_yard(&mut tx, yard_id).await?;
     let records = select_new_rows(&mut tx, yard_id, &mut import, records).await?;
-    check_slots(&mut tx, yard_id, &mut import, &records).await?;
+    // A rejected row would make the containers above it look unsupported.
+    if import.report.problems.is_empty() {
+        check_slots(&mut tx, yard_id, &mut import, &records).await?;
+    }
 
     let rows: Vec<StockRow> = records.into_iter().map(|record| record.value).collect();
     for row in &rows {

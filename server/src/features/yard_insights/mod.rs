@@ -3,9 +3,10 @@
 use chrono::Days;
 use utoipa_axum::routes;
 
+use crate::domain::container::ContainerType;
 use crate::domain::yard::replay::Replay;
-use crate::domain::yard::to_epoch_days;
-use crate::features::containers::{fetch_learning, load_stock};
+use crate::domain::yard::{Pickup, Visit, to_epoch_days};
+use crate::features::containers::fetch_learning;
 use crate::features::yards::fetch_yard;
 use crate::http::prelude::*;
 use crate::http::roles::YardOperator;
@@ -70,6 +71,30 @@ struct AgeingBand {
     container_count: i64,
 }
 
+/// Containers in the yard that share everything that predicts a departure.
+struct Cohort {
+    customer: String,
+    is_examined: bool,
+    /// Whole days.
+    age_days: f64,
+    pickup_at: Option<DateTime<Utc>>,
+    teu: i64,
+    container_count: i64,
+}
+
+impl Cohort {
+    /// A typical member. Its size and type do not affect its departure.
+    fn to_visit(&self, now: f64) -> Visit {
+        Visit {
+            customer: self.customer.to_lowercase(),
+            is_examined: self.is_examined,
+            arrived_at: now - self.age_days - 0.5,
+            pickup: self.pickup_at.map(|due_at| Pickup { booked_at: now, due_at: to_epoch_days(due_at) }),
+            ..Visit::new(Uuid::nil(), 20, ContainerType::Dry)
+        }
+    }
+}
+
 #[utoipa::path(get, path = "/yards/{id}/insights", responses((status = OK, body = YardInsights)))]
 async fn get_yard_insights(
     State(state): State<AppState>,
@@ -105,12 +130,16 @@ async fn get_yard_insights(
     .fetch_all(&mut *connection)
     .await?;
     let learning = fetch_learning(&mut connection, id).await?;
-    let stock = load_stock(&mut connection, id, Vec::new(), &totals.stock_ids).await?.visits;
+    let cohorts = sqlx::query_file_as!(Cohort, "src/features/yard_insights/cohorts.sql", id, now)
+        .fetch_all(&mut *connection)
+        .await?;
 
     // A yard younger than the period has had fewer days for its arrivals.
     let arrival_day_count =
         totals.first_arrival_at.map_or(1, |first| (now - first).num_days() + 1).clamp(1, PERIOD_DAYS.into());
     let now = to_epoch_days(now);
+    let stock: Vec<(f64, Visit)> =
+        cohorts.iter().map(|cohort| (cohort.teu as f64, cohort.to_visit(now))).collect();
     let forecast = learning.model.forecast_teu(
         &stock,
         totals.arrived_teu as f64 / arrival_day_count as f64,
@@ -120,8 +149,11 @@ async fn get_yard_insights(
     let ageing = AGEING_BOUNDS.iter().enumerate().map(|(index, &min_days)| {
         let max_days = AGEING_BOUNDS.get(index + 1).copied();
         let band = f64::from(min_days)..max_days.map_or(f64::INFINITY, f64::from);
-        let container_count =
-            stock.iter().filter(|visit| band.contains(&(now - visit.arrived_at))).count() as i64;
+        let container_count = cohorts
+            .iter()
+            .filter(|cohort| band.contains(&cohort.age_days))
+            .map(|cohort| cohort.container_count)
+            .sum();
         AgeingBand { min_days, max_days, container_count }
     });
     Ok(Json(YardInsights {

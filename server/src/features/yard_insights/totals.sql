@@ -6,7 +6,6 @@ SELECT
         AS previous_dwell_days,
     coalesce(sum(teu) FILTER (WHERE gate_in_at > $3), 0) AS "arrived_teu!",
     min(gate_in_at) AS first_arrival_at,
-    coalesce(array_agg(id) FILTER (WHERE gate_out_at IS NULL), '{}') AS "stock_ids!",
     (SELECT count(*) FROM container_events WHERE yard_id = $1 AND kind = 'gate_out' AND occurred_at > $3) AS "retrieval_count!",
     (SELECT count(*) FROM container_events WHERE yard_id = $1 AND kind = 'moved' AND occurred_at > $3) AS "rehandle_count!"
 FROM containers

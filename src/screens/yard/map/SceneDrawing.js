@@ -4,6 +4,9 @@ import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { useTextStyle } from '../../../components/Text';
 import { colors } from '../../../theme';
 
+/** In a large block, labels and dashes shrink with the stacks and do not overlap them. */
+const MAX_MARK_UNIT = 1.4;
+
 function StackDrawing({ stack: { fills, light, shade, lines, isCovering } }) {
   return (
     <G opacity={isCovering ? 0.15 : 1}>
@@ -24,6 +27,7 @@ export const SceneDrawing = memo(function SceneDrawing({ scene, width, height, u
   const { t } = useTranslation();
   const { fontFamily } = useTextStyle({ weight: 'medium' });
   const { bounds } = scene;
+  const markUnit = Math.min(unit, MAX_MARK_UNIT);
   const highlight = scene.stacks.find((stack) => stack.highlight)?.highlight.path;
   return (
     <Svg width={width} height={height} viewBox={`${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`}>
@@ -32,9 +36,9 @@ export const SceneDrawing = memo(function SceneDrawing({ scene, width, height, u
         <SvgText
           key={axis + number}
           x={x}
-          y={y + 4 * unit}
+          y={y + 4 * markUnit}
           fontFamily={fontFamily}
-          fontSize={10 * unit}
+          fontSize={10 * markUnit}
           fill={colors.secondary}
           textAnchor="middle"
         >
@@ -52,8 +56,8 @@ export const SceneDrawing = memo(function SceneDrawing({ scene, width, height, u
           d={highlight}
           fill="none"
           stroke={colors.ink}
-          strokeWidth={1.5 * unit}
-          strokeDasharray={[4 * unit, 3 * unit]}
+          strokeWidth={1.5 * markUnit}
+          strokeDasharray={[4 * markUnit, 3 * markUnit]}
         />
       )}
     </Svg>

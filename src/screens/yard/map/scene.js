@@ -7,7 +7,6 @@ const RIB_SPACING = 7;
 const MAX_RIBBED_COUNT = 300;
 const AXIS_OFFSET = 14;
 const MARGIN = 24;
-const MAX_AXIS_LABEL_COUNT = 10;
 
 function project(x, y, z) {
   return [(x - y) * 0.866, (x + y) / 2 - z];
@@ -101,13 +100,10 @@ function markCoveringStacks(stacks) {
 function buildAxisLabels(cells, quarterTurns) {
   const nearest = cells.at(-1).footprint;
   const [xAxis, yAxis] = quarterTurns % 2 === 0 ? ['bay', 'row'] : ['row', 'bay'];
-  const buildLabels = (axis, isOnEdge, locate) => {
-    const edge = cells.filter(({ footprint }) => isOnEdge(footprint));
-    const step = Math.ceil(edge.length / MAX_AXIS_LABEL_COUNT);
-    return edge
-      .filter((cell) => step === 1 || cell[axis] % step === 0)
+  const buildLabels = (axis, isOnEdge, locate) =>
+    cells
+      .filter(({ footprint }) => isOnEdge(footprint))
       .map((cell) => ({ axis, number: cell[axis], point: locate(cell.footprint) }));
-  };
   return [
     ...buildLabels(
       xAxis,
