@@ -40,10 +40,6 @@ export function useYardInsights(id) {
   return useApiQuery(['yard', 'insights', id], () => api.yards.getYardInsights(id));
 }
 
-export function useInviteYardStaff() {
-  return useApiMutation((input, options) => api.invitations.inviteStaff(input, options));
-}
-
 export function useContainers(yardId, filter) {
   return usePagedQuery(
     ['yard', 'containers', yardId, filter],

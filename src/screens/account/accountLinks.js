@@ -18,11 +18,6 @@ export const ACCOUNT_LINKS = [
   },
   { route: 'ImportLoads', icon: 'document-attach-outline', isShown: canPostLoads },
   { route: 'ImportVehicles', icon: 'document-attach-outline', isShown: canCarryLoads },
-  {
-    route: 'InviteYardStaff',
-    icon: 'people-outline',
-    isShown: (user) => user.org?.type === 'yard_operator' && user.roles.includes('org_owner'),
-  },
   { route: 'CarrierLinks', icon: 'git-network-outline', isShown: (user) => hasAnyRole(user, 'admin') },
   { route: 'Notifications', icon: 'notifications-outline', isShown: () => true },
   { route: 'AlertSettings', icon: 'mail-outline', isShown: () => true },

@@ -32,6 +32,7 @@ const QUEUE_ROWS = [
 /** Each is labelled by `admin.tools.<route>`. */
 const TOOLS = [
   { route: 'FindTrip', icon: 'search-outline' },
+  { route: 'CarrierLinks', icon: 'git-network-outline' },
   { route: 'AuditLog', icon: 'list-outline' },
 ];
 

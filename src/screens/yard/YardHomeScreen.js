@@ -69,7 +69,7 @@ function Tasks({ yard: { blocks, counts }, navigation }) {
       hasAnyRole(user, 'org_owner') && {
         icon: 'people-outline',
         title: t('staff.title'),
-        route: ['InviteYardStaff'],
+        route: ['Team'],
       },
     buildCountTask(counts.unplacedCount, 'cube-outline', 'yard.waitingCount', { isPlaced: 'false' }),
     buildCountTask(counts.pendingExaminationCount, 'clipboard-outline', 'yard.examinationCount', {

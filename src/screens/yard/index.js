@@ -3,7 +3,6 @@ import { BlockScreen } from './BlockScreen';
 import { ContainerFormScreen } from './ContainerFormScreen';
 import { ContainerScreen } from './ContainerScreen';
 import { ContainersScreen } from './ContainersScreen';
-import { InviteYardStaffScreen } from './InviteYardStaffScreen';
 import { PlaceContainerScreen } from './PlaceContainerScreen';
 import { YardSetupScreen } from './YardSetupScreen';
 import { YardInsightsScreen } from './insights/YardInsightsScreen';
@@ -14,7 +13,6 @@ export const yardScreens = {
   Container: ContainerScreen,
   ContainerForm: ContainerFormScreen,
   Containers: ContainersScreen,
-  InviteYardStaff: InviteYardStaffScreen,
   PlaceContainer: PlaceContainerScreen,
   YardInsights: YardInsightsScreen,
   YardSetup: YardSetupScreen,
