@@ -34,7 +34,10 @@ test('check 2: a past pickup date is shown beside its field, and the form keeps 
 });
 
 test('check 5: Delivered without a POD opens the capture and sends no step', async () => {
-  const trip = buildTrip({ status: 'in_transit' });
+  const trip = buildTrip({
+    legs: [{ ...buildTrip().legs[0], driverUserId: buildUser(['driver']).id }],
+    status: 'in_transit',
+  });
   const { requests } = await renderApp({
     user: buildUser(['driver']),
     routes: { 'GET /trips': buildPage([trip]), 'GET /trips/trip': trip },
