@@ -5,8 +5,7 @@ import { Tag } from '../../components/labels';
 export function LinkHealthTag({ link }) {
   const { t } = useTranslation();
   if (!link.isEnabled) return <Tag label={t('linkHealth.off')} />;
-  if (link.failureCount + link.failedMessageCount > 0)
-    return <Tag tone="error" label={t('linkHealth.failing')} />;
+  if (link.failureCount > 0) return <Tag tone="error" label={t('linkHealth.failing')} />;
   return link.lastSuccessAt ? (
     <Tag tone="success" label={t('linkHealth.working')} />
   ) : (

@@ -89,10 +89,7 @@ pub fn find_shipment_end(events: &[CarrierEvent]) -> Option<DateTime<Utc>> {
 }
 
 /// The value that the newest message to have one gave.
-pub fn find_latest<'a>(
-    events: &'a [CarrierEvent],
-    read: fn(&CarrierEvent) -> &Option<String>,
-) -> Option<&'a str> {
+pub fn find_latest(events: &[CarrierEvent], read: fn(&CarrierEvent) -> &Option<String>) -> Option<&str> {
     let newest = events.iter().filter(|event| read(event).is_some()).max_by_key(|event| event.get_recency());
     read(newest?).as_deref()
 }
