@@ -49,7 +49,8 @@ pub async fn list_loads(
         };
     }
     if let Some(size) = filter.container_size {
-        query.push(" AND container_size = ").push_bind(size.get());
+        // A literal gives each size its own plan.
+        query.push(" AND container_size = ").push(size.get());
     }
     if let Some(price) = filter.min_price {
         query.push(" AND target_price >= ").push_bind(price.get());
