@@ -14,7 +14,10 @@ function findChromium() {
 }
 
 module.exports = defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'journeys', testDir: 'test/e2e' },
+    { name: 'tour', testDir: 'test/tour', timeout: 900_000 },
+  ],
   outputDir: 'build/e2e',
   // The journeys share one server, whose fake clock and payment outcome are global.
   workers: 1,
