@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Tappable } from './layout';
 
-/** A grid of `{ route, icon }`, four across, each labelled by `shortcuts.<route>`. The first is the main action. */
+const VISIBLE_COUNT = 4;
+
+/** A row of `{ route, icon }`, each labelled by `shortcuts.<route>`. The first is the main action. */
 export function Shortcuts({ shortcuts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Half of the next shortcut shows that the row scrolls.
+  const columnCount = shortcuts.length > VISIBLE_COUNT ? VISIBLE_COUNT + 0.5 : VISIBLE_COUNT;
+  const width = useWindowDimensions().width / columnCount;
   return (
-    <View style={styles.grid}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
       {shortcuts.map(({ route, icon }, index) => (
-        <Tappable key={route} onPress={() => navigation.navigate(route)} style={styles.shortcut}>
+        <Tappable key={route} onPress={() => navigation.navigate(route)} style={[styles.shortcut, { width }]}>
           <View style={[styles.tile, index === 0 && styles.mainTile]}>
             <Icon name={icon} size={22} color={index === 0 ? 'inverse' : 'ink'} />
           </View>
@@ -22,13 +27,13 @@ export function Shortcuts({ shortcuts }) {
           </Text>
         </Tappable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  shortcut: { width: '25%', alignItems: 'center', gap: spacing.xs },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  shortcut: { alignItems: 'center', gap: spacing.xs },
   tile: {
     width: 52,
     height: 52,

@@ -115,11 +115,16 @@ export function QueryView({
   const isOnline = useIsOnline();
   const [hasSettled, setHasSettled] = useState(false);
   if (!hasSettled && !query.isFetching) setHasSettled(true);
-  if (isFreshRequired && !hasSettled && query.isFetching) return <Margins>{skeleton}</Margins>;
+  const renderPlaceholder = (content) => (
+    <View style={!isInline && styles.placeholder}>
+      <Margins>{content}</Margins>
+    </View>
+  );
+  if (isFreshRequired && !hasSettled && query.isFetching) return renderPlaceholder(skeleton);
 
   const hasLostAccess = query.isError && isRefusal(query.error);
   if (query.data === undefined || hasLostAccess)
-    return <Margins>{query.isError ? <ErrorState query={query} /> : skeleton}</Margins>;
+    return renderPlaceholder(query.isError ? <ErrorState query={query} /> : skeleton);
   return (
     <>
       {hasStaleNotice && (!isOnline || query.isRefetchError) && (
@@ -136,6 +141,7 @@ const styles = StyleSheet.create({
   empty: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
   emptyTitle: { marginTop: spacing.sm },
   emptyActions: { minWidth: 200, marginTop: spacing.sm },
+  placeholder: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   tile: { flex: 1 },
   bone: { height: 16, borderRadius: radii.tag, backgroundColor: colors.inset },
 });

@@ -10,6 +10,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const ANIMATION_MS = 500;
+const ERROR_TITLE = /Couldn’t load this|यह खुल नहीं सका/;
 
 /** How the API answers in each state. */
 const API_HANDLERS = {
@@ -42,6 +43,7 @@ async function captureStop(page, { path, state, filePrefix }) {
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: `${filePrefix}-${viewport.width}.png` });
   }
+  if (state === 'content') await expect.soft(page.getByText(ERROR_TITLE), path).toHaveCount(0);
   expect.soft(await listSeriousFindings(page), path).toEqual([]);
 }
 

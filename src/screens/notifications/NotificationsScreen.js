@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
-import { Tag } from '../../components/labels';
+
 import { CardRow } from '../../components/rows';
 import { useMarkRead, useNotifications, useUnreadCount } from '../../hooks/notifications';
 import { describeAlert } from '../../lib/alerts';
 import { formatAge } from '../../lib/dates';
 import { openRecord, RECORD_TYPES } from '../../navigation/records';
+
+function UnreadDot() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('notifications.new')}>
+      <Icon name="ellipse" size={10} color="accent" />
+    </View>
+  );
+}
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -27,7 +38,7 @@ export function NotificationsScreen({ navigation }) {
       tone={notification.readAt ? 'neutral' : 'info'}
       title={describeAlert(notification)}
       subtitle={formatAge(notification.createdAt)}
-      trailing={notification.readAt ? undefined : <Tag label={t('notifications.new')} tone="info" />}
+      trailing={notification.readAt ? undefined : <UnreadDot />}
       onPress={() => openNotification(notification)}
     />
   );
