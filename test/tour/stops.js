@@ -48,7 +48,7 @@ export const STOPS = {
     'contract?contractId={/contracts}',
     'propose-contract?orgId={/profiles}',
   ],
-  Broker: ['home', 'clients', 'client?clientId={/clients}', 'edit-client', 'commissions'],
+  Broker: ['home', 'clients', 'client?clientId={/clients}', 'edit-client'],
   Driver: ['driver-home', 'driver-trip?tripId={/trips}', 'gate-pass', 'outbox', 'account'],
   'Yard operator': [
     'yard-home',
