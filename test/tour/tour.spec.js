@@ -37,7 +37,8 @@ async function listSeriousFindings(page) {
 async function captureStop(page, { path, state, filePrefix }) {
   await page.goto(path);
   await expect(page.getByRole('button').first()).toBeVisible();
-  if (state !== 'loading') await expect.soft(page.getByRole('progressbar', { name: /Loading|लोड हो/ })).toHaveCount(0);
+  if (state !== 'loading')
+    await expect.soft(page.getByRole('progressbar', { name: /Loading|लोड हो/ })).toHaveCount(0);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(ANIMATION_MS);
