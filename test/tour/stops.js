@@ -67,7 +67,6 @@ export const STOPS = {
     'yard-insights',
     'yard-setup?yardId={/yards}',
     'import-stock',
-    'invite-yard-staff',
     'line-orders',
   ],
   'Gate operator': ['gate', 'gate-log', 'walk-in'],
