@@ -69,12 +69,12 @@ impl Region {
     }
 
     /// The photo's point at `offset` from the centre, along the region's own axes.
-    pub fn to_photo_point(&self, offset: Vector) -> Vector {
+    pub fn to_photo_point(self, offset: Vector) -> Vector {
         self.center + self.right * offset.x + self.get_down() * offset.y
     }
 
     /// The inverse of `to_photo_point`.
-    pub fn to_local_offset(&self, point: Vector) -> Vector {
+    pub fn to_local_offset(self, point: Vector) -> Vector {
         Vector::new((point - self.center).dot(self.right), (point - self.center).dot(self.get_down()))
     }
 

@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
-
 import { CardRow } from '../../components/rows';
 import { useMarkRead, useNotifications, useUnreadCount } from '../../hooks/notifications';
 import { describeAlert } from '../../lib/alerts';
