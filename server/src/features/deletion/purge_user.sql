@@ -3,6 +3,7 @@ WITH own_drivers AS (SELECT id, name FROM drivers WHERE user_id = $1 OR phone = 
 chat AS (DELETE FROM support_messages WHERE user_id = $1),
 positions AS (DELETE FROM trip_positions WHERE driver_user_id = $1),
 reports AS (DELETE FROM abuse_reports WHERE reporter_user_id = $1),
+subscriptions AS (DELETE FROM track_subscriptions WHERE user_id = $1),
 removed_invitations AS (DELETE FROM invitations WHERE phone = $2),
 codes AS (DELETE FROM one_time_codes WHERE strpos(subject, $2) > 0 OR strpos(subject, $1::text) > 0),
 limits AS (DELETE FROM rate_limits WHERE strpos(key, $2) > 0),
