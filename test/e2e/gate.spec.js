@@ -109,7 +109,7 @@ test('a truck goes from its appointment through gate-in to a slot, and the conta
   await takePhotos(gate, 'Number plate', 'Container');
   await gate.expectText('Free to leave');
   await gate.tap('Allow');
-  await gate.expectText('Interchange receipt');
+  await expect(gate.getControl('Interchange receipt (PDF)')).toBeVisible();
   expect((await operator.call('GET', `/yards/${yard.id}`)).counts.teu).toBe(0);
 });
 

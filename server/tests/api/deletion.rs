@@ -132,3 +132,14 @@ async fn purge_leaves_the_person_only_on_invoices_and_pods() {
     shipper.get(&paid.build_path("/invoice")).await.expect_ok();
     assert_eq!(app.sign_in(&paid.fleet.phone).await.user["org"], Value::Null);
 }
+
+#[tokio::test]
+async fn purge_removes_the_watch_list() {
+    let app = TestApp::start().await;
+    let shipper = app.create_org("shipper").await;
+    shipper.subscribe("ABCU1234560", json!({})).await;
+    shipper.post_action("/me/deletion").await.expect_ok();
+    app.advance_clock(TimeDelta::days(30)).await;
+    let subscription = sqlx::query("SELECT FROM track_subscriptions").fetch_optional(&app.state.pool).await;
+    assert!(subscription.unwrap().is_none());
+}

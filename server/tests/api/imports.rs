@@ -171,3 +171,13 @@ async fn export_imports_into_another_yard() {
     }
     assert_eq!((files[0].len(), &files[0]), (4, &files[1]));
 }
+
+#[tokio::test]
+async fn workbook_that_unpacks_past_the_limit_is_refused() {
+    let mut archive = zip::ZipWriter::new(std::io::Cursor::new(Vec::new()));
+    archive.start_file("xl/sharedStrings.xml", zip::write::SimpleFileOptions::default()).unwrap();
+    std::io::Write::write_all(&mut archive, &vec![b' '; 128 * 1024 * 1024]).unwrap();
+    let app = TestApp::start().await;
+    let response = app.create_yard().await.import_stock(archive.finish().unwrap().into_inner()).await;
+    assert!(response.to_json()["detail"].as_str().unwrap().contains("unpacks to"));
+}

@@ -1,6 +1,6 @@
 //! Turns a file's bytes into rows of trimmed text.
 
-use std::io::Cursor;
+use std::io::{self, Cursor, Read};
 
 use calamine::{Data, Reader, Xlsx, XlsxError};
 
@@ -15,6 +15,8 @@ const MAX_SHEET_COUNT: usize = 10;
 const MAX_CELL_LENGTH: usize = 1_024;
 /// Bounds the text that a small compressed workbook can expand to.
 const MAX_TEXT_BYTES: usize = 64 * 1024 * 1024;
+
+const MAX_UNPACKED_BYTES: u64 = 128 * 1024 * 1024;
 
 /// The rows that are not empty, without their trailing empty cells.
 pub type Sheet = Vec<Row>;
@@ -76,7 +78,22 @@ fn read_delimited(text: &str, delimiter: u8) -> Result<Sheet, InvalidValue> {
     Ok(sheet)
 }
 
+/// The workbook reader holds the shared strings in memory. Bytes are counted, since a declared size can be false.
+fn check_unpacked_size(bytes: &[u8]) -> Result<(), InvalidValue> {
+    let mut archive = zip::ZipArchive::new(Cursor::new(bytes)).map_err(build_format_error)?;
+    let mut remaining_bytes = MAX_UNPACKED_BYTES;
+    for index in 0..archive.len() {
+        let mut entry = archive.by_index(index).map_err(build_format_error)?.take(remaining_bytes);
+        remaining_bytes -= io::copy(&mut entry, &mut io::sink()).map_err(build_format_error)?;
+        if remaining_bytes == 0 {
+            return Err(build_format_error(format!("it unpacks to {MAX_UNPACKED_BYTES} bytes or more")));
+        }
+    }
+    Ok(())
+}
+
 fn read_workbook(bytes: &[u8]) -> Result<Vec<Sheet>, InvalidValue> {
+    check_unpacked_size(bytes)?;
     let mut workbook = Xlsx::new(Cursor::new(bytes)).map_err(build_format_error)?;
     let mut sheets = Vec::new();
     let mut byte_count = 0;
