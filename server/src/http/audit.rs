@@ -1,13 +1,15 @@
 //! Records each write by an admin in the write's own transaction, so that no admin route can omit it.
 
-use axum::extract::MatchedPath;
+use axum::extract::{FromRequestParts, MatchedPath};
 use axum::http::request::Parts;
 use serde_json::Value;
 use uuid::Uuid;
 
+use super::error::{ApiError, ApiResult};
 use super::principal::Principal;
 use crate::database::Tx;
 use crate::domain::account::Role;
+use crate::state::AppState;
 
 /// An admin's own account and the support chat.
 const UNAUDITED_PREFIXES: [&str; 6] =
@@ -17,6 +19,17 @@ pub struct AdminAction {
     actor_user_id: Uuid,
     route: String,
     record_id: Option<Uuid>,
+}
+
+/// For an admin route that cannot take a `Mutation`, and so calls `record` itself.
+impl FromRequestParts<AppState> for AdminAction {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let principal = Principal::from_request_parts(parts, state).await?;
+        Self::from_request(&principal, parts)
+            .ok_or_else(|| ApiError::forbidden("role_required", "the route requires the admin role"))
+    }
 }
 
 impl AdminAction {

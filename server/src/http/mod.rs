@@ -1,6 +1,6 @@
 //! What all routes share: errors, extractors, authentication, pagination, idempotency and limits.
 
-mod audit;
+pub mod audit;
 pub mod csv;
 pub mod download;
 pub mod error;

@@ -154,3 +154,11 @@ async fn unlocked_dormant_account_signs_in_with_a_code_alone() {
         .expect_ok();
     assert_eq!(app.sign_in(&owner.phone).await.user["id"], owner.user["id"]);
 }
+
+#[tokio::test]
+async fn audit_log_holds_a_new_inbound_secret() {
+    let (_app, admin) = start_with_admin().await;
+    admin.connect_edi_line("MSCU", json!({})).await;
+    let entry = &admin.get("/admin/audit-log").await.expect_items()[0];
+    assert_eq!(entry["route"], "POST /admin/carrier-links/{id}/inbound-secret");
+}

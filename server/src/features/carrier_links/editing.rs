@@ -9,6 +9,7 @@ use super::link::{CarrierLink, LinkKind, LinkSettings, describe_link, fetch_link
 use super::secrets::{LinkSecrets, hash_inbound_secret};
 use crate::domain::carrier::catalogue::CarrierId;
 use crate::domain::carrier::status_codes::DCSA_CODES;
+use crate::http::audit::AdminAction;
 use crate::http::prelude::*;
 use crate::http::roles::Admin;
 
@@ -146,17 +147,21 @@ pub async fn update_carrier_link(
 pub async fn renew_inbound_secret(
     State(state): State<AppState>,
     _: Admin,
+    action: AdminAction,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<InboundSecret>> {
     // Not a `Mutation`, which would store the response for replays.
     let secret = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
+    let mut tx = state.begin().await?;
     sqlx::query!(
         "UPDATE carrier_links SET inbound_secret_hash = $2 WHERE id = $1 AND kind = 'edi' RETURNING id",
         id,
         hash_inbound_secret(&state, &secret),
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(&mut *tx)
     .await?
     .or_not_found("EDI link", id)?;
+    action.record(&mut tx, b"").await?;
+    tx.commit().await?;
     Ok(Json(InboundSecret { secret }))
 }

@@ -6,6 +6,7 @@ use axum::http::StatusCode;
 use super::link::{Link, LinkKind, fetch_link, find_enabled_link, record_link_failure, record_link_success};
 use crate::domain::carrier::reference::TrackingReference;
 use crate::domain::value::database_enum;
+use crate::http::audit::AdminAction;
 use crate::http::prelude::*;
 use crate::http::rate_limit::enforce_rate_limit;
 use crate::http::roles::Admin;
@@ -134,10 +135,14 @@ pub struct LinkTest {
 pub async fn test_carrier_link(
     State(state): State<AppState>,
     _: Admin,
+    action: AdminAction,
     Path(id): Path<Uuid>,
     JsonBody(input): JsonBody<LinkTestInput>,
 ) -> ApiResult<Json<LinkTest>> {
-    let link = fetch_link(&mut *state.pool.acquire().await?, id).await?;
+    let mut tx = state.begin().await?;
+    let link = fetch_link(&mut tx, id).await?;
+    action.record(&mut tx, b"").await?;
+    tx.commit().await?;
     Ok(Json(match request_feed(&state, Some(&link), &input.reference).await? {
         Ok(feed) => LinkTest { is_working: true, event_count: feed.events.len(), failure: None },
         Err(FeedError::NotFound) => LinkTest { is_working: true, event_count: 0, failure: None },
