@@ -44,6 +44,13 @@ impl AdminAction {
         })
     }
 
+    /// For work that spans several transactions, or none.
+    pub async fn record_separately(self, state: &AppState) -> sqlx::Result<()> {
+        let mut tx = state.begin().await?;
+        self.record(&mut tx, b"").await?;
+        tx.commit().await
+    }
+
     /// Keeps only the `reason` or `note` of `body`, since the rest may hold secrets.
     pub async fn record(self, tx: &mut Tx, body: &[u8]) -> sqlx::Result<()> {
         let body: Value = serde_json::from_slice(body).unwrap_or_default();

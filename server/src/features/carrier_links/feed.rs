@@ -139,10 +139,8 @@ pub async fn test_carrier_link(
     Path(id): Path<Uuid>,
     JsonBody(input): JsonBody<LinkTestInput>,
 ) -> ApiResult<Json<LinkTest>> {
-    let mut tx = state.begin().await?;
-    let link = fetch_link(&mut tx, id).await?;
-    action.record(&mut tx, b"").await?;
-    tx.commit().await?;
+    let link = fetch_link(&mut *state.pool.acquire().await?, id).await?;
+    action.record_separately(&state).await?;
     Ok(Json(match request_feed(&state, Some(&link), &input.reference).await? {
         Ok(feed) => LinkTest { is_working: true, event_count: feed.events.len(), failure: None },
         Err(FeedError::NotFound) => LinkTest { is_working: true, event_count: 0, failure: None },

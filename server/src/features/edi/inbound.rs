@@ -14,6 +14,7 @@ use crate::features::carrier_links::{
 };
 use crate::features::shipments::{EstimatePolicy, store_events};
 use crate::features::uploads::{FileForm, read_file_field};
+use crate::http::audit::AdminAction;
 use crate::http::extract::read_body;
 use crate::http::prelude::*;
 use crate::http::principal::read_bearer_token;
@@ -65,12 +66,14 @@ pub async fn receive_edi(
 pub async fn upload_edi(
     State(state): State<AppState>,
     _: Admin,
+    action: AdminAction,
     Path(id): Path<Uuid>,
     headers: HeaderMap,
     multipart: Result<Multipart, MultipartRejection>,
 ) -> ApiResult<Json<CarrierMessage>> {
     let link = fetch_link(&mut *state.pool.acquire().await?, id).await?;
     let link = Some(link).filter(|link| link.kind == LinkKind::Edi).or_not_found("EDI link", id)?;
+    action.record_separately(&state).await?;
     Ok(Json(
         accept_message(&state, &link, &read_file_field(&headers, multipart, MAX_MESSAGE_BYTES).await?)
             .await?,

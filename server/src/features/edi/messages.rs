@@ -4,6 +4,7 @@ use super::gate_reports::DeliverGateReport;
 use super::inbound::process_message;
 use crate::domain::account::Role;
 use crate::domain::value::database_enum;
+use crate::http::audit::AdminAction;
 use crate::http::download::respond_with_file;
 use crate::http::prelude::*;
 use crate::http::roles::Admin;
@@ -91,9 +92,11 @@ pub async fn list_link_messages(
 pub async fn replay_carrier_message(
     State(state): State<AppState>,
     _: Admin,
+    action: AdminAction,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<CarrierMessage>> {
     let message = fetch_message(&mut *state.pool.acquire().await?, id).await?;
+    action.record_separately(&state).await?;
     if message.container_no.is_none() {
         process_message(&state, id).await?;
     } else {
