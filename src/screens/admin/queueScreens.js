@@ -5,6 +5,7 @@ import { Avatar, OrgLabel } from '../../components/OrgLabel';
 import { PagedList } from '../../components/PagedList';
 import { TabScreen, Toolbar } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { TransferDecision } from '../../components/TransferDecision';
 import { Segments } from '../../components/choices';
 import { runMutation } from '../../components/feedback';
 import { Input } from '../../components/form/Input';
@@ -18,7 +19,6 @@ import {
   useOrgFiles,
   useReportedPayments,
 } from '../../hooks/admin';
-import { useConfirmPayment, useRejectPayment } from '../../hooks/money';
 import { formatAge } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 
@@ -170,19 +170,6 @@ function DisputeQueue({ navigation }) {
 /** @param {{ payment: import('../../api/generated/client').Payment }} props */
 function ReportedPaymentCard({ payment }) {
   const { t } = useTranslation();
-  const confirmPayment = useConfirmPayment(payment.id);
-  const rejectPayment = useRejectPayment(payment.id);
-  const confirmation = {
-    title: t('admin.confirmTransfer', { reference: payment.bankReference }),
-    message: t('payment.confirmMessage'),
-    confirmLabel: t('common.confirm'),
-  };
-  const rejection = {
-    title: t('payment.rejectTitle'),
-    message: t('payment.rejectMessage'),
-    confirmLabel: t('payment.reject'),
-    isDestructive: true,
-  };
   return (
     <Card gap="sm">
       <CaseSummary
@@ -194,23 +181,11 @@ function ReportedPaymentCard({ payment }) {
       <Text isMono selectable>
         {payment.bankReference}
       </Text>
-      <Row align="stretch">
-        <Button
-          flex={2}
-          variant="danger"
-          label={t('payment.reject')}
-          isPending={rejectPayment.isPending}
-          onPress={() => runMutation(rejectPayment, { question: rejection })}
-        />
-        <Button
-          flex={3}
-          label={t('payment.confirm')}
-          isPending={confirmPayment.isPending}
-          onPress={() =>
-            runMutation(confirmPayment, { question: confirmation, successMessage: t('payment.confirmed') })
-          }
-        />
-      </Row>
+      <TransferDecision
+        paymentId={payment.id}
+        confirmTitle={t('admin.confirmTransfer', { reference: payment.bankReference })}
+        confirmLabel={t('common.confirm')}
+      />
     </Card>
   );
 }

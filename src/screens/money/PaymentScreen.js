@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen } from '../../components/Screen';
-import { runMutation } from '../../components/feedback';
+import { TransferDecision } from '../../components/TransferDecision';
 import { HeadlineCard } from '../../components/figures';
 import { StatusTag } from '../../components/labels';
-import { Row } from '../../components/layout';
 import { CardRow, RowGroup, ValueRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
-import { useConfirmPayment, usePayment, useRejectPayment } from '../../hooks/money';
+import { usePayment } from '../../hooks/money';
 import { formatDayAndTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import { TransferSteps } from './TransferSteps';
@@ -31,43 +30,6 @@ function describeState(t, { status, direction, failureCode, bankReference, instr
 }
 
 /** @param {{ payment: Payment }} props */
-function PayeeActions({ payment }) {
-  const { t } = useTranslation();
-  const confirmPayment = useConfirmPayment(payment.id);
-  const rejectPayment = useRejectPayment(payment.id);
-  const confirmQuestion = {
-    title: t('payment.confirmTitle', { amount: payment.transferAmount }),
-    message: t('payment.confirmMessage'),
-    confirmLabel: t('common.yes'),
-  };
-  const rejectQuestion = {
-    title: t('payment.rejectTitle'),
-    message: t('payment.rejectMessage'),
-    confirmLabel: t('payment.reject'),
-    isDestructive: true,
-  };
-  return (
-    <Row align="stretch">
-      <Button
-        flex={2}
-        variant="danger"
-        label={t('payment.reject')}
-        isPending={rejectPayment.isPending}
-        onPress={() => runMutation(rejectPayment, { question: rejectQuestion })}
-      />
-      <Button
-        flex={3}
-        label={t('payment.confirm')}
-        isPending={confirmPayment.isPending}
-        onPress={() =>
-          runMutation(confirmPayment, { question: confirmQuestion, successMessage: t('payment.confirmed') })
-        }
-      />
-    </Row>
-  );
-}
-
-/** @param {{ payment: Payment }} props */
 function PaymentActions({ payment, navigation }) {
   const { t } = useTranslation();
   const isPayer = payment.direction === 'out';
@@ -83,7 +45,13 @@ function PaymentActions({ payment, navigation }) {
       />
     );
   if (!isPayer && payment.status === 'created' && payment.bankReference)
-    return <PayeeActions payment={payment} />;
+    return (
+      <TransferDecision
+        paymentId={payment.id}
+        confirmTitle={t('payment.confirmTitle', { amount: payment.transferAmount })}
+        confirmLabel={t('common.yes')}
+      />
+    );
   return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
 }
 
