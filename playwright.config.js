@@ -16,7 +16,8 @@ function findChromium() {
 module.exports = defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/e2e' },
-    { name: 'tour', testDir: 'test/tour', timeout: 900_000 },
+    { name: 'tour', testDir: 'test/tour', testMatch: 'tour.spec.js', teardown: 'contact-sheets' },
+    { name: 'contact-sheets', testDir: 'test/tour', testMatch: 'contactSheets.spec.js' },
   ],
   outputDir: 'build/e2e',
   // The journeys share one server, whose fake clock and payment outcome are global.
@@ -41,6 +42,7 @@ module.exports = defineConfig({
     env: { DATABASE_URL: databaseUrl.href, PORT: String(API_PORT), RUST_LOG: 'warn' },
     url: `${API_URL}/ready`,
     timeout: 300_000,
+    reuseExistingServer: !process.env.CI,
     stdout: 'pipe',
   },
 });

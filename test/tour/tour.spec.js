@@ -1,66 +1,72 @@
-// `npm run screenshots`: saves each stop in each state, language and size, and checks it with axe.
-import AxeBuilder from '@axe-core/playwright';
-import { API_URL } from '../e2e/support/addresses';
-import { callApi, signInByApi } from '../e2e/support/api';
+// `npm run screenshots`: saves each stop in each of its states, and checks it with axe.
 import { expect, test } from '../e2e/support/fixtures';
-import { STOPS } from './stops';
+import { StopRecorder } from './StopRecorder';
+import { signInForState } from './accounts';
+import { captureNetworkStates } from './networkStates';
+import { marketplaceStops } from './stops/marketplace';
+import { operationStops } from './stops/operations';
+import { tripStops } from './stops/trips';
 
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
-const ANIMATION_MS = 500;
-const ERROR_TITLE = /Couldn’t load this|यह खुल नहीं सका/;
+/**
+ * @typedef {object} Stop
+ * @property {string} screen The route name.
+ * @property {string} [variant] Distinguishes the stops of one screen.
+ * @property {keyof import('../e2e/support/api').SEEDED} [login] Absent for a visitor who is signed out.
+ * @property {('content' | 'empty' | 'refused')[]} [states] `content` by default. `empty` uses a new account of
+ *   the login's role, and `refused` denies the camera, location and alerts.
+ * @property {(account: object) => Promise<object>} [prepare] Finds or creates records, and returns the route's
+ *   params. An `account` among them replaces the login.
+ * @property {object} [storage] Entries for localStorage.
+ * @property {(phone: import('../e2e/support/Phone').Phone, params: object) => Promise<void>} [act] Taps and types
+ *   in English before the capture. A `content` stop without it is also captured loading, offline and failing.
+ */
 
-/** How the API answers in each state. */
-const API_HANDLERS = {
-  content: (route) => route.continue(),
-  loading: () => {},
-  offline: (route) => route.abort('internetdisconnected'),
-  error: (route) => route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' }, json: {} }),
-};
+/** @type {Record<string, Stop[]>} */
+const STOPS_BY_AREA = { marketplace: marketplaceStops, operations: operationStops, trips: tripStops };
+const SHEET_ANIMATION_MS = 350;
+const NHAVA_SHEVA = { latitude: 18.95, longitude: 72.95 };
 
-async function resolvePath(account, stop) {
-  const route = stop.match(/\{(.+)\}/)?.[1];
-  if (!route) return `/${stop}`;
-  const { items } = await account.call('GET', route);
-  return `/${stop.replace(`{${route}}`, items[0].id)}`;
+function toKebabCase(name) {
+  return name.replace(/(?<=.)[A-Z]/g, '-$&').toLowerCase();
 }
 
-async function listSeriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`);
-}
-
-async function captureStop(page, { path, state, filePrefix }) {
-  await page.goto(path);
-  await expect(page.getByRole('button').first()).toBeVisible();
-  if (state !== 'loading')
-    await expect.soft(page.getByRole('progressbar', { name: /Loading|लोड हो/ })).toHaveCount(0);
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(ANIMATION_MS);
-    await page.screenshot({ path: `${filePrefix}-${viewport.width}.png` });
+/** @param {Stop} stop */
+async function openStop(openPhone, stop, state) {
+  const login = stop.login && (await signInForState(stop.login, state));
+  const { account = login, ...params } = (await stop.prepare?.(login)) ?? {};
+  const isRefused = state === 'refused';
+  const phone = await openPhone({
+    account,
+    path: `/${toKebabCase(stop.screen)}?${new URLSearchParams(params)}`,
+    permissions: isRefused ? [] : ['camera', 'geolocation'],
+    geolocation: NHAVA_SHEVA,
+    storage: {
+      preferences: JSON.stringify({ state: { locationConsentUserId: account?.user.id }, version: 0 }),
+      ...(isRefused && { refusesAlerts: 'true' }),
+      ...stop.storage,
+    },
+  });
+  await expect(phone.page.getByRole('button').first()).toBeVisible();
+  if (stop.act) {
+    await stop.act(phone, params);
+    await phone.page.waitForTimeout(SHEET_ANIMATION_MS);
   }
-  if (state === 'content') await expect.soft(page.getByText(ERROR_TITLE), path).toHaveCount(0);
-  expect.soft(await listSeriousFindings(page), path).toEqual([]);
+  return phone;
 }
 
-for (const [login, stops] of Object.entries(STOPS)) {
-  for (const language of ['en', 'hi']) {
-    for (const [state, handleRequest] of Object.entries(API_HANDLERS)) {
-      test(`${login} ${language} ${state}`, async ({ openPhone }) => {
-        const { items: logins } = await callApi('GET', '/dev/logins');
-        const account = await signInByApi(logins.find(({ label }) => label === login).phone);
-        const { page } = await openPhone({ account, language, path: 'about:blank' });
-        await page.route(`${API_URL}/**`, handleRequest);
-        for (const stop of stops) {
-          const name = `${login.split(' ')[0].toLowerCase()}-${stop.split('?')[0]}`;
-          const filePrefix = `build/tour/${language}-${state}/${name}`;
-          await captureStop(page, { path: await resolvePath(account, stop), state, filePrefix });
-        }
+for (const [area, stops] of Object.entries(STOPS_BY_AREA)) {
+  for (const stop of stops) {
+    const name = [toKebabCase(stop.screen), stop.variant].filter(Boolean).join('-');
+    for (const state of stop.states ?? ['content']) {
+      test(`${area}/${name} ${state}`, async ({ openPhone }) => {
+        const phone = await openStop(openPhone, stop, state);
+        const recorder = new StopRecorder(phone.page, { area, name });
+        await recorder.waitForQueries();
+        await expect.soft(phone.getText('Couldn’t load this')).toHaveCount(0, { timeout: 1 });
+        await recorder.captureState(state);
+        if (state !== 'content') return;
+        await recorder.captureLargeText();
+        if (!stop.act) await captureNetworkStates(phone, recorder);
       });
     }
   }

@@ -7,6 +7,8 @@ export const SEEDED = {
   driver: '9820000003',
   broker: '9820000004',
   transporter: '9820000005',
+  yard: '9820000031',
+  gate: '9820000032',
   admin: '9820000099',
 };
 
