@@ -1,8 +1,9 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pickGalleryPhoto, shrinkPhoto } from '../device/photos';
+import { subscribeToResume } from '../query/connectivity';
 import { colors, radii } from '../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -11,21 +12,27 @@ import { showError } from './feedback';
 import { Row } from './layout';
 import { PermissionState } from './states';
 
+/** Of the window's height, so that the shutter stays in view on a small phone. */
+const VIEWFINDER_SHARE = 0.5;
+
 /**
  * Takes one photo, or picks it from the gallery, and passes the URI of the shrunk file to `onCapture`.
  * `guide` is drawn over the viewfinder, and `children` go under the buttons.
  */
 export function CameraSheet({ title, hint, facing = 'back', guide, onCapture, onClose, children }) {
   const { t } = useTranslation();
-  const [permission] = useCameraPermissions({ request: true });
+  const { height } = useWindowDimensions();
+  const [permission, , readPermission] = useCameraPermissions({ request: true });
   const camera = useRef(null);
   const [cameraState, setCameraState] = useState('starting');
   const [isBusy, setIsBusy] = useState(false);
+  // Android does not restart the app after a grant in Settings.
+  useEffect(() => subscribeToResume(readPermission), [readPermission]);
 
   async function capturePhoto(getPhoto) {
+    setIsBusy(true);
     try {
       const photo = await getPhoto();
-      setIsBusy(true);
       if (photo) onCapture(await shrinkPhoto(photo));
     } catch {
       showError({ code: 'photo_unreadable' });
@@ -52,7 +59,7 @@ export function CameraSheet({ title, hint, facing = 'back', guide, onCapture, on
       ) : (
         <>
           {hint ? <Text color="secondary">{hint}</Text> : null}
-          <View style={styles.viewfinder}>
+          <View style={[styles.viewfinder, { height: height * VIEWFINDER_SHARE }]}>
             {permission?.granted && (
               <CameraView
                 ref={camera}
@@ -84,8 +91,6 @@ export function CameraSheet({ title, hint, facing = 'back', guide, onCapture, on
 
 const styles = StyleSheet.create({
   viewfinder: {
-    width: '100%',
-    aspectRatio: 5 / 6,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

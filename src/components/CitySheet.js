@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCitySearch } from '../hooks/cities';
 import { getCityName } from '../lib/labels';
-import { Sheet } from './Sheet';
-import { Input } from './form/Input';
-import { ListRow, RowGroup } from './rows';
-import { EmptyState, QueryView } from './states';
+import { SearchSheet } from './SearchSheet';
+import { ListRow } from './rows';
 
 const ICONS = {
   city: 'location-outline',
@@ -26,45 +24,33 @@ export function CitySheet({ title, anyLabel, onSelect, onClose }) {
     onClose();
   }
 
-  const searchInput = (
-    <Input
-      autoFocus
-      icon="search-outline"
-      aria-label={t('cities.search')}
-      placeholder={t('cities.search')}
-      maxLength={120}
-      value={search}
-      onChangeText={setSearch}
-    />
-  );
+  function renderRows({ items }) {
+    const rows = items.map((city) => (
+      <ListRow
+        key={city.id}
+        icon={ICONS[city.kind]}
+        title={getCityName(city)}
+        subtitle={city.state}
+        onPress={() => selectCity(city)}
+      />
+    ));
+    if (!anyLabel || search) return rows;
+    return [
+      <ListRow key="any" icon="map-outline" title={anyLabel} onPress={() => selectCity(null)} />,
+      ...rows,
+    ];
+  }
+
   return (
-    <Sheet title={title} header={searchInput} isTall onClose={onClose}>
-      <QueryView query={cities} isInline>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="search-outline"
-              title={t('cities.emptyTitle')}
-              message={t('cities.emptyMessage')}
-            />
-          ) : (
-            <RowGroup>
-              {anyLabel && !search && (
-                <ListRow icon="map-outline" title={anyLabel} onPress={() => selectCity(null)} />
-              )}
-              {items.map((city) => (
-                <ListRow
-                  key={city.id}
-                  icon={ICONS[city.kind]}
-                  title={getCityName(city)}
-                  subtitle={city.state}
-                  onPress={() => selectCity(city)}
-                />
-              ))}
-            </RowGroup>
-          )
-        }
-      </QueryView>
-    </Sheet>
+    <SearchSheet
+      title={title}
+      searchLabel={t('cities.search')}
+      search={search}
+      onSearch={setSearch}
+      query={cities}
+      renderRows={renderRows}
+      empty={{ title: t('cities.emptyTitle'), message: t('cities.emptyMessage') }}
+      onClose={onClose}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, TOUCH_TARGET } from '../theme';
 import { IconButton } from './Button';
@@ -25,7 +25,7 @@ export function BackButton({ isPlain = true }) {
 export function Screen({ title, subtitle, actions, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row style={styles.bar}>
         <BackButton />
         <Column isFlexible align="center">
@@ -43,7 +43,7 @@ export function Screen({ title, subtitle, actions, children }) {
         </Row>
       </Row>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -51,7 +51,7 @@ export function Screen({ title, subtitle, actions, children }) {
 export function TabScreen({ eyebrow, title, actions, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row style={styles.tabHeader}>
         <Column isFlexible>
           <Text variant="label" numberOfLines={1}>
@@ -64,7 +64,7 @@ export function TabScreen({ eyebrow, title, actions, children }) {
         {actions}
       </Row>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
@@ -21,12 +21,7 @@ export function Sheet({ title, header, isTall, onClose, children }) {
         style={[styles.wrapper, { marginTop: 0, paddingTop: insets.top + spacing.xl }]}
         contentContainerStyle={[styles.container, isTall && styles.tall]}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          role="dialog"
-          aria-label={title}
-          style={[styles.sheet, isTall && styles.tall]}
-        >
+        <View role="dialog" aria-label={title} style={[styles.sheet, isTall && styles.tall]}>
           <Row style={styles.titleRow}>
             <Text role="heading" variant="figure" isFlexible>
               {title}
@@ -40,7 +35,7 @@ export function Sheet({ title, header, isTall, onClose, children }) {
           >
             {children}
           </ScrollView>
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </Portal>
   );

@@ -79,6 +79,23 @@ export function Input({
   );
 }
 
+/** The server refuses a longer search. */
+const MAX_SEARCH_LENGTH = 120;
+
+/** `label` is also the placeholder. Other props go to the `Input`. */
+export function SearchInput({ label, ...props }) {
+  return (
+    <Input
+      icon="search-outline"
+      aria-label={label}
+      placeholder={label}
+      maxLength={MAX_SEARCH_LENGTH}
+      returnKeyType="search"
+      {...props}
+    />
+  );
+}
+
 /** A control that shows a value and opens something to change it. */
 export function PickerControl({ label, text, placeholder, icon = 'chevron-down', hasError, onPress }) {
   return (

@@ -4,7 +4,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Chip, ChipScroller } from '../../components/choices';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { Card } from '../../components/layout';
 import { useDirectory } from '../../hooks/community';
 import { OrgLink } from '../matches/matchParts';
@@ -18,14 +18,7 @@ export function DirectoryScreen() {
   return (
     <Screen title={t('directory.title')}>
       <Toolbar>
-        <Input
-          icon="search-outline"
-          aria-label={t('directory.search')}
-          placeholder={t('directory.search')}
-          maxLength={120}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchInput label={t('directory.search')} value={search} onChangeText={setSearch} />
         <ChipScroller>
           {ORG_TYPES.map((value) => (
             <Chip

@@ -17,11 +17,9 @@ import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
 import { OrgLink } from '../matches/matchParts';
 import { ReportButton, ReviewCard } from './communityParts';
+import { ORG_TYPES_BY_SIDE } from './orgTypes';
 
 /** @typedef {import('../../api/generated/client').Profile} Profile */
-
-const SHIPPING_TYPES = ['shipper', 'transport_company', 'agent_broker'];
-const CARRYING_TYPES = ['fleet_owner', 'transport_company', 'agent_broker'];
 
 /** @param {{ profile: Profile }} props */
 function ProfileHeader({ profile }) {
@@ -43,10 +41,10 @@ function ProfileHeader({ profile }) {
       </Card>
       <Row align="stretch">
         <FigureTile label={t('tabs.Trips')} icon="navigate-outline" value={profile.tripCount} />
-        {CARRYING_TYPES.includes(type) && (
+        {ORG_TYPES_BY_SIDE.provider.includes(type) && (
           <FigureTile label={t('fleet.vehicles')} icon="bus-outline" value={profile.vehicleCount} />
         )}
-        {SHIPPING_TYPES.includes(type) && (
+        {ORG_TYPES_BY_SIDE.shipper.includes(type) && (
           <FigureTile
             label={t('community.paysIn')}
             icon="time-outline"
@@ -80,8 +78,8 @@ function ProfileActions({ profile, navigation }) {
   const user = useUser();
   const setRecommendation = useSetRecommendation(profile.id);
   const canContract =
-    (canPostLoads(user) && CARRYING_TYPES.includes(profile.type)) ||
-    (canCarryLoads(user) && SHIPPING_TYPES.includes(profile.type));
+    (canPostLoads(user) && ORG_TYPES_BY_SIDE.provider.includes(profile.type)) ||
+    (canCarryLoads(user) && ORG_TYPES_BY_SIDE.shipper.includes(profile.type));
   if (!canContract || profile.id === user.orgId) return null;
   return (
     <Footer>

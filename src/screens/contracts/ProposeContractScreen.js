@@ -1,100 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/OrgLabel';
 import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
 import { showSuccess } from '../../components/feedback';
+import { ContainerSizeField } from '../../components/form/ContainerSizeField';
 import { DateField } from '../../components/form/DateField';
 import { FormBody } from '../../components/form/FormBody';
-import { Field, Input, PickerControl } from '../../components/form/Input';
 import { ChoiceField } from '../../components/form/choiceFields';
 import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { useField } from '../../components/form/useField';
 import { Row } from '../../components/layout';
-import { CardRow } from '../../components/rows';
-import { EmptyState, QueryView } from '../../components/states';
-import { useDirectory, useProfile } from '../../hooks/community';
+import { QueryView } from '../../components/states';
+import { useProfile } from '../../hooks/community';
 import { useProposeContract } from '../../hooks/contracts';
 import { toIndiaDate } from '../../lib/dates';
-import { CONTAINER_SIZES } from '../../lib/loads';
 import { parseAmount } from '../../lib/money';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
 import { LaneField } from '../loads/LaneField';
 import { LaneRateCard } from '../loads/LaneRateCard';
+import { OtherOrgField } from './OtherOrgField';
 
 const DEFAULT_DAY_COUNT = 90;
-
-function OrgSheet({ title, onSelect, onClose }) {
-  const { t } = useTranslation();
-  const { orgId } = useUser();
-  const [search, setSearch] = useState('');
-  const directory = useDirectory(search);
-  const orgs = directory.items.filter((org) => org.id !== orgId && org.type !== 'yard_operator');
-  const searchInput = (
-    <Input
-      autoFocus
-      icon="search-outline"
-      aria-label={t('directory.search')}
-      placeholder={t('directory.search')}
-      maxLength={120}
-      value={search}
-      onChangeText={setSearch}
-    />
-  );
-  return (
-    <Sheet title={title} header={searchInput} isTall onClose={onClose}>
-      <QueryView query={directory} isInline>
-        {() =>
-          orgs.length === 0 ? (
-            <EmptyState
-              icon="search-outline"
-              title={t('directory.emptyTitle')}
-              message={t('directory.emptyMessage')}
-            />
-          ) : (
-            orgs.map((org) => (
-              <CardRow
-                key={org.id}
-                leading={<Avatar name={org.name} />}
-                title={org.name}
-                subtitle={t(`orgType.${org.type}`)}
-                onPress={() => onSelect(org)}
-              />
-            ))
-          )
-        }
-      </QueryView>
-    </Sheet>
-  );
-}
-
-function OtherOrgField({ form }) {
-  const { t } = useTranslation();
-  const { value, onChange, error } = useField({ form, name: 'otherOrg' });
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t(form.watch('side') === 'shipper' ? 'trips.provider' : 'trips.shipper');
-
-  function selectOrg(org) {
-    setIsOpen(false);
-    onChange(org);
-  }
-
-  return (
-    <Field label={label} error={error}>
-      <PickerControl
-        label={label}
-        text={value?.name}
-        placeholder={t('common.choose')}
-        icon="search-outline"
-        hasError={Boolean(error)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <OrgSheet title={label} onSelect={selectOrg} onClose={() => setIsOpen(false)} />}
-    </Field>
-  );
-}
 
 function ContractForm({ otherOrg = null, navigation }) {
   const { t } = useTranslation();
@@ -141,12 +66,7 @@ function ContractForm({ otherOrg = null, navigation }) {
       )}
       <OtherOrgField form={form} />
       <LaneField form={form} />
-      <ChoiceField
-        form={form}
-        name="containerSize"
-        label={t('loads.containerSize')}
-        options={CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }))}
-      />
+      <ContainerSizeField form={form} name="containerSize" />
       <AmountField form={form} name="ratePerContainer" label={t('contracts.rate')} isPositive />
       <LaneRateCard
         load={{ ...values, mode: 'road', containerType: 'dry' }}

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { showSuccess } from '../../components/feedback';
+import { ContainerSizeField } from '../../components/form/ContainerSizeField';
 import { DateField } from '../../components/form/DateField';
 import { FormBody } from '../../components/form/FormBody';
-import { ChoiceField, SelectField, StepperField } from '../../components/form/choiceFields';
+import { SelectField, StepperField } from '../../components/form/choiceFields';
 import { NumberField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { Row } from '../../components/layout';
@@ -13,7 +14,7 @@ import { useActiveContracts, useContract } from '../../hooks/contracts';
 import { useLoad, useSaveLoad } from '../../hooks/loads';
 import { useTracking } from '../../hooks/shipments';
 import { toIndiaDate } from '../../lib/dates';
-import { CONTAINER_SIZES, CONTAINER_TYPES } from '../../lib/loads';
+import { CONTAINER_TYPES } from '../../lib/loads';
 import { toLoadDraft } from '../../lib/shipments';
 import { useUser } from '../../session/sessionStore';
 import { BrokerageFields } from '../brokers/BrokerageFields';
@@ -43,7 +44,6 @@ function LoadForm({ defaultValues, editedId, navigation }) {
       else navigation.replace('Load', { loadId: id });
     },
   });
-  const sizeOptions = CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }));
   const typeOptions = CONTAINER_TYPES.map((value) => ({ value, label: t(`containerType.${value}`) }));
   const contract = findContract(form.watch());
   const submitLabel = contract
@@ -55,13 +55,7 @@ function LoadForm({ defaultValues, editedId, navigation }) {
       <LaneField form={form} />
       <ModeFields form={form} />
       <Row gap="md" align="flex-start">
-        <ChoiceField
-          form={form}
-          name="containerSize"
-          label={t('loads.containerSize')}
-          options={sizeOptions}
-          isFlexible
-        />
+        <ContainerSizeField form={form} name="containerSize" isFlexible />
         <StepperField
           form={form}
           name="count"
