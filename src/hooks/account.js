@@ -36,7 +36,7 @@ export function useUpdateUser() {
 }
 
 export function useRequestEmailCode() {
-  return useApiMutation((email) => api.users.requestEmailCode({ email }));
+  return useApiMutation((input) => api.users.requestEmailCode(input));
 }
 
 export function useConfirmEmail() {

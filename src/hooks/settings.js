@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { api, shareDownload, uploadFile } from '../api/client';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../query/hooks';
 import { saveUser } from '../session/sessionStore';
@@ -46,9 +47,8 @@ export function useEndSession() {
 }
 
 export function useExportData() {
-  return useApiMutation(() =>
-    shareDownload(api.users.exportData, { fileName: 'haulyard-data.json', mimeType: 'application/json' }),
-  );
+  const file = { fileName: 'haulyard-data.json', mimeType: 'application/json' };
+  return useMutation({ mutationFn: () => shareDownload(api.users.exportData, file) });
 }
 
 export function useDeletionPreview() {

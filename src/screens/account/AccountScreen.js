@@ -3,33 +3,19 @@ import { Button } from '../../components/Button';
 import { Avatar } from '../../components/OrgLabel';
 import { Body, TabScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Segments } from '../../components/choices';
 import { askConfirmation } from '../../components/feedback';
 import { OptionList } from '../../components/form/choiceFields';
 import { StatusTag } from '../../components/labels';
 import { Card, Column, Row } from '../../components/layout';
 import { ListRow, RowGroup, Section } from '../../components/rows';
 import { signOut } from '../../hooks/account';
-import { LANGUAGE_NAMES } from '../../i18n';
 import { formatPhone } from '../../lib/identifiers';
-import { hasAnyRole } from '../../lib/roles';
 import { switchWorkspace, useWorkspaces } from '../../navigation/workspaces';
 import { useOutboxStore } from '../../outbox/outbox';
-import { setLanguage } from '../../session/preferences';
 import { refreshSession } from '../../session/refreshSession';
 import { useUser } from '../../session/sessionStore';
 import { Invitations } from './Invitations';
-import { ACCOUNT_LINKS } from './accountLinks';
-
-const OWNER_LINKS = [
-  { route: 'Company', icon: 'shield-checkmark-outline' },
-  { route: 'Team', icon: 'people-outline' },
-  { route: 'PartnerAccess', icon: 'key-outline' },
-];
-const GENERAL_LINKS = [
-  { route: 'Support', icon: 'help-buoy-outline' },
-  { route: 'Settings', icon: 'settings-outline' },
-];
+import { listLinkGroups } from './accountLinks';
 
 function ProfileCard() {
   const { t } = useTranslation();
@@ -68,29 +54,28 @@ function WorkspaceSection() {
 }
 
 export function AccountScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const user = useUser();
   const unsentCount = useOutboxStore((state) => state.items.length);
 
   async function confirmSignOut() {
     const message =
       unsentCount > 0 ? t('account.signOutUnsent', { count: unsentCount }) : t('account.signOutMessage');
-    if (
-      await askConfirmation({
-        title: t('account.signOutTitle'),
-        message,
-        confirmLabel: t('account.signOut'),
-        isDestructive: true,
-      })
-    )
-      signOut();
+    const question = {
+      title: t('account.signOutTitle'),
+      message,
+      confirmLabel: t('account.signOut'),
+      isDestructive: true,
+    };
+    if (await askConfirmation(question)) signOut();
   }
 
-  const renderLink = ({ route, icon }) => (
+  const renderLink = ({ route, icon, noteKey }) => (
     <ListRow
       key={route}
       icon={icon}
       title={t(`accountLinks.${route}`)}
+      subtitle={noteKey && t(noteKey)}
       onPress={() => navigation.navigate(route)}
     />
   );
@@ -100,18 +85,9 @@ export function AccountScreen({ navigation }) {
         <ProfileCard />
         <Invitations />
         <WorkspaceSection />
-        <RowGroup>{ACCOUNT_LINKS.filter((link) => link.isShown(user)).map(renderLink)}</RowGroup>
-        <RowGroup>
-          {hasAnyRole(user, 'org_owner') && OWNER_LINKS.map(renderLink)}
-          {GENERAL_LINKS.map(renderLink)}
-        </RowGroup>
-        <Section title={t('account.language')}>
-          <Segments
-            options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
-            value={i18n.language}
-            onChange={setLanguage}
-          />
-        </Section>
+        {listLinkGroups(user).map((links) => (
+          <RowGroup key={links[0].route}>{links.map(renderLink)}</RowGroup>
+        ))}
         <Button
           variant="danger"
           icon="log-out-outline"

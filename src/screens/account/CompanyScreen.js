@@ -6,7 +6,7 @@ import { FormBody } from '../../components/form/FormBody';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useUpdateOrg } from '../../hooks/settings';
 import { useUser } from '../../session/sessionStore';
-import { CompanyFields } from './ProfileSetupScreen';
+import { CompanyFields } from './CompanyFields';
 
 const NOTICE_TONES = { verified: 'success', pending: 'info', unverified: 'warning', rejected: 'error' };
 

@@ -2,15 +2,35 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Avatar, OrgLabel } from '../../components/OrgLabel';
 import { Text } from '../../components/Text';
-import { runMutation } from '../../components/feedback';
+import { runMutation, showSuccess } from '../../components/feedback';
+import { SubmitButton } from '../../components/form/FormBody';
+import { TextField } from '../../components/form/textFields';
+import { useApiForm } from '../../components/form/useApiForm';
 import { Card, Column, Row } from '../../components/layout';
-import { useAcceptInvitation, useDeclineInvitation, useInvitations } from '../../hooks/account';
+import {
+  useAcceptInvitation,
+  useDeclineInvitation,
+  useInvitations,
+  useUpdateUser,
+} from '../../hooks/account';
+import { useUser } from '../../session/sessionStore';
 
 /** @param {{ invitation: import('../../api/generated/client').Invitation }} props */
 function InvitationCard({ invitation: { id, kind, org, roles } }) {
   const { t } = useTranslation();
   const accept = useAcceptInvitation(id);
   const decline = useDeclineInvitation(id);
+  const updateUser = useUpdateUser();
+  // A driver's name comes from the fleet's record.
+  const needsName = !useUser().name && kind === 'staff';
+  const form = useApiForm({
+    defaultValues: { name: '' },
+    async onSubmit(values) {
+      if (needsName) await updateUser.mutateAsync(values);
+      await accept.mutateAsync();
+    },
+    onSuccess: () => showSuccess(t('invitations.accepted', { name: org.name })),
+  });
   const declineQuestion = {
     title: t('invitations.declineTitle', { name: org.name }),
     confirmLabel: t('invitations.decline'),
@@ -27,23 +47,22 @@ function InvitationCard({ invitation: { id, kind, org, roles } }) {
           </Text>
         </Column>
       </Row>
-      <Row>
-        <Button
-          flex={2}
-          variant="secondary"
-          label={t('invitations.decline')}
-          isPending={decline.isPending}
-          onPress={() => runMutation(decline, { question: declineQuestion })}
+      {needsName && (
+        <TextField
+          form={form}
+          name="name"
+          label={t('profile.userName')}
+          autoComplete="name"
+          autoCapitalize="words"
         />
-        <Button
-          flex={3}
-          label={t('invitations.accept')}
-          isPending={accept.isPending}
-          onPress={() =>
-            runMutation(accept, { successMessage: t('invitations.accepted', { name: org.name }) })
-          }
-        />
-      </Row>
+      )}
+      <SubmitButton form={form} label={t('invitations.accept')} />
+      <Button
+        variant="secondary"
+        label={t('invitations.decline')}
+        isPending={decline.isPending}
+        onPress={() => runMutation(decline, { question: declineQuestion })}
+      />
     </Card>
   );
 }

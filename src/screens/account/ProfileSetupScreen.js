@@ -4,15 +4,15 @@ import { Screen, TabScreen } from '../../components/Screen';
 import { showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { Field } from '../../components/form/Input';
-import { PhotosField } from '../../components/form/PhotosField';
 import { OptionList } from '../../components/form/choiceFields';
-import { IdentifierField, TextField } from '../../components/form/textFields';
+import { TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
 import { ListRow, RowGroup } from '../../components/rows';
 import { signOut, useCreateOrg } from '../../hooks/account';
 import { formatPhone } from '../../lib/identifiers';
 import { useUser } from '../../session/sessionStore';
+import { CompanyFields } from './CompanyFields';
 import { Invitations } from './Invitations';
 
 const ORG_TYPE_ICONS = {
@@ -36,24 +36,6 @@ function OrgTypeField({ form }) {
     <Field label={t('profile.type')} error={error}>
       <OptionList options={options} value={value} onChange={onChange} />
     </Field>
-  );
-}
-
-/** Holds `name`, `taxId` and `docUrls`. */
-export function CompanyFields({ form }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <TextField form={form} name="name" label={t('profile.companyName')} autoCapitalize="words" />
-      <IdentifierField form={form} name="taxId" label={t('profile.taxId')} hint={t('profile.taxIdHint')} />
-      <PhotosField
-        form={form}
-        name="docUrls"
-        label={t('profile.document')}
-        hint={t('profile.documentHint')}
-        maxCount={3}
-      />
-    </>
   );
 }
 
@@ -104,7 +86,6 @@ export function OnboardingScreen({ navigation }) {
           </RowGroup>
         }
       >
-        {' '}
         <Invitations />
       </ProfileForm>
     </TabScreen>

@@ -1,26 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { PagedList } from '../../components/PagedList';
 import { Body, Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { runMutation, showSuccess } from '../../components/feedback';
+import { ChipGroup } from '../../components/choices';
+import { runMutation } from '../../components/feedback';
 import { SubmitButton } from '../../components/form/FormBody';
-import { CodeField, PhoneField, TextField } from '../../components/form/textFields';
+import { Field } from '../../components/form/Input';
+import { PhoneField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { Tag } from '../../components/labels';
 import { CardRow, ListRow, RowGroup } from '../../components/rows';
 import { useUpdateUser } from '../../hooks/account';
-import {
-  useChangePhone,
-  useEndSession,
-  useExportData,
-  useRequestPhoneCode,
-  useSessions,
-} from '../../hooks/settings';
-import { formatAge } from '../../lib/dates';
+import { useChangePhone, useExportData, useRequestPhoneCode } from '../../hooks/settings';
+import { LANGUAGE_NAMES } from '../../i18n';
 import { formatPhone } from '../../lib/identifiers';
+import { setLanguage } from '../../session/preferences';
 import { useUser } from '../../session/sessionStore';
+import { ContactSheet } from './ContactSheet';
 
 const CREDIT_NAMES = ['places', 'maps', 'fonts'];
 
@@ -48,47 +43,14 @@ function NameSheet({ onClose }) {
 }
 
 function PhoneSheet({ onClose }) {
-  const { t } = useTranslation();
-  const [phone, setPhone] = useState(null);
-  const requestCode = useRequestPhoneCode();
-  const changePhone = useChangePhone();
-  const numberForm = useApiForm({
-    defaultValues: { phone: '' },
-    onSubmit: (input) => requestCode.mutateAsync(input).then(() => setPhone(input.phone)),
-  });
-  const codeForm = useApiForm({
-    defaultValues: { code: '' },
-    onSubmit: ({ code }) => changePhone.mutateAsync({ phone, code }),
-    onSuccess() {
-      showSuccess(t('settings.phoneChanged'));
-      onClose();
-    },
-  });
   return (
-    <Sheet title={t('signIn.changeNumber')} onClose={onClose}>
-      {phone ? (
-        <>
-          <CodeField
-            form={codeForm}
-            name="code"
-            label={t('common.code')}
-            hint={t('signIn.codeHint', { phone })}
-          />
-          <SubmitButton form={codeForm} label={t('common.confirm')} />
-          <Button variant="secondary" label={t('settings.changeOrResend')} onPress={() => setPhone(null)} />
-        </>
-      ) : (
-        <>
-          <PhoneField
-            form={numberForm}
-            name="phone"
-            label={t('settings.newNumber')}
-            hint={t('settings.newNumberHint')}
-          />
-          <SubmitButton form={numberForm} label={t('signIn.sendCode')} />
-        </>
-      )}
-    </Sheet>
+    <ContactSheet
+      name="phone"
+      renderField={(props) => <PhoneField {...props} />}
+      requestCode={useRequestPhoneCode()}
+      confirmCode={useChangePhone()}
+      onClose={onClose}
+    />
   );
 }
 
@@ -108,7 +70,7 @@ function CreditsSheet({ onClose }) {
 const SHEETS = { name: NameSheet, phone: PhoneSheet, credits: CreditsSheet };
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const user = useUser();
   const exportData = useExportData();
   const [sheetName, setSheetName] = useState(null);
@@ -116,6 +78,15 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen title={t('accountLinks.Settings')}>
       <Body>
+        <Field label={t('account.language')}>
+          <ChipGroup
+            label={t('account.language')}
+            isStretched
+            options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
+            value={i18n.language}
+            onChange={setLanguage}
+          />
+        </Field>
         <RowGroup>
           <ListRow
             icon="person-outline"
@@ -130,7 +101,7 @@ export function SettingsScreen({ navigation }) {
             onPress={() => setSheetName('phone')}
           />
           <ListRow
-            icon="mail-outline"
+            icon="notifications-outline"
             title={t('accountLinks.AlertSettings')}
             subtitle={user.email}
             onPress={() => navigation.navigate('AlertSettings')}
@@ -163,48 +134,6 @@ export function SettingsScreen({ navigation }) {
         />
       </Body>
       {OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
-    </Screen>
-  );
-}
-
-export function DevicesScreen() {
-  const { t } = useTranslation();
-  const endSession = useEndSession();
-
-  function renderDevice({ id, deviceName, lastUsedAt, isCurrent }) {
-    const name = deviceName ?? t('settings.unknownDevice');
-    const question = {
-      title: t('settings.signOutDevice', { name }),
-      confirmLabel: t('account.signOut'),
-      isDestructive: true,
-    };
-    return (
-      <CardRow
-        icon="phone-portrait-outline"
-        title={name}
-        subtitle={t('settings.lastUsed', { age: formatAge(lastUsedAt) })}
-        trailing={
-          isCurrent ? (
-            <Tag tone="success" label={t('settings.thisDevice')} />
-          ) : (
-            <Button
-              variant="danger"
-              label={t('account.signOut')}
-              onPress={() => runMutation(endSession, { input: id, question })}
-            />
-          )
-        }
-      />
-    );
-  }
-
-  return (
-    <Screen title={t('settings.devices')}>
-      <PagedList
-        query={useSessions()}
-        renderItem={renderDevice}
-        empty={{ icon: 'phone-portrait-outline', title: t('errors.unauthenticated') }}
-      />
     </Screen>
   );
 }

@@ -20,8 +20,8 @@ import {
   useSetMemberRoles,
   useTeam,
 } from '../../hooks/settings';
-import { formatPhone } from '../../lib/identifiers';
 import { useUser } from '../../session/sessionStore';
+import { formatPersonName } from './people';
 
 const ROLES_BY_ORG_TYPE = {
   shipper: ['shipper'],
@@ -84,7 +84,7 @@ function MemberSheet({ member, roles, onClose }) {
     onSubmit: setRoles.mutateAsync,
     onSuccess: onClose,
   });
-  const name = member.name || formatPhone(member.phone);
+  const name = formatPersonName(member);
 
   async function confirmRemoval() {
     const question = {
@@ -121,7 +121,7 @@ export function TeamScreen() {
   const roles = ROLES_BY_ORG_TYPE[user.org?.type];
   const describeMember = (member) => ({
     leading: <Avatar name={member.name} />,
-    title: member.name || formatPhone(member.phone),
+    title: formatPersonName(member),
     subtitle: member.roles.map((role) => t(`role.${role}`)).join(', '),
   });
   return (

@@ -1,8 +1,9 @@
 import { CompanyScreen } from './CompanyScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { DevicesScreen } from './DevicesScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
-import { DevicesScreen, SettingsScreen } from './SettingsScreen';
+import { SettingsScreen } from './SettingsScreen';
 import { TeamScreen } from './TeamScreen';
-import { DeleteAccountScreen } from './deletionScreens';
 
 export const accountScreens = {
   Company: CompanyScreen,

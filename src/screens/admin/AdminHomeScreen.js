@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body, TabScreen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { showSuccess } from '../../components/feedback';
 import { FigureTile } from '../../components/figures';
-import { SubmitButton } from '../../components/form/FormBody';
-import { PhoneField, TextField } from '../../components/form/textFields';
-import { useApiForm } from '../../components/form/useApiForm';
 import { Row } from '../../components/layout';
 import { ListRow, RowGroup, Section } from '../../components/rows';
 import { QueryView, Skeleton } from '../../components/states';
-import { useQueueCounts, useUnlockAccount } from '../../hooks/admin';
+import { useQueueCounts } from '../../hooks/admin';
 import { formatGreeting } from '../../lib/dates';
+import { UnlockSheet } from './UnlockSheet';
 
 /** Two tiles a row, each named as its count is. */
 const QUEUE_ROWS = [
@@ -35,26 +31,6 @@ const TOOLS = [
   { route: 'CarrierLinks', icon: 'git-network-outline' },
   { route: 'AuditLog', icon: 'list-outline' },
 ];
-
-function UnlockSheet({ onClose }) {
-  const { t } = useTranslation();
-  const unlockAccount = useUnlockAccount();
-  const form = useApiForm({
-    defaultValues: { phone: '', reason: '' },
-    onSubmit: unlockAccount.mutateAsync,
-    onSuccess() {
-      showSuccess(t('admin.unlocked'));
-      onClose();
-    },
-  });
-  return (
-    <Sheet title={t('admin.unlock')} onClose={onClose}>
-      <PhoneField form={form} name="phone" label={t('common.mobileNumber')} hint={t('admin.unlockHint')} />
-      <TextField form={form} name="reason" label={t('admin.unlockReason')} multiline maxLength={1000} />
-      <SubmitButton form={form} label={t('common.confirm')} />
-    </Sheet>
-  );
-}
 
 export function AdminHomeScreen({ navigation }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { QueryView } from '../../components/states';
 import { useApproveOrg, useLiftSuspension, useOrgFile, useRejectOrg, useSuspendOrg } from '../../hooks/admin';
 import { formatDay } from '../../lib/dates';
 import { formatPhone } from '../../lib/identifiers';
-import { OrgFileTag } from './queueScreens';
+import { OrgFileTag } from './OrgFileTag';
 
 /** @typedef {{ org: import('../../api/generated/client').OrgFile }} Props */
 

@@ -1,6 +1,8 @@
+import { AuditLogScreen } from './AuditLogScreen';
 import { DisputeScreen } from './DisputeScreen';
+import { FailedJobsScreen } from './FailedJobsScreen';
+import { FindTripScreen } from './FindTripScreen';
 import { OrgFileScreen } from './OrgFileScreen';
-import { AuditLogScreen, FailedJobsScreen, FindTripScreen } from './toolScreens';
 
 export const adminScreens = {
   AuditLog: AuditLogScreen,

@@ -6,12 +6,27 @@ import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
 import { OptionList } from '../../components/form/choiceFields';
+import { TextField } from '../../components/form/textFields';
 import { CardRow, Section } from '../../components/rows';
-import { useUpdateUser } from '../../hooks/account';
+import { useConfirmEmail, useRequestEmailCode, useUpdateUser } from '../../hooks/account';
 import { useAlertPermission } from '../../hooks/tracking';
 import { formatPhone } from '../../lib/identifiers';
 import { useUser } from '../../session/sessionStore';
-import { EmailSheet } from './EmailSheet';
+import { ContactSheet } from '../account/ContactSheet';
+
+function EmailSheet(sheetProps) {
+  return (
+    <ContactSheet
+      name="email"
+      renderField={(props) => (
+        <TextField {...props} inputMode="email" autoComplete="email" autoCapitalize="none" />
+      )}
+      requestCode={useRequestEmailCode()}
+      confirmCode={useConfirmEmail()}
+      {...sheetProps}
+    />
+  );
+}
 
 export function AlertSettingsScreen() {
   const { t } = useTranslation();
@@ -23,11 +38,6 @@ export function AlertSettingsScreen() {
     runMutation(updateUser, { input: { alertChannel }, successMessage: t('alertSettings.saved') });
   const selectChannel = (channel) =>
     channel === 'email' && !user.email ? setEmailPurpose('channel') : saveChannel(channel);
-
-  function finishConfirmation() {
-    if (emailPurpose === 'channel') saveChannel('email');
-    setEmailPurpose(null);
-  }
 
   const options = [
     { value: 'sms', icon: 'chatbox-outline', label: t('alertSettings.sms'), note: formatPhone(user.phone) },
@@ -68,7 +78,12 @@ export function AlertSettingsScreen() {
           />
         </Section>
       </Body>
-      {emailPurpose && <EmailSheet onConfirmed={finishConfirmation} onClose={() => setEmailPurpose(null)} />}
+      {emailPurpose && (
+        <EmailSheet
+          onConfirmed={() => emailPurpose === 'channel' && saveChannel('email')}
+          onClose={() => setEmailPurpose(null)}
+        />
+      )}
     </Screen>
   );
 }

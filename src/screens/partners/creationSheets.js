@@ -1,18 +1,16 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { CopyRow } from '../../components/CopyRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { ChipGroup } from '../../components/choices';
-import { showSuccess } from '../../components/feedback';
 import { SubmitButton } from '../../components/form/FormBody';
 import { Field } from '../../components/form/Input';
 import { TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
-import { Card, Column } from '../../components/layout';
+import { Column } from '../../components/layout';
+import { RowGroup } from '../../components/rows';
 import { useCreateApiKey, useCreateWebhook } from '../../hooks/partners';
 import { useUser } from '../../session/sessionStore';
 
@@ -25,21 +23,14 @@ function listResources(orgType) {
     : ['loads', 'trips', 'money', 'fleet', 'yard', 'tracking'];
 }
 
-function Secret({ value }) {
+function Secret({ label, value }) {
   const { t } = useTranslation();
   return (
     <>
       <Notice tone="warning" message={t('partners.shownOnce')} />
-      <Card>
-        <Text isMono selectable>
-          {value}
-        </Text>
-      </Card>
-      <Button
-        icon="copy-outline"
-        label={t('partners.copy')}
-        onPress={() => setStringAsync(value).then(() => showSuccess(t('common.copied')))}
-      />
+      <RowGroup>
+        <CopyRow label={label} value={value} />
+      </RowGroup>
     </>
   );
 }
@@ -87,7 +78,7 @@ export function ApiKeySheet({ onClose }) {
   return (
     <Sheet title={t('partners.addKey')} onClose={onClose}>
       {token ? (
-        <Secret value={token} />
+        <Secret label={t('partners.key')} value={token} />
       ) : (
         <>
           <TextField form={form} name="name" label={t('partners.keyName')} />
@@ -109,9 +100,9 @@ export function WebhookSheet({ onClose }) {
     onSuccess: (webhook) => setSecret(webhook.secret),
   });
   return (
-    <Sheet title={t(secret ? 'partners.signingSecret' : 'partners.addWebhook')} onClose={onClose}>
+    <Sheet title={t('partners.addWebhook')} onClose={onClose}>
       {secret ? (
-        <Secret value={secret} />
+        <Secret label={t('partners.signingSecret')} value={secret} />
       ) : (
         <>
           <TextField

@@ -1,4 +1,5 @@
-import { PartnerAccessScreen, WebhookScreen } from './PartnerScreens';
+import { PartnerAccessScreen } from './PartnerAccessScreen';
+import { WebhookScreen } from './WebhookScreen';
 
 export const partnerScreens = {
   PartnerAccess: PartnerAccessScreen,

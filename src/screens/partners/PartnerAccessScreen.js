@@ -6,18 +6,10 @@ import { PagedList } from '../../components/PagedList';
 import { Footer, Screen, Toolbar } from '../../components/Screen';
 import { Segments } from '../../components/choices';
 import { runMutation } from '../../components/feedback';
-import { StatusTag } from '../../components/labels';
 import { CardRow } from '../../components/rows';
 import { getDevice } from '../../device/currentDevice';
-import {
-  useApiKeys,
-  useRemoveWebhook,
-  useRevokeApiKey,
-  useSendTestEvent,
-  useWebhookDeliveries,
-  useWebhooks,
-} from '../../hooks/partners';
-import { formatAge, formatMoment } from '../../lib/dates';
+import { useApiKeys, useRevokeApiKey, useWebhooks } from '../../hooks/partners';
+import { formatAge } from '../../lib/dates';
 import { ApiKeySheet, WebhookSheet } from './creationSheets';
 
 function ApiKeyList() {
@@ -114,67 +106,6 @@ export function PartnerAccessScreen({ navigation }) {
         <Button icon="add" label={t(addLabel)} onPress={() => setIsAdding(true)} />
       </Footer>
       {isAdding && <CreationSheet onClose={() => setIsAdding(false)} />}
-    </Screen>
-  );
-}
-
-export function WebhookScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const webhookId = route.params?.webhookId;
-  const url = useWebhooks().items.find(({ id }) => id === webhookId)?.url;
-  const sendTestEvent = useSendTestEvent(webhookId);
-  const removeWebhook = useRemoveWebhook(webhookId);
-
-  async function confirmRemoval() {
-    const question = {
-      title: t('partners.removeQuestion'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    };
-    if (await runMutation(removeWebhook, { question })) navigation.goBack();
-  }
-
-  function renderDelivery({ eventType, status, attemptCount, responseStatus, createdAt }) {
-    const attempts =
-      attemptCount > 0
-        ? [
-            t('partners.attempts', { count: attemptCount }),
-            responseStatus ? `HTTP ${responseStatus}` : t('partners.noReply'),
-          ]
-        : [];
-    return (
-      <CardRow
-        title={eventType}
-        subtitle={[formatMoment(createdAt), ...attempts].join(' · ')}
-        trailing={<StatusTag type="delivery" status={status} />}
-      />
-    );
-  }
-
-  return (
-    <Screen
-      title={t('partners.deliveries')}
-      subtitle={url}
-      actions={
-        <IconButton icon="trash-outline" isPlain label={t('common.remove')} onPress={confirmRemoval} />
-      }
-    >
-      <PagedList
-        query={useWebhookDeliveries(webhookId)}
-        renderItem={renderDelivery}
-        empty={{
-          icon: 'git-network-outline',
-          title: t('partners.noDeliveriesTitle'),
-          message: t('partners.noDeliveriesMessage'),
-        }}
-      />
-      <Footer>
-        <Button
-          label={t('partners.sendTest')}
-          isPending={sendTestEvent.isPending}
-          onPress={() => runMutation(sendTestEvent, {})}
-        />
-      </Footer>
     </Screen>
   );
 }

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/PagedList';
+import { Screen, Toolbar } from '../../components/Screen';
+import { TripCard } from '../../components/TripCard';
+import { Input } from '../../components/form/Input';
+import { useTripSearch } from '../../hooks/admin';
+
+export function FindTripScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  return (
+    <Screen title={t('admin.tools.FindTrip')}>
+      <Toolbar>
+        <Input
+          autoFocus
+          icon="search-outline"
+          autoCapitalize="characters"
+          aria-label={t('admin.searchTrips')}
+          placeholder={t('admin.searchTrips')}
+          maxLength={120}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </Toolbar>
+      <PagedList
+        query={useTripSearch(search)}
+        renderItem={(trip) => <TripCard trip={trip} />}
+        empty={{
+          icon: 'search-outline',
+          title: t(search ? 'admin.noTrip' : 'admin.tools.FindTrip'),
+          message: t('admin.findTripMessage'),
+        }}
+      />
+    </Screen>
+  );
+}
