@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { api, shareDownload, uploadFile } from '../api/client';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../query/hooks';
 
@@ -23,13 +23,6 @@ export function useAppointment(id) {
 
 export function useAppointmentEvents(id) {
   return useApiQuery(['gate', 'events', id], () => api.gate.listAppointmentEvents(id));
-}
-
-export function useYardSearch(search) {
-  return useApiQuery(['gate', 'directory', search], () => api.yards.searchYards({ search }), {
-    placeholderData: keepPreviousData,
-    meta: { isPersisted: false },
-  });
 }
 
 export function useGateSlots(yardId, date) {
@@ -58,12 +51,9 @@ export function useCancelAppointment(id) {
 
 export function useShareInterchangeReceipt({ id, reference }) {
   const file = { fileName: `interchange-receipt-${reference}.pdf`, mimeType: 'application/pdf' };
-  return useApiMutation(
-    () => shareDownload((options) => api.gate.downloadInterchangeReceipt(id, options), file),
-    {
-      onSettled: undefined,
-    },
-  );
+  return useMutation({
+    mutationFn: () => shareDownload((options) => api.gate.downloadInterchangeReceipt(id, options), file),
+  });
 }
 
 export function useOwnFace(options) {

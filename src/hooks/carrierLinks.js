@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { getDocumentAsync } from 'expo-document-picker';
 import { api, buildFileRequest, shareDownload } from '../api/client';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../query/hooks';
 
@@ -36,12 +35,8 @@ export function useLinkMessages(id, filter) {
   );
 }
 
-/** Asks for a file and sends it. Nothing is sent if none is picked. */
 export function useUploadEdi(id) {
-  return useApiMutation(async () => {
-    const { canceled, assets } = await getDocumentAsync({ base64: false });
-    return canceled ? null : api.edi.uploadEdi(id, ...(await buildFileRequest(assets[0].uri)));
-  });
+  return useApiMutation(async ({ uri }) => api.edi.uploadEdi(id, ...(await buildFileRequest(uri))));
 }
 
 export function useReplayMessage(id) {
@@ -65,14 +60,4 @@ export function useLineOrders(yardId, filter) {
 
 export function useGateReports(yardId) {
   return usePagedQuery(['yard', 'gateReports', yardId], (page) => api.edi.listGateReports(yardId, page));
-}
-
-export function useYardSearch(search) {
-  return useApiQuery(
-    ['carriers', 'yards', search],
-    () => api.yards.searchYards({ search: search.trim() || undefined }),
-    {
-      meta: { isPersisted: false },
-    },
-  );
 }

@@ -11,8 +11,8 @@ async function sendFile({ kind, yardId }, file, isPreview) {
   return kind === 'loads' ? api.imports.importLoads(...request) : api.imports.importVehicles(...request);
 }
 
-/** The file that the user picks, or null. Any type is offered, because apps label CSV files inconsistently. */
-export async function pickSpreadsheet() {
+/** The file that the user picks, or null. Any type is offered, because apps label CSV and EDI files inconsistently. */
+export async function pickFile() {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   return canceled ? null : assets[0];
 }

@@ -1,7 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { api, shareDownload } from '../api/client';
 import { fetchAllItems, useApiMutation, useApiQuery, usePagedQuery } from '../query/hooks';
 import { usePreferences } from '../session/preferences';
+import { useDebouncedValue } from './time';
 
 /** The query of the org's yards, with the one that this phone shows as `current`. */
 export function useYards() {
@@ -12,6 +13,15 @@ export function useYards() {
 
 export function switchYard(yardId) {
   usePreferences.setState({ yardId });
+}
+
+/** Every org's yards whose name or city matches `text`. */
+export function useYardSearch(text) {
+  const search = useDebouncedValue(text.trim()) || undefined;
+  return useApiQuery(['yard', 'directory', search], () => api.yards.searchYards({ search }), {
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: false },
+  });
 }
 
 /** Creates a yard when `id` is absent. */
@@ -49,14 +59,11 @@ export function useContainers(yardId, filter) {
 }
 
 export function useExportContainers(yardId) {
-  return useApiMutation(
-    (filter) =>
-      shareDownload((options) => api.containers.exportContainers(yardId, filter, options), {
-        fileName: 'containers.csv',
-        mimeType: 'text/csv',
-      }),
-    { onSettled: undefined },
-  );
+  const file = { fileName: 'containers.csv', mimeType: 'text/csv' };
+  return useMutation({
+    mutationFn: (filter) =>
+      shareDownload((options) => api.containers.exportContainers(yardId, filter, options), file),
+  });
 }
 
 export function useContainer(id) {

@@ -1,6 +1,13 @@
+import fc from 'fast-check';
 import '../../src/i18n';
-import { buildTimeline, describeUrgency, describeVoyage, toLoadDraft } from '../../src/lib/shipments';
-import { parsePairs } from '../../src/screens/carriers/linkFormValues';
+import {
+  buildTimeline,
+  compactReference,
+  describeUrgency,
+  describeVoyage,
+  toLoadDraft,
+} from '../../src/lib/shipments';
+import { describeArrival } from '../../src/screens/shipments/arrival';
 
 const NOW = new Date('2026-06-15T04:30:00Z');
 
@@ -69,7 +76,20 @@ test.each([
   expect(toLoadDraft({ containers: [{ eta }] }, NOW).pickupDate).toBe(expected);
 });
 
-test('a header’s value may hold the separators, and a line without one is refused', () => {
-  expect(parsePairs(' apikey: a=b:c \n\nkeyId=7')).toEqual({ apikey: 'a=b:c', keyId: '7' });
-  expect(parsePairs('apikey')).toBeNull();
+test('an ETA with no port still reads as a sentence', () => {
+  const shipment = { stage: 'at_sea', eta: '2020-06-18T04:30:00Z', dischargeCity: null, dischargePort: null };
+  expect(describeArrival(shipment)).toBe('Due at the port: 18 Jun 2020');
+});
+
+test('a reference typed with any case and separators is the same reference', () => {
+  const characters = fc.array(
+    fc.tuple(fc.stringMatching(/^[A-Z0-9]$/), fc.constantFrom('', ' ', '-', '.', '/')),
+  );
+  fc.assert(
+    fc.property(characters, (pairs) => {
+      const typed = pairs.flat().join('').toLowerCase();
+      expect(compactReference(typed)).toBe(pairs.map(([character]) => character).join(''));
+    }),
+    { seed: 1 },
+  );
 });

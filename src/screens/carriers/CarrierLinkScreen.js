@@ -20,6 +20,7 @@ import {
   useTestCarrierLink,
   useUploadEdi,
 } from '../../hooks/carrierLinks';
+import { pickFile } from '../../hooks/imports';
 import { formatDayAndTime } from '../../lib/dates';
 import { LinkHealthTag } from './LinkHealthTag';
 import { MessageCard } from './MessageCard';
@@ -84,6 +85,16 @@ function EdiLink({ link }) {
     confirmLabel: t('common.confirm'),
     isDestructive: true,
   };
+
+  async function uploadFile() {
+    const file = await pickFile();
+    if (file)
+      await runMutation(uploadEdi, {
+        input: file,
+        successMessage: t('carrierLinks.uploaded', { name: file.name }),
+      });
+  }
+
   const header = (
     <>
       <LinkHealth link={link} />
@@ -106,7 +117,7 @@ function EdiLink({ link }) {
           variant="secondary"
           label={t('carrierLinks.upload')}
           isPending={uploadEdi.isPending}
-          onPress={() => runMutation(uploadEdi, {})}
+          onPress={uploadFile}
         />
       </Row>
       <Segments
@@ -138,7 +149,7 @@ export function CarrierLinkScreen({ navigation, route }) {
   const query = useCarrierLink(linkId);
   return (
     <Screen
-      title={query.data?.carrier.name ?? t('accountLinks.CarrierLinks')}
+      title={query.data?.carrier.name ?? t('admin.tools.CarrierLinks')}
       subtitle={query.data && t(`linkKind.${query.data.kind}`)}
       actions={
         <IconButton

@@ -24,7 +24,7 @@ export function CarrierLinksScreen({ navigation }) {
     />
   );
   return (
-    <Screen title={t('accountLinks.CarrierLinks')}>
+    <Screen title={t('admin.tools.CarrierLinks')}>
       <PagedList
         query={useCarrierLinks()}
         renderItem={renderLink}

@@ -3,19 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { LineOrderCard } from '../../components/LineOrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
+import { WithYard } from '../../components/WithYard';
 import { Segments } from '../../components/choices';
-import { EmptyState, QueryView } from '../../components/states';
 import { useGateReports, useLineOrders } from '../../hooks/carrierLinks';
 import { useYards } from '../../hooks/yards';
 import { MessageCard } from './MessageCard';
-
-function describeNoOrders(t) {
-  return {
-    icon: 'document-text-outline',
-    title: t('lineOrders.emptyTitle'),
-    message: t('lineOrders.emptyMessage'),
-  };
-}
 
 function OrderList({ yardId }) {
   const { t } = useTranslation();
@@ -23,7 +15,11 @@ function OrderList({ yardId }) {
     <PagedList
       query={useLineOrders(yardId, {})}
       renderItem={(order) => <LineOrderCard order={order} />}
-      empty={describeNoOrders(t)}
+      empty={{
+        icon: 'document-text-outline',
+        title: t('lineOrders.emptyTitle'),
+        message: t('lineOrders.emptyMessage'),
+      }}
     />
   );
 }
@@ -60,9 +56,7 @@ export function LineOrdersScreen() {
           onChange={setView}
         />
       </Toolbar>
-      <QueryView query={yards} hasStaleNotice={false}>
-        {() => (yards.current ? <List yardId={yards.current.id} /> : <EmptyState {...describeNoOrders(t)} />)}
-      </QueryView>
+      <WithYard>{(yard) => <List yardId={yard.id} />}</WithYard>
     </Screen>
   );
 }

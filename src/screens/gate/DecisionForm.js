@@ -1,58 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { FormBody } from '../../components/form/FormBody';
 import { PhotosField } from '../../components/form/PhotosField';
-import { ChoiceField } from '../../components/form/choiceFields';
 import { IdentifierField, TextField } from '../../components/form/textFields';
 import { omitBlank, useApiForm } from '../../components/form/useApiForm';
 import { CardRow } from '../../components/rows';
 import { useDecideGate } from '../../hooks/gate';
-import { formatArrivalWindow } from '../../lib/gate';
+import { OverrideFields, toOverrideReason } from './OverrideFields';
 
-const OTHER_REASON = 'other';
 const MAX_PHOTO_COUNT = 6;
-const REASONS_BY_CHECK = {
-  arrival: ['roadJam', 'breakdown', 'heldAtTerminal'],
-  face: ['licenceSeen'],
-  plate: ['truckChanged'],
-  container: ['containerChanged'],
-  appointment: ['customerConfirmed'],
-};
-
-function OverrideFields({ form, appointment, failedKinds, isOtherContainer }) {
-  const { t } = useTranslation();
-  const describeCause = () => {
-    if (failedKinds.includes('arrival')) return t('override.window', formatArrivalWindow(appointment));
-    if (!failedKinds.includes('appointment')) return t('override.checks');
-    return t(appointment.orgId ? 'override.lapsed' : 'override.walkIn');
-  };
-  const reasons = failedKinds
-    .flatMap((kind) => REASONS_BY_CHECK[kind])
-    .map((key) => t(`override.reasons.${key}`));
-  const options = [
-    ...reasons.map((label) => ({ value: label, label })),
-    { value: OTHER_REASON, label: t('override.other') },
-  ];
-  return (
-    <>
-      <Notice tone="error" message={`${describeCause()} ${t('override.prompt')}`} />
-      {isOtherContainer && <Notice tone="warning" message={t('override.otherContainer')} />}
-      <ChoiceField
-        form={form}
-        name="overrideReason"
-        label={t('override.label')}
-        options={options}
-        isStretched={false}
-        findError={(reason) => (options.some(({ value }) => value === reason) ? null : 'required')}
-      />
-      {form.watch('overrideReason') === OTHER_REASON && (
-        <TextField form={form} name="otherReason" label={t('common.reason')} multiline maxLength={1000} />
-      )}
-    </>
-  );
-}
 
 function ConditionFields({ form }) {
   const { t } = useTranslation();
@@ -104,15 +61,11 @@ export function DecisionForm({ appointment, result, readings, isChecking, onDeci
   const needsOverride = failedKinds.length > 0 && !nextType && !isBusy;
   const form = useApiForm({
     defaultValues: { overrideReason: null, otherReason: '', sealNo: '', damageNote: '', photoUrls: [] },
-    onSubmit: ({ overrideReason, otherReason, sealNo, damageNote, photoUrls }) =>
+    onSubmit: ({ sealNo, damageNote, photoUrls, ...override }) =>
       decide.mutateAsync({
         ...readings.request,
         decision: 'allow',
-        overrideReason: needsOverride
-          ? overrideReason === OTHER_REASON
-            ? otherReason
-            : overrideReason
-          : undefined,
+        overrideReason: needsOverride ? toOverrideReason(override) : undefined,
         sealNo: omitBlank(sealNo),
         damageNote: omitBlank(damageNote),
         photoUrls,

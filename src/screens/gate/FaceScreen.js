@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/errors';
 import { Button } from '../../components/Button';
-import { CameraSheet } from '../../components/CameraSheet';
 import { IconTile } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Photo } from '../../components/Photo';
@@ -15,7 +14,7 @@ import { Card, Column } from '../../components/layout';
 import { QueryView } from '../../components/states';
 import { useOwnFace, useSaveFace } from '../../hooks/appointments';
 import { useDrivers } from '../../hooks/fleet';
-import { ScanGuide } from './ScanGuide';
+import { ScanSheet } from './ScanSheet';
 
 const PHOTO_SIZE = 168;
 
@@ -80,11 +79,10 @@ function FaceEnrolment({ driverId, photoUrl }) {
         )}
       </Footer>
       {isCameraOpen && (
-        <CameraSheet
+        <ScanSheet
+          scanType="face"
           title={t('face.title')}
-          hint={t('scan.hint.face')}
           facing={driverId ? 'back' : 'front'}
-          guide={<ScanGuide scanType="face" />}
           onCapture={enrolPhoto}
           onClose={() => setIsCameraOpen(false)}
         />

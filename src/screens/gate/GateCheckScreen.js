@@ -2,57 +2,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
 import { Button } from '../../components/Button';
-import { CameraSheet } from '../../components/CameraSheet';
 import { MatchingLineOrders } from '../../components/LineOrderCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showSuccess } from '../../components/feedback';
-import { SubmitButton } from '../../components/form/FormBody';
-import { IdentifierField } from '../../components/form/textFields';
-import { useApiForm } from '../../components/form/useApiForm';
 import { Card, Row } from '../../components/layout';
 import { EmptyState, QueryView } from '../../components/states';
 import { useAppointment } from '../../hooks/appointments';
-import { useGateChecks, useValidateReading } from '../../hooks/gate';
+import { useGateChecks } from '../../hooks/gate';
 import { formatDayAndTime } from '../../lib/dates';
 import { describePurpose, findNextDirection } from '../../lib/gate';
 import { AppointmentTag } from './AppointmentCard';
-import { AppointmentDetails, PickupStatus } from './AppointmentScreen';
+import { AppointmentDetails } from './AppointmentScreen';
 import { CheckRows } from './CheckRows';
 import { DecisionForm } from './DecisionForm';
-import { ScanGuide } from './ScanGuide';
+import { ScanSheet } from './ScanSheet';
+import { TypingSheet } from './TypingSheet';
+import { PickupStatus } from './containerRows';
 import { TYPED_FIELDS, useGateReadings } from './useGateReadings';
 
 /** @typedef {{ appointment: import('../../api/generated/client').Appointment }} Props */
-
-function TypingSheet({ appointmentId, scanType, readings, onClose }) {
-  const { t } = useTranslation();
-  const validate = useValidateReading(appointmentId);
-  const field = TYPED_FIELDS[scanType];
-  const form = useApiForm({
-    defaultValues: { [field]: readings.entries[scanType]?.typed ?? '' },
-    async onSubmit(values) {
-      await validate.mutateAsync({ direction: readings.request.direction, ...values });
-      readings.saveTyped(scanType, values[field]);
-    },
-    onSuccess: onClose,
-  });
-  return (
-    <Sheet title={t('scan.type')} onClose={onClose}>
-      <IdentifierField
-        form={form}
-        name={field}
-        label={t(`check.${scanType}`)}
-        hint={t('scan.typeHint')}
-        autoFocus
-        onSubmitEditing={() => form.submit()}
-      />
-      <SubmitButton form={form} label={t('common.done')} />
-    </Sheet>
-  );
-}
 
 /** @param {Props} props */
 function AppointmentHeader({ appointment, navigation }) {
@@ -116,18 +86,16 @@ function GateCheck({ appointment, direction, plateScanId, onDecided, navigation 
     <>
       <QueryView query={checks}>{renderChecks}</QueryView>
       {cameraType && (
-        <CameraSheet
+        <ScanSheet
           key={cameraType}
-          title={t(`check.${cameraType}`)}
-          hint={t(`scan.hint.${cameraType}`)}
-          guide={<ScanGuide scanType={cameraType} />}
+          scanType={cameraType}
           onCapture={readings.scanPhoto}
           onClose={() => readings.setCameraType(undefined)}
         >
           {cameraType in TYPED_FIELDS && (
             <Button variant="secondary" label={t('scan.type')} onPress={() => startTyping(cameraType)} />
           )}
-        </CameraSheet>
+        </ScanSheet>
       )}
       {typingType && (
         <TypingSheet

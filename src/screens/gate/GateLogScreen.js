@@ -7,20 +7,16 @@ import { Segments } from '../../components/choices';
 import { FigureTile } from '../../components/figures';
 import { Row } from '../../components/layout';
 import { useGateLog, useGateSummary } from '../../hooks/gate';
-import { formatDuration } from '../../lib/dates';
 import { GateEventCard } from './GateEventCard';
+import { TurnaroundTile } from './TurnaroundTile';
 
 /** @param {{ summary: import('../../api/generated/client').GateSummary }} props */
-function Figures({ summary: { medianTurnaroundSeconds, overrideCount, admittedCount, deniedCount } }) {
+function Figures({ summary }) {
   const { t } = useTranslation();
+  const { overrideCount, admittedCount, deniedCount } = summary;
   return (
     <Row gap="md" align="stretch">
-      <FigureTile
-        label={t('gateLog.typicalTurnaround')}
-        icon="timer-outline"
-        value={medianTurnaroundSeconds === null ? '—' : formatDuration(medianTurnaroundSeconds * 1000)}
-        note={t('gateLog.period')}
-      />
+      <TurnaroundTile summary={summary} />
       <FigureTile
         label={t('gateLog.overrides')}
         icon="warning-outline"

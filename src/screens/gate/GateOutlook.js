@@ -4,10 +4,11 @@ import { FigureTile } from '../../components/figures';
 import { Row } from '../../components/layout';
 import { Section } from '../../components/rows';
 import { useGateList, useGateSummary } from '../../hooks/gate';
-import { formatDuration } from '../../lib/dates';
 import { canOperateGate } from '../../lib/yard';
 import { useUser } from '../../session/sessionStore';
 import { AppointmentCard } from './AppointmentCard';
+import { TurnaroundTile } from './TurnaroundTile';
+import { openNextStep } from './openNextStep';
 
 const TRUCK_COUNT = 3;
 
@@ -16,7 +17,6 @@ export function GateFigures({ yardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useGateSummary(yardId).data;
-  const turnaround = summary?.medianTurnaroundSeconds;
   return (
     <Row gap="md" align="stretch">
       <FigureTile
@@ -26,13 +26,7 @@ export function GateFigures({ yardId }) {
         note={summary && t('gate.insideCount', { count: summary.insideCount })}
         onPress={canOperateGate(useUser()) ? () => navigation.navigate('Gate') : undefined}
       />
-      <FigureTile
-        label={t('gateLog.typicalTurnaround')}
-        icon="timer-outline"
-        value={Number.isFinite(turnaround) ? formatDuration(turnaround * 1000) : '—'}
-        note={t('gateLog.period')}
-        onPress={() => navigation.navigate('GateLog')}
-      />
+      <TurnaroundTile summary={summary} onPress={() => navigation.navigate('GateLog')} />
     </Row>
   );
 }
@@ -41,6 +35,7 @@ export function GateFigures({ yardId }) {
 export function NextTrucks({ yardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isGateOperator = canOperateGate(useUser());
   const { items } = useGateList(yardId, { isInside: false });
   const due = items.filter(({ status }) => ['booked', 'arrived'].includes(status)).slice(0, TRUCK_COUNT);
   if (due.length === 0) return null;
@@ -51,7 +46,11 @@ export function NextTrucks({ yardId }) {
           key={appointment.id}
           appointment={appointment}
           isForGate
-          onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
+          onPress={() =>
+            isGateOperator
+              ? openNextStep(navigation, appointment)
+              : navigation.navigate('Appointment', { appointmentId: appointment.id })
+          }
         />
       ))}
     </Section>

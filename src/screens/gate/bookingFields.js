@@ -1,70 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OrgLabel } from '../../components/OrgLabel';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { Chip } from '../../components/choices';
 import { ContainerDetailFields, toDetailInput } from '../../components/form/ContainerDetailFields';
-import { Field, Input, PickerControl } from '../../components/form/Input';
+import { Field, PickerControl } from '../../components/form/Input';
 import { ChoiceField } from '../../components/form/choiceFields';
 import { IdentifierField } from '../../components/form/textFields';
 import { omitBlank } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
-import { Card, Row } from '../../components/layout';
-import { EmptyState, QueryView, Skeleton } from '../../components/states';
-import { useGateSlots, useYardSearch } from '../../hooks/appointments';
-import { useDebouncedValue } from '../../hooks/time';
+import { Row } from '../../components/layout';
+import { QueryView, Skeleton } from '../../components/states';
+import { useGateSlots } from '../../hooks/appointments';
 import { formatTime, toIndiaDate } from '../../lib/dates';
-import { getCityName } from '../../lib/labels';
-import { formatOpeningHours } from '../../lib/yard';
+import { YardSheet } from '../yard/YardSheet';
 
 /** With fewer places left than this, a slot shows how many. */
 const SCARCE_COUNT = 4;
-
-function YardSheet({ onSelect, onClose }) {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = useYardSearch(useDebouncedValue(text.trim()));
-  const label = t('appointment.searchYards');
-  const renderYard = (yard) => (
-    <Card key={yard.id} gap="xs" onPress={() => onSelect(yard)}>
-      <Text weight="bold">{yard.name}</Text>
-      <Text variant="caption">{`${getCityName(yard.city)} · ${formatOpeningHours(yard)}`}</Text>
-      <OrgLabel org={yard.org} />
-    </Card>
-  );
-  return (
-    <Sheet
-      title={t('appointment.yard')}
-      isTall
-      onClose={onClose}
-      header={
-        <Input
-          icon="search-outline"
-          aria-label={label}
-          placeholder={label}
-          value={text}
-          onChangeText={setText}
-        />
-      }
-    >
-      <QueryView query={query} isInline>
-        {({ items }) =>
-          items.length > 0 ? (
-            items.map(renderYard)
-          ) : (
-            <EmptyState
-              icon="layers-outline"
-              title={t('appointment.noYardTitle')}
-              message={t('appointment.noYardMessage')}
-            />
-          )
-        }
-      </QueryView>
-    </Sheet>
-  );
-}
 
 /** Holds `yard`, with its `id` and `name`. */
 export function YardField({ form }) {

@@ -9,7 +9,7 @@ import { runMutation } from '../../components/feedback';
 import { Facts } from '../../components/labels';
 import { Card } from '../../components/layout';
 import { CardRow, ListRow, RowGroup, Section } from '../../components/rows';
-import { pickSpreadsheet, useImport, usePreviewImport, useShareTemplate } from '../../hooks/imports';
+import { pickFile, useImport, usePreviewImport, useShareTemplate } from '../../hooks/imports';
 import { IMPORT_KINDS } from './importKinds';
 
 function Guide({ kind }) {
@@ -100,7 +100,7 @@ function ImportSteps({ kind, yardId, navigation }) {
   const isReady = report?.problemCount === 0 && report.addedCount > 0;
 
   async function chooseFile() {
-    const picked = await pickSpreadsheet();
+    const picked = await pickFile();
     if (picked) preview.mutate(picked);
   }
 

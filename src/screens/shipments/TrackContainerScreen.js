@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { CarrierSheet } from '../../components/CarrierSheet';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen, Toolbar } from '../../components/Screen';
@@ -8,8 +8,10 @@ import { Timeline } from '../../components/Timeline';
 import { Card, Row } from '../../components/layout';
 import { CardRow, ListRow, RowGroup, Section, ValueRow } from '../../components/rows';
 import { EmptyState, QueryView } from '../../components/states';
+import { getDevice } from '../../device/currentDevice';
 import { useTracking } from '../../hooks/shipments';
 import { formatAge, formatDay, formatDayAndTime } from '../../lib/dates';
+import { formatContainerNumber } from '../../lib/identifiers';
 import { formatEquipment } from '../../lib/labels';
 import { canPostLoads } from '../../lib/roles';
 import { buildTimeline } from '../../lib/shipments';
@@ -18,6 +20,7 @@ import { AlertsSheet } from './AlertsSheet';
 import { EtaCard } from './EtaCard';
 import { ReferenceSearch } from './ReferenceSearch';
 import { ShipmentCard } from './ShipmentCard';
+import { describeArrival } from './arrival';
 
 const MAX_ETA_CHANGE_COUNT = 6;
 
@@ -147,18 +150,35 @@ function TrackingView({ tracking, onRefresh, navigation }) {
   );
 }
 
+/** @param {Props} props */
+function ShareButton({ tracking: { containers } }) {
+  const { t } = useTranslation();
+  const lines = containers.map(
+    (shipment) => `${formatContainerNumber(shipment.containerNo)} · ${describeArrival(shipment)}`,
+  );
+  return (
+    <IconButton
+      icon="share-social-outline"
+      isPlain
+      label={t('track.share')}
+      onPress={() => getDevice().shareText(lines.join('\n'))}
+    />
+  );
+}
+
 export function TrackContainerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { reference, carrierId } = route.params ?? {};
   const query = useTracking(reference, carrierId);
+  const isFound = query.data?.events.length > 0;
   const isInvalid = !reference || query.error?.status === 422;
   return (
-    <Screen title={t('track.title')}>
+    <Screen title={t('track.title')} actions={isFound && <ShareButton tracking={query.data} />}>
       <Toolbar>
         <ReferenceSearch
           key={reference}
           reference={reference}
-          isFound={query.data?.events.length > 0}
+          isFound={isFound}
           onSearch={(typed) => navigation.setParams({ reference: typed, carrierId: undefined })}
         />
       </Toolbar>

@@ -14,13 +14,13 @@ import { ContainerCard } from './ContainerCard';
 import { YardOverview } from './YardOverview';
 import { BlockView } from './map/BlockView';
 
-/** A block with the tapped container, or else with the slot suggested in it for a waiting container. */
-function BlockPanel({ yardId, blockId, navigation }) {
+const OVERVIEW = 'overview';
+
+/** A block with the tapped container, or else with `suggestion`, the slot in it for the `waiting` container. */
+function BlockPanel({ blockId, waiting, suggestion, navigation }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState(null);
   const selected = useContainer(selectedId).data;
-  const [waiting] = useContainers(yardId, { isPlaced: false }).items;
-  const suggestion = useSlotSuggestions(waiting?.id).data?.items.find((item) => item.blockId === blockId);
   const renderBlock = (map) => (
     <>
       <BlockView
@@ -50,11 +50,62 @@ function BlockPanel({ yardId, blockId, navigation }) {
   );
 }
 
+/**
+ * Until the user chooses a view, it shows the block suggested for the next waiting container.
+ * @param {{ yard: import('../../api/generated/client').Yard }} props
+ */
+function YardPlan({ yard, onRefresh, navigation }) {
+  const { t } = useTranslation();
+  const { blocks, counts } = yard;
+  const [waiting] = useContainers(yard.id, { isPlaced: false }).items;
+  const suggestions = useSlotSuggestions(waiting?.id).data?.items ?? [];
+  const [chosenView, setChosenView] = useState(null);
+  const [suggestedId, setSuggestedId] = useState(null);
+  // Kept after the container is placed, so that its block stays on screen.
+  if (suggestions[0] && suggestions[0].blockId !== suggestedId) setSuggestedId(suggestions[0].blockId);
+  const view = chosenView ?? suggestedId ?? blocks[0]?.id;
+  const blockId = blocks.find(({ id }) => id === view)?.id;
+  const suggestion = suggestions.find((item) => item.blockId === blockId);
+  return (
+    <Body onRefresh={onRefresh}>
+      {blocks.length > 0 && (
+        <BlockChips blocks={blocks} value={blockId} onChange={setChosenView}>
+          <Chip
+            role="radio"
+            label={t('yard.overview')}
+            isSelected={!blockId}
+            onPress={() => setChosenView(OVERVIEW)}
+          />
+        </BlockChips>
+      )}
+      {counts.unplacedCount > (suggestion ? 1 : 0) && (
+        <Notice
+          icon="cube-outline"
+          message={t('yard.waitingCount', { count: counts.unplacedCount })}
+          action={{
+            label: t('common.viewAll'),
+            onPress: () => navigation.navigate('Containers', { isPlaced: 'false' }),
+          }}
+        />
+      )}
+      {blockId ? (
+        <BlockPanel
+          key={blockId}
+          blockId={blockId}
+          waiting={waiting}
+          suggestion={suggestion}
+          navigation={navigation}
+        />
+      ) : (
+        <YardOverview yard={yard} onSelectBlock={setChosenView} />
+      )}
+    </Body>
+  );
+}
+
 export function YardScreen({ navigation }) {
   const { t } = useTranslation();
   const { current: yard, refetch } = useYards();
-  const [selectedId, setSelectedId] = useState(null);
-  const blockId = yard?.blocks.find(({ id }) => id === selectedId)?.id;
   const actions = yard && (
     <>
       <IconButton
@@ -75,33 +126,7 @@ export function YardScreen({ navigation }) {
   return (
     <TabScreen eyebrow={eyebrow} title={t('tabs.Yard')} actions={actions}>
       <WithYard hasStaleNotice>
-        {({ id, blocks, counts }) => (
-          <Body onRefresh={refetch}>
-            <BlockChips blocks={blocks} value={blockId} onChange={setSelectedId}>
-              <Chip
-                role="radio"
-                label={t('yard.overview')}
-                isSelected={!blockId}
-                onPress={() => setSelectedId(null)}
-              />
-            </BlockChips>
-            {!blockId && counts.unplacedCount > 0 && (
-              <Notice
-                icon="cube-outline"
-                message={t('yard.waitingCount', { count: counts.unplacedCount })}
-                action={{
-                  label: t('common.viewAll'),
-                  onPress: () => navigation.navigate('Containers', { isPlaced: 'false' }),
-                }}
-              />
-            )}
-            {blockId ? (
-              <BlockPanel key={blockId} yardId={id} blockId={blockId} navigation={navigation} />
-            ) : (
-              <YardOverview yard={yard} onSelectBlock={setSelectedId} />
-            )}
-          </Body>
-        )}
+        {() => <YardPlan key={yard.id} yard={yard} onRefresh={refetch} navigation={navigation} />}
       </WithYard>
     </TabScreen>
   );

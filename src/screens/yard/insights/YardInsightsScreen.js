@@ -10,8 +10,9 @@ import { RowGroup, Section, ValueRow } from '../../../components/rows';
 import { EmptyState, QueryView, Skeleton } from '../../../components/states';
 import { useYardInsights, useYards } from '../../../hooks/yards';
 import { formatNumber } from '../../../lib/money';
-import { formatDwell, toPercent } from '../../../lib/yard';
+import { formatDwell } from '../../../lib/yard';
 import { ExportButton } from '../ExportButton';
+import { StockTile } from '../StockTile';
 import { BarList } from './BarList';
 import { OccupancyChart } from './OccupancyChart';
 import { formatAgeingBand } from './labels';
@@ -30,12 +31,7 @@ function Figures({ insights: { teu, capacityTeu, dwellDays, previousDwellDays } 
   const change = previousDwellDays === null ? 0 : Number((dwellDays - previousDwellDays).toFixed(1));
   return (
     <Row gap="md" align="stretch">
-      <FigureTile
-        label={t('insights.inYard')}
-        icon="layers-outline"
-        value={formatNumber(teu)}
-        note={t('insights.teuFull', { percent: toPercent(teu, capacityTeu) })}
-      />
+      <StockTile teu={teu} capacityTeu={capacityTeu} />
       <FigureTile
         label={t('insights.averageStay')}
         icon="time-outline"
