@@ -4,7 +4,6 @@ module.exports = {
   testMatch: ['<rootDir>/test/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-  resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [
     '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@sentry|@rnmapbox|@shopify|standard-navigation))',
   ],

@@ -1,10 +1,12 @@
-// `npm run check:bundles`: exports the Android and iOS bundles, and fails if one holds development code.
+// `npm run check:bundles`: exports the Android and iOS bundles, and fails if one holds development code
+// or its bytecode is past the size budget.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEVELOPMENT_PATTERN = /^\/(dev|test)\//;
+const MAX_BYTECODE_MEGABYTES = 5.5;
 
 // The Hermes compiler is published for x86-64 only on Linux.
 const bytecodeFlags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -34,4 +36,6 @@ for (const platform of ['android', 'ios']) {
   if (leaked.length > 0) throw new Error(`the ${platform} bundle holds ${leaked.join(', ')}`);
   const megabytes = statSync(mapPath.replace(/\.map$/, '')).size / 1e6;
   console.log(`${platform}: ${sources.length} modules, ${megabytes.toFixed(2)} MB, none from dev/ or test/`);
+  if (mapPath.endsWith('.hbc.map') && megabytes > MAX_BYTECODE_MEGABYTES)
+    throw new Error(`the ${platform} bundle is larger than ${MAX_BYTECODE_MEGABYTES} MB`);
 }
