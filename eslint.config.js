@@ -37,6 +37,10 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Take colours from the theme.',
         },
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A string outside <Text> throws on a phone.',
+        },
       ],
     },
   },

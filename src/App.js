@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,7 +16,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { linking, navigationRef } from './navigation/linking';
 import { queryClient } from './query/queryClient';
 import { useAppLifecycle } from './session/useAppLifecycle';
-import { navigationTheme, paperTheme } from './theme';
+import { colors, navigationTheme, paperTheme } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -33,24 +34,31 @@ export function App({ device }) {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <NavigationContainer
-            ref={navigationRef}
-            theme={navigationTheme}
-            linking={linking}
-            documentTitle={{ enabled: false }}
-          >
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="dark" />
-              <CrashBoundary>
-                <RootNavigator />
-              </CrashBoundary>
-              <FeedbackHost />
-            </PaperProvider>
-          </NavigationContainer>
-        </QueryClientProvider>
-      </SafeAreaProvider>
+      {/* The only one: it measures from its parent, so it is right only where it fills the window. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={navigationTheme}
+              linking={linking}
+              documentTitle={{ enabled: false }}
+            >
+              <PaperProvider theme={paperTheme}>
+                <StatusBar style="dark" />
+                <CrashBoundary>
+                  <RootNavigator />
+                </CrashBoundary>
+                <FeedbackHost />
+              </PaperProvider>
+            </NavigationContainer>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.background },
+});

@@ -25,6 +25,7 @@ export const location = {
   getPermission: async () =>
     PERMISSION_NAMES[(await navigator.permissions.query({ name: 'geolocation' })).state],
   requestPermission: readPosition,
+  switchOn: async () => {},
   async startUpdates() {
     const reportPosition = async () => handlePositions([await readPosition()].filter(Boolean));
     timer ??= setInterval(reportPosition, INTERVAL_MS);

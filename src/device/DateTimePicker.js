@@ -1,35 +1,39 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 
-/**
- * Open while mounted. It shows India's time on any phone.
- * @param {{ title: string, mode: 'date' | 'time', value: Date, minimumDate?: Date, maximumDate?: Date,
- *   onConfirm: (value: Date) => void, onDismiss: () => void }} props
- */
-export function DateTimePicker({ title, value, onConfirm, onDismiss, ...options }) {
+const TIME_ZONE = 'Asia/Kolkata';
+
+/** Opens the dialog once. The library's component opens it again with each render, which undoes a choice. */
+function AndroidPicker({ title, onConfirm, onDismiss, ...options }) {
+  const { mode } = options;
+  const confirmValue = useEffectEvent((_, date) => onConfirm(date));
+  const dismissDialog = useEffectEvent(() => onDismiss());
+  const getOptions = useEffectEvent(() => options);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getOptions(),
+      timeZoneName: TIME_ZONE,
+      onValueChange: confirmValue,
+      onDismiss: dismissDialog,
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosPicker({ title, value, onConfirm, onDismiss, ...options }) {
   const { t, i18n } = useTranslation();
   const [draft, setDraft] = useState(value);
-  const shared = { ...options, timeZoneName: 'Asia/Kolkata' };
-
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        {...shared}
-        value={draft}
-        onValueChange={(_, date) => onConfirm(date)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
   return (
     <Sheet title={title} onClose={onDismiss}>
       <NativePicker
-        {...shared}
+        {...options}
         value={draft}
+        timeZoneName={TIME_ZONE}
         locale={i18n.language}
         themeVariant="light"
         display={options.mode === 'date' ? 'inline' : 'spinner'}
@@ -38,4 +42,13 @@ export function DateTimePicker({ title, value, onConfirm, onDismiss, ...options 
       <Button label={t('common.done')} onPress={() => onConfirm(draft)} />
     </Sheet>
   );
+}
+
+/**
+ * Open while mounted. It shows India's time on any phone.
+ * @param {{ title: string, mode: 'date' | 'time', value: Date, minimumDate?: Date, maximumDate?: Date,
+ *   onConfirm: (value: Date) => void, onDismiss: () => void }} props
+ */
+export function DateTimePicker(props) {
+  return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
 }

@@ -1,5 +1,6 @@
 import Mapbox, { Camera, LineLayer, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
 import Constants from 'expo-constants';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { MapMarker } from '../components/map/MapMarker';
 import { MAP_STYLE } from './mapStyle';
@@ -8,10 +9,19 @@ const { mapboxToken } = Constants.expoConfig.extra;
 export const hasMapboxToken = Boolean(mapboxToken);
 if (hasMapboxToken) Mapbox.setAccessToken(mapboxToken);
 
+let isTelemetryOff = false;
+
+/** Mapbox would otherwise collect the phone's location. On Android the call builds a map view, so it waits for the first map. */
+function turnTelemetryOff() {
+  if (!isTelemetryOff) Mapbox.setTelemetryEnabled(false);
+  isTelemetryOff = true;
+}
+
 const toCoordinate = ({ lat, lng }) => [lng, lat];
 
 /** @param {import('../components/map/RouteMap').MapViewProps} props */
 export function MapboxView({ bounds, padding, lines, markers, onError }) {
+  useEffect(turnTelemetryOff, []);
   const cameraStop = {
     bounds: { ne: [bounds.east, bounds.north], sw: [bounds.west, bounds.south] },
     padding: {

@@ -1,8 +1,6 @@
 import { BackgroundTaskResult } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { flushPositions } from '../location/positionQueue';
-import { handlePositions } from '../location/tracking';
-import { openOutbox } from '../outbox/outbox';
+import { handlePositions, sendWaitingWork } from '../location/tracking';
 import { presentMissedAlerts } from '../realtime/phoneAlerts';
 import { restorePreferences } from '../session/preferences';
 import { restoreSession, selectSignedInUserId, useSessionStore } from '../session/sessionStore';
@@ -13,8 +11,7 @@ import { MISSED_ALERTS_TASK } from './notifications';
 async function catchUp() {
   await Promise.all([restorePreferences(), restoreSession()]);
   const userId = selectSignedInUserId(useSessionStore.getState());
-  if (userId)
-    await Promise.all([presentMissedAlerts(userId), openOutbox(userId).flush().then(flushPositions)]);
+  if (userId) await Promise.all([presentMissedAlerts(userId), sendWaitingWork()]);
   return BackgroundTaskResult.Success;
 }
 

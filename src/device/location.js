@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { colors } from '../theme';
 
 export const LOCATION_TASK = 'haulyard-trip-location';
@@ -11,10 +12,15 @@ export function toPosition({ coords, timestamp }) {
 }
 
 export const location = {
-  /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
+  /**
+   * Only Settings can change `denied`. `switched_off` is Android's location switch, which `switchOn` can set.
+   * @returns {Promise<'granted' | 'denied' | 'undetermined' | 'switched_off'>}
+   */
   async getPermission() {
-    const { status } = await Location.getForegroundPermissionsAsync();
-    return status === 'granted' && !(await Location.hasServicesEnabledAsync()) ? 'denied' : status;
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+    if (await Location.hasServicesEnabledAsync()) return 'granted';
+    return Platform.OS === 'android' ? 'switched_off' : 'denied';
   },
 
   /** Tracking started in the foreground works without "all the time"; that lets it survive a restart. */
@@ -22,6 +28,9 @@ export const location = {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (granted) await Location.requestBackgroundPermissionsAsync();
   },
+
+  /** Shows Android's "Turn on location" dialog. Declining it rejects, and leaves the state `switched_off`. */
+  switchOn: () => Location.enableNetworkProviderAsync().catch(() => {}),
 
   /** Fixes arrive at the task `LOCATION_TASK`. `title` and `body` fill Android's foreground-service notice. */
   startUpdates: ({ title, body }) =>

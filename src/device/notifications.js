@@ -9,7 +9,7 @@ export const notifications = {
   /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
   getPermission: async () => (await Notifications.getPermissionsAsync()).status,
 
-  /** Asks for permission if it has not been asked, and schedules the background check for missed alerts. */
+  /** Asks for permission while the system allows that, and schedules the background check for missed alerts. */
   async enableAlerts(channelName) {
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
@@ -24,8 +24,9 @@ export const notifications = {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    if ((await notifications.getPermission()) === 'undetermined')
-      await Notifications.requestPermissionsAsync();
+    // Its status is `denied` before the first prompt too, so the status cannot decide this.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
     await BackgroundTask.registerTaskAsync(MISSED_ALERTS_TASK, { minimumInterval: CHECK_INTERVAL_MINUTES });
   },
 

@@ -9,9 +9,12 @@ import { location } from './location';
 import { notifications } from './notifications';
 import { secureStore } from './secureStore';
 
+const { apiUrl } = Constants.expoConfig.extra;
+if (!apiUrl) throw new Error('API_URL was not set when this app was built');
+
 /** @type {import('./currentDevice').Device} */
 export const phoneDevice = {
-  apiUrl: Constants.expoConfig.extra.apiUrl,
+  apiUrl,
   deviceName: Constants.deviceName || Platform.OS,
   secureStore,
   files,

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getDevice } from './currentDevice';
 
-export const MAX_PHOTO_BYTES = 400_000;
+const MAX_PHOTO_BYTES = 400_000;
 
 /** Tried in order. Quality gives way before size, because small print needs the pixels. */
 const ENCODINGS = [
@@ -13,20 +13,29 @@ const ENCODINGS = [
   { longSide: 800, compress: 0.3 },
 ];
 
+async function encodeJpeg(uri, size, compress) {
+  const context = ImageManipulator.manipulate(uri).resize(size);
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+  // Each holds a native bitmap, which would otherwise stay until a garbage collection.
+  context.release();
+  image.release();
+  return saved.uri;
+}
+
 /**
  * Re-encodes a photo as a JPEG of at most `MAX_PHOTO_BYTES`, and returns its URI.
  * @param {{ uri: string, width: number, height: number }} photo
  */
 export async function shrinkPhoto({ uri, width, height }) {
-  let result;
+  let shrunkUri;
   for (const { longSide, compress } of ENCODINGS) {
     const size =
       width >= height ? { width: Math.min(width, longSide) } : { height: Math.min(height, longSide) };
-    const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-    result = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-    if ((await getDevice().files.getByteCount(result.uri)) <= MAX_PHOTO_BYTES) break;
+    shrunkUri = await encodeJpeg(uri, size, compress);
+    if ((await getDevice().files.getByteCount(shrunkUri)) <= MAX_PHOTO_BYTES) break;
   }
-  return result.uri;
+  return shrunkUri;
 }
 
 /** The photo that the user picks from the gallery, or null. The system's picker needs no permission. */

@@ -50,10 +50,13 @@ function untrackTrip(tripId) {
   });
 }
 
-/** @param {import('../api/generated/client').Position[]} positions Oldest first. */
+/**
+ * Queues at most one fix a minute for each tracked trip, and returns how many entries that added.
+ * @param {import('../api/generated/client').Position[]} positions Oldest first.
+ */
 export async function queuePositions(positions) {
   const tracked = await readTrackedTrips();
-  if (!tracked) return;
+  if (!tracked) return 0;
   let { lastRecordedAt = 0 } = tracked;
   const spaced = [];
   for (const position of positions) {
@@ -62,11 +65,12 @@ export async function queuePositions(positions) {
     lastRecordedAt = Date.parse(position.at);
     spaced.push(...tracked.tripIds.map((tripId) => ({ ...position, tripId })));
   }
-  if (spaced.length === 0) return;
+  if (spaced.length === 0) return 0;
   await updateJson(getBacklogKey(tracked.userId), (backlog) =>
     [...(backlog ?? []), ...spaced].slice(-MAX_BACKLOG_SIZE),
   );
   await updateJson(TRACKED_KEY, (current) => current && { ...current, lastRecordedAt });
+  return spaced.length;
 }
 
 function isStartUnsent(tripId) {

@@ -21,20 +21,32 @@ export function useLocationAccess() {
   return { hasConsent, permission, canTrack: hasConsent && permission === 'granted' };
 }
 
-/** Records the driver's consent, then asks the system. */
+/** Asks the system, then records the driver's consent. */
 export async function grantLocationAccess() {
   await getDevice().location.requestPermission();
-  await refreshLocationPermission();
+  await switchLocationOn();
   usePreferences.setState({ locationConsentUserId: useSessionStore.getState().user.id });
+}
+
+/** Offers to turn the phone's location switch on, if it is off. */
+export async function switchLocationOn() {
+  const { location } = getDevice();
+  if ((await location.getPermission()) === 'switched_off') await location.switchOn();
+  await refreshLocationPermission();
+}
+
+/** Sends the stored user's outbox and positions. It needs no screen to be mounted. */
+export async function sendWaitingWork() {
+  await restoreSession();
+  const userId = selectSignedInUserId(useSessionStore.getState());
+  // Positions go at once, and again after the outbox, whose first step may be what they wait for.
+  if (userId) await Promise.all([flushPositions(), openOutbox(userId).flush().then(flushPositions)]);
 }
 
 /** Takes fixes from the device, also when the system has started the app only to deliver them. */
 export async function handlePositions(positions) {
-  await queuePositions(positions);
-  await restoreSession();
-  const userId = selectSignedInUserId(useSessionStore.getState());
-  // Timers do not run in the background, so each fix also retries the outbox.
-  if (userId) await Promise.all([flushPositions(), openOutbox(userId).flush().then(flushPositions)]);
+  // Timers do not run in the background, so each queued fix also retries the outbox.
+  if ((await queuePositions(positions)) > 0) await sendWaitingWork();
   if (!(await readTrackedTrips())) await getDevice().location.stopUpdates();
 }
 

@@ -26,7 +26,8 @@ export function RootNavigator() {
   }
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // `lastUnhandled` opens a link that arrived before sign-in, once the user has signed in.
+    <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
       {Object.entries(listScreens()).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { uploadFile } from '../api/client';
 import { getDevice } from '../device/currentDevice';
 import { subscribeToResume } from '../query/connectivity';
+import { restoreQueryCache, saveQueryCache } from '../query/persistence';
 import { queryClient } from '../query/queryClient';
 import { buildTripQuery } from '../query/tripQueries';
 import { selectSignedInUserId, useSessionStore } from '../session/sessionStore';
@@ -18,13 +19,17 @@ export const useOutboxStore = create(() => EMPTY_STATE);
 /** @type {{ userId: string, queue: ReturnType<typeof createQueue> } | null} */
 let current = null;
 
-async function sendAndCache(item) {
+const isSignedIn = (userId) => selectSignedInUserId(useSessionStore.getState()) === userId;
+
+/** The reply is cached before the item leaves the queue, so that the trip never steps back. */
+async function sendAndCache(userId, item) {
   const reply = await sendOutboxItem(item);
-  // Cached before the item leaves the queue, so that the screen never steps back.
-  queryClient.setQueryData(
-    buildTripQuery(item.tripId).queryKey,
-    (trip) => trip && applyReply(trip, item.type, reply),
-  );
+  if (!isSignedIn(userId)) return;
+  const { queryKey } = buildTripQuery(item.tripId);
+  // A background task starts with an empty cache, and nothing else saves it there.
+  if (!queryClient.getQueryData(queryKey)) await restoreQueryCache(userId);
+  queryClient.setQueryData(queryKey, (trip) => trip && applyReply(trip, item.type, reply));
+  saveQueryCache(userId);
   queryClient.invalidateQueries();
 }
 
@@ -35,8 +40,7 @@ export function openOutbox(userId) {
   const key = `outbox.${userId}`;
   const { files } = getDevice();
   const guardOwner = (send) => (value) => {
-    if (selectSignedInUserId(useSessionStore.getState()) !== userId)
-      throw new Error(`user ${userId} is not signed in`);
+    if (!isSignedIn(userId)) throw new Error(`user ${userId} is not signed in`);
     return send(value);
   };
   const queue = createQueue({
@@ -45,7 +49,7 @@ export function openOutbox(userId) {
       write: (items) => AsyncStorage.setItem(key, JSON.stringify(items)),
     },
     uploadFile: guardOwner((fileName) => uploadFile(files.getKeptUri(fileName))),
-    sendItem: guardOwner(sendAndCache),
+    sendItem: guardOwner((item) => sendAndCache(userId, item)),
     deleteFile: files.deleteKeptFile,
     onChange: (state) => useOutboxStore.setState(state),
   });

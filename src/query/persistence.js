@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { CACHE_LIFETIME_MS, queryClient } from './queryClient';
 
 /** Android's AsyncStorage cannot read back an entry past 2 MB. */
@@ -35,20 +39,30 @@ const persister = createAsyncStoragePersister({
   serialize: serializeCache,
 });
 
-export function restoreQueryCache(userId) {
-  return persistQueryClientRestore({ queryClient, persister, buster: userId, maxAge: CACHE_LIFETIME_MS });
-}
+// The default leaves out a query whose last refetch failed, which is every query while offline.
+const shouldDehydrateQuery = (query) => Boolean(query.state.data) && query.meta?.isPersisted !== false;
 
-/** Returns the function that stops persisting. */
-export function persistQueryCache(userId) {
-  // The default leaves out a query whose last refetch failed, which is every query while offline.
-  const shouldDehydrateQuery = (query) => Boolean(query.state.data) && query.meta?.isPersisted !== false;
-  return persistQueryClientSubscribe({
+function buildOptions(userId) {
+  return {
     queryClient,
     persister,
     buster: userId,
+    maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: { shouldDehydrateQuery },
-  });
+  };
+}
+
+export function restoreQueryCache(userId) {
+  return persistQueryClientRestore(buildOptions(userId));
+}
+
+export function saveQueryCache(userId) {
+  return persistQueryClientSave(buildOptions(userId));
+}
+
+/** Saves the cache after each change. Returns the function that stops that. */
+export function persistQueryCache(userId) {
+  return persistQueryClientSubscribe(buildOptions(userId));
 }
 
 export function clearQueryCache() {

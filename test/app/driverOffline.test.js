@@ -116,3 +116,12 @@ test('a refused permission is reported, and the driver is shown the way to Setti
   expect(listRequests('PUT /trips/trip/location-permission').at(-1).body).toEqual({ isRefused: true });
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
+
+test('a driver who has agreed turns a switched-off location on with one tap', async () => {
+  const location = { ...createFakeDevice().location, getPermission: jest.fn(async () => 'switched_off') };
+  location.switchOn.mockImplementation(async () => location.getPermission.mockResolvedValue('granted'));
+  await renderTrip('in_transit', { device: { location } });
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+  await advanceTime();
+  expect(screen.getByText('Location is on')).toBeOnTheScreen();
+});

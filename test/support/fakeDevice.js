@@ -22,6 +22,7 @@ export function createFakeDevice(overrides) {
     location: {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => {}),
+      switchOn: jest.fn(async () => {}),
       startUpdates: jest.fn(async () => {}),
       stopUpdates: jest.fn(async () => {}),
       findRecentPosition: async () => null,

@@ -19,6 +19,21 @@ export const PITHAMPUR = {
   kind: 'city',
 };
 
+/** What a booking copies from its load to its trip. */
+const SHIPMENT_TERMS = {
+  origin: NHAVA_SHEVA,
+  destination: PITHAMPUR,
+  route: [NHAVA_SHEVA, PITHAMPUR],
+  legs: [{ seq: 1, mode: 'road', from: NHAVA_SHEVA, to: PITHAMPUR }],
+  distanceKm: 620,
+  mode: 'road',
+  containerSize: 40,
+  containerType: 'dry',
+  cargoType: 'Cotton yarn',
+  weightT: 24,
+  pickupDate: '2099-01-01',
+};
+
 export function buildPage(items = []) {
   return { items, nextCursor: null };
 }
@@ -60,19 +75,9 @@ export function buildLoad(overrides) {
     poster: buildOrg(),
     status: 'open',
     version: 1,
-    origin: NHAVA_SHEVA,
-    destination: PITHAMPUR,
-    route: [NHAVA_SHEVA, PITHAMPUR],
-    legs: [{ seq: 1, mode: 'road', from: NHAVA_SHEVA, to: PITHAMPUR }],
-    distanceKm: 620,
-    mode: 'road',
-    containerSize: 40,
-    containerType: 'dry',
+    ...SHIPMENT_TERMS,
     count: 1,
     bookedCount: 0,
-    cargoType: 'Cotton yarn',
-    weightT: 24,
-    pickupDate: '2099-01-01',
     targetPrice: 4_000_000,
     advancePercent: 70,
     haltingRate: 150_000,
@@ -87,33 +92,8 @@ export function buildLoad(overrides) {
  * @returns {import('../../src/api/generated/client').Trip}
  */
 export function buildTrip(overrides) {
-  const {
-    origin,
-    destination,
-    route,
-    legs,
-    distanceKm,
-    mode,
-    containerSize,
-    containerType,
-    cargoType,
-    weightT,
-    pickupDate,
-  } = buildLoad();
   return {
-    ...{
-      origin,
-      destination,
-      route,
-      legs,
-      distanceKm,
-      mode,
-      containerSize,
-      containerType,
-      cargoType,
-      weightT,
-      pickupDate,
-    },
+    ...SHIPMENT_TERMS,
     id: 'trip',
     reference: 'T-20001',
     status: 'assigned',

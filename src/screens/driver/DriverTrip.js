@@ -11,8 +11,9 @@ import { isActive, isDrivenBy } from '../../lib/trips';
 import { useLocationAccess } from '../../location/tracking';
 import { useUser } from '../../session/sessionStore';
 import { DriverActions } from './DriverActions';
-import { askLocationConsent, LocationNotice } from './LocationNotice';
+import { LocationNotice } from './LocationNotice';
 import { StopCard } from './StopCard';
+import { enableLocation } from './enableLocation';
 
 /**
  * A trip as its driver works it. Everything here works with no network.
@@ -21,7 +22,7 @@ import { StopCard } from './StopCard';
 export function DriverTrip({ trip, isInTab, onRefresh, children }) {
   const user = useUser();
   const { t } = useTranslation();
-  const { canTrack } = useLocationAccess();
+  const access = useLocationAccess();
   const ownLeg = findOwnLeg(trip, user.id);
   return (
     <>
@@ -39,12 +40,7 @@ export function DriverTrip({ trip, isInTab, onRefresh, children }) {
       {isActive(trip) && (
         <Footer isInTab={isInTab}>
           {ownLeg?.seq === trip.currentLegSeq ? (
-            <LegStepButton
-              trip={trip}
-              variant="accent"
-              isLarge
-              onDeparture={canTrack ? undefined : askLocationConsent}
-            />
+            <LegStepButton trip={trip} variant="accent" isLarge onDeparture={() => enableLocation(access)} />
           ) : (
             <Notice message={t(ownLeg ? 'legs.awaitingContainer' : 'legs.ownLegDone')} />
           )}

@@ -1,14 +1,13 @@
 import { openSettings } from 'expo-linking';
-import i18next from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { askConfirmation } from '../../components/feedback';
 import { ListRow, RowGroup } from '../../components/rows';
-import { grantLocationAccess, useLocationAccess } from '../../location/tracking';
+import { useLocationAccess } from '../../location/tracking';
+import { enableLocation } from './enableLocation';
 
 const HELP_ICONS = {
   battery: 'battery-half-outline',
@@ -16,16 +15,6 @@ const HELP_ICONS = {
   autostart: 'power-outline',
   charger: 'flash-outline',
 };
-
-/** Explains what is shared and with whom, before the system's own prompt. */
-export async function askLocationConsent() {
-  const question = {
-    title: i18next.t('location.consentTitle'),
-    message: i18next.t('location.consentMessage'),
-    confirmLabel: i18next.t('location.agree'),
-  };
-  if (await askConfirmation(question)) await grantLocationAccess();
-}
 
 function BatteryHelpSheet({ onClose }) {
   const { t } = useTranslation();
@@ -50,14 +39,15 @@ function BatteryHelpSheet({ onClose }) {
 /** For a trip in transit: whether location is being shared, and how to fix it if not. */
 export function LocationNotice() {
   const { t } = useTranslation();
-  const { hasConsent, permission, canTrack } = useLocationAccess();
+  const access = useLocationAccess();
+  const { hasConsent, permission, canTrack } = access;
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   if (permission === null) return null;
   if (!canTrack) {
     const needsSettings = hasConsent && permission === 'denied';
     const action = needsSettings
       ? { label: t('common.openSettings'), onPress: openSettings }
-      : { label: t('location.turnOn'), onPress: askLocationConsent };
+      : { label: t('location.turnOn'), onPress: () => enableLocation(access) };
     return <Notice tone="warning" icon="locate-outline" message={t('location.off')} action={action} />;
   }
   return (
