@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCarriers } from '../hooks/shipments';
-import { Sheet } from './Sheet';
-import { Input } from './form/Input';
+import { SearchSheet } from './SearchSheet';
 import { Tag } from './labels';
-import { ListRow, RowGroup } from './rows';
-import { EmptyState, QueryView } from './states';
+import { ListRow } from './rows';
 
 /** Picks a shipping line or NVOCC from the catalogue. */
 export function CarrierSheet({ onSelect, onClose }) {
@@ -24,26 +22,16 @@ export function CarrierSheet({ onSelect, onClose }) {
       }}
     />
   );
-  const searchInput = (
-    <Input
-      icon="search-outline"
-      aria-label={t('track.searchLines')}
-      placeholder={t('track.searchLines')}
-      value={search}
-      onChangeText={setSearch}
-    />
-  );
   return (
-    <Sheet title={t('track.line')} header={searchInput} isTall onClose={onClose}>
-      <QueryView query={useCarriers()} isInline>
-        {({ items }) =>
-          items.some(isMatch) ? (
-            <RowGroup>{items.filter(isMatch).map(renderCarrier)}</RowGroup>
-          ) : (
-            <EmptyState icon="search-outline" title={t('track.noSuchLine')} />
-          )
-        }
-      </QueryView>
-    </Sheet>
+    <SearchSheet
+      title={t('track.line')}
+      searchLabel={t('track.searchLines')}
+      search={search}
+      onSearch={setSearch}
+      query={useCarriers()}
+      renderRows={({ items }) => items.filter(isMatch).map(renderCarrier)}
+      empty={{ title: t('track.noSuchLine') }}
+      onClose={onClose}
+    />
   );
 }

@@ -3,8 +3,6 @@ import i18next from 'i18next';
 import { formatEquipment } from './labels';
 import { hasAnyRole } from './roles';
 
-export const CONTAINER_SIZES = [20, 40, 45];
-export const CONTAINER_TYPES = ['dry', 'reefer', 'open_top', 'flat_rack'];
 export const EXAMINATIONS = ['none', 'pending', 'done'];
 
 export function canPlanYard(user) {

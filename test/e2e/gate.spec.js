@@ -1,8 +1,7 @@
 import { API_URL } from './support/addresses';
-import { callApi, createDeal, createOrg, findCityId, signInByApi, takeSteps } from './support/api';
+import { callApi, createDeal, createOrg, findCityId, SEEDED, signInByApi, takeSteps } from './support/api';
 import { expect, test } from './support/fixtures';
 
-const GATE_OPERATOR = '9820000032';
 const PLATE = 'MH12QW4321';
 const CONTAINER_NUMBER = 'CSQU3054383';
 
@@ -115,7 +114,7 @@ test('a truck goes from its appointment through gate-in to a slot, and the conta
 
 test('unreadable photos fall back to typing, and an unchecked face to an override', async ({ openPhone }) => {
   await scriptReadings({ plates: [], containerNumbers: [] });
-  const gate = await openPhone({ account: await signInByApi(GATE_OPERATOR) });
+  const gate = await openPhone({ account: await signInByApi(SEEDED.gate) });
   await gate.expectText('Next at the gate');
   await gate.capture('gate-home');
   await gate.openTab('Gate');
@@ -149,7 +148,7 @@ test('unreadable photos fall back to typing, and an unchecked face to an overrid
 
 test('a walk-in can be turned away', async ({ openPhone }) => {
   await scriptReadings({ plates: ['GJ06Y7317'] });
-  const gate = await openPhone({ account: await signInByApi(GATE_OPERATOR), path: '/gate' });
+  const gate = await openPhone({ account: await signInByApi(SEEDED.gate), path: '/gate' });
   await takePhotos(gate, 'Number plate');
   await gate.expectText('No appointment for GJ 06 Y 7317');
   await gate.fill('Driver’s name', 'Hari Om');

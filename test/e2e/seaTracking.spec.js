@@ -2,9 +2,6 @@ import { API_URL } from './support/addresses';
 import { callApi, createOrg, SEEDED, signInByApi } from './support/api';
 import { expect, test } from './support/fixtures';
 
-const ADMIN_PHONE = '9820000099';
-const YARD_PHONE = '9820000031';
-
 async function searchReference(phone, reference) {
   await phone.fill('Container or bill of lading', reference);
   await phone.tap('Track it');
@@ -57,7 +54,7 @@ test('a subscriber sees a new ETA arrive', async ({ openPhone }) => {
 });
 
 test('an admin connects a line, and its order reaches the yard', async ({ openPhone }) => {
-  const admin = await openPhone({ account: await signInByApi(ADMIN_PHONE), path: '/carrier-links' });
+  const admin = await openPhone({ account: await signInByApi(SEEDED.admin), path: '/carrier-links' });
   await admin.expectText('Hapag-Lloyd');
   await admin.capture('carrier-links');
   await admin.tap('Add a link');
@@ -86,7 +83,7 @@ test('an admin connects a line, and its order reaches the yard', async ({ openPh
   await admin.expectText('Failures (1)');
   await admin.capture('carrier-link');
 
-  const yard = await openPhone({ account: await signInByApi(YARD_PHONE), path: '/line-orders' });
+  const yard = await openPhone({ account: await signInByApi(SEEDED.yard), path: '/line-orders' });
   await yard.expectText('Wan Hai Lines · WH771');
   await yard.capture('line-orders');
   await yard.tap('Gate reports', 'tab');

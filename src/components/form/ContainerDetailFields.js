@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { CONTAINER_SIZES, CONTAINER_TYPES } from '../../lib/yard';
+import { CONTAINER_TYPES } from '../../lib/loads';
+import { ContainerSizeField } from './ContainerSizeField';
 import { ChoiceField, SwitchField } from './choiceFields';
 import { IdentifierField, TextField } from './textFields';
 import { omitBlank } from './useApiForm';
@@ -22,19 +23,13 @@ export function toDetailInput(values) {
   return { ...values, billOfLading: omitBlank(values.billOfLading) };
 }
 
-export function SizeField(props) {
-  const { t } = useTranslation();
-  const options = CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }));
-  return <ChoiceField label={t('container.size')} options={options} {...props} />;
-}
-
 /** Holds the values of `toDetailValues`, with `prefix` before each name. */
 export function ContainerDetailFields({ form, prefix = '' }) {
   const { t } = useTranslation();
   const bindField = (name) => ({ form, name: prefix + name, label: t(`container.${name}`) });
   return (
     <>
-      <SizeField {...bindField('size')} />
+      <ContainerSizeField {...bindField('size')} />
       <ChoiceField
         {...bindField('type')}
         options={CONTAINER_TYPES.map((value) => ({ value, label: t(`containerType.${value}`) }))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { useTripSearch } from '../../hooks/admin';
 
 export function FindTripScreen() {
@@ -12,13 +12,10 @@ export function FindTripScreen() {
   return (
     <Screen title={t('admin.tools.FindTrip')}>
       <Toolbar>
-        <Input
+        <SearchInput
           autoFocus
-          icon="search-outline"
           autoCapitalize="characters"
-          aria-label={t('admin.searchTrips')}
-          placeholder={t('admin.searchTrips')}
-          maxLength={120}
+          label={t('admin.searchTrips')}
           value={search}
           onChangeText={setSearch}
         />

@@ -6,7 +6,7 @@ import { PagedList } from '../../components/PagedList';
 import { Toolbar } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { Tag } from '../../components/labels';
 import { Card, Row } from '../../components/layout';
 import { CardRow } from '../../components/rows';
@@ -41,14 +41,7 @@ function OrgQueue({ navigation }) {
   return (
     <>
       <Toolbar>
-        <Input
-          icon="search-outline"
-          aria-label={t('admin.searchOrgs')}
-          placeholder={t('admin.searchOrgs')}
-          maxLength={120}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchInput label={t('admin.searchOrgs')} value={search} onChangeText={setSearch} />
       </Toolbar>
       <PagedList
         query={useOrgFiles(search)}

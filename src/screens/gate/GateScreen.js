@@ -5,7 +5,7 @@ import { PagedList } from '../../components/PagedList';
 import { TabScreen, Toolbar } from '../../components/Screen';
 import { WithYard } from '../../components/WithYard';
 import { Segments } from '../../components/choices';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { Column } from '../../components/layout';
 import { useGateList } from '../../hooks/gate';
 import { useDebouncedValue } from '../../hooks/time';
@@ -23,10 +23,8 @@ function GateList({ yardId, navigation }) {
   return (
     <>
       <Toolbar>
-        <Input
-          icon="search-outline"
-          aria-label={t('gate.search')}
-          placeholder={t('gate.search')}
+        <SearchInput
+          label={t('gate.search')}
           autoCapitalize="characters"
           value={text}
           onChangeText={setText}

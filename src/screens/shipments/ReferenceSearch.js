@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { compactReference } from '../../lib/shipments';
 
 /** The box for a container or bill of lading number. `isFound` marks `reference` as one that the line knows. */
@@ -18,12 +18,9 @@ export function ReferenceSearch({ reference = '', isFound, onSearch }) {
       <IconButton icon="arrow-forward" label={t('track.search')} isPlain onPress={submitSearch} />
     );
   return (
-    <Input
-      icon="search-outline"
-      aria-label={t('track.reference')}
-      placeholder={t('track.reference')}
+    <SearchInput
+      label={t('track.reference')}
       autoCapitalize="characters"
-      enterKeyHint="search"
       maxLength={50}
       isMono={text.length > 0}
       value={text}

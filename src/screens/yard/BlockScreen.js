@@ -3,7 +3,7 @@ import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { WithYard } from '../../components/WithYard';
 import { runMutation, showSuccess } from '../../components/feedback';
-import { SizeField } from '../../components/form/ContainerDetailFields';
+import { ContainerSizeField } from '../../components/form/ContainerSizeField';
 import { FormBody } from '../../components/form/FormBody';
 import { ChoiceField, SwitchField } from '../../components/form/choiceFields';
 import { NumberField, TextField } from '../../components/form/textFields';
@@ -50,7 +50,7 @@ function BlockForm({ yardId, block, navigation }) {
         <NumberField {...bindField('bayCount')} hint={t('block.bayHint')} inputMode="numeric" isFlexible />
       </Row>
       <ChoiceField {...bindField('maxTier')} options={TIER_OPTIONS} />
-      <SizeField form={form} name="containerSize" />
+      <ContainerSizeField form={form} name="containerSize" />
       <TextField
         form={form}
         name="shippingLine"

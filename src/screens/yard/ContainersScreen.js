@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
 import { WithYard } from '../../components/WithYard';
-import { Input } from '../../components/form/Input';
+import { SearchInput } from '../../components/form/Input';
 import { useDebouncedValue } from '../../hooks/time';
 import { useContainers, useYards } from '../../hooks/yards';
 import { canPlanYard } from '../../lib/yard';
@@ -58,10 +58,8 @@ export function ContainersScreen({ route: { params = {} } }) {
       actions={current && isPlanner && <ExportButton yardId={current.id} filter={filter} />}
     >
       <Toolbar>
-        <Input
-          icon="search-outline"
-          aria-label={t('container.searchHint')}
-          placeholder={t('container.searchHint')}
+        <SearchInput
+          label={t('container.searchHint')}
           autoCapitalize="characters"
           value={text}
           onChangeText={setText}

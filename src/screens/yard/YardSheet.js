@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrgLabel } from '../../components/OrgLabel';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Input } from '../../components/form/Input';
-import { Card } from '../../components/layout';
-import { EmptyState, QueryView } from '../../components/states';
+import { SearchSheet } from '../../components/SearchSheet';
+import { StatusTag } from '../../components/labels';
+import { ListRow } from '../../components/rows';
 import { useYardSearch } from '../../hooks/yards';
 import { getCityName } from '../../lib/labels';
 import { formatOpeningHours } from '../../lib/yard';
@@ -13,44 +10,31 @@ import { formatOpeningHours } from '../../lib/yard';
 /** Picks any yard on the platform. */
 export function YardSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = useYardSearch(text);
-  const label = t('appointment.searchYards');
+  const [search, setSearch] = useState('');
+  /** @param {import('../../api/generated/client').YardListing} yard */
   const renderYard = (yard) => (
-    <Card key={yard.id} gap="xs" onPress={() => onSelect(yard)}>
-      <Text weight="bold">{yard.name}</Text>
-      <Text variant="caption">{`${getCityName(yard.city)} · ${formatOpeningHours(yard)}`}</Text>
-      <OrgLabel org={yard.org} />
-    </Card>
+    <ListRow
+      key={yard.id}
+      title={yard.name}
+      subtitle={`${yard.org.name}\n${getCityName(yard.city)} · ${formatOpeningHours(yard)}`}
+      trailing={
+        yard.org.verifyStatus === 'verified' ? undefined : (
+          <StatusTag type="verification" status="unverified" />
+        )
+      }
+      onPress={() => onSelect(yard)}
+    />
   );
   return (
-    <Sheet
+    <SearchSheet
       title={t('appointment.yard')}
-      isTall
+      searchLabel={t('appointment.searchYards')}
+      search={search}
+      onSearch={setSearch}
+      query={useYardSearch(search)}
+      renderRows={({ items }) => items.map(renderYard)}
+      empty={{ title: t('appointment.noYardTitle'), message: t('appointment.noYardMessage') }}
       onClose={onClose}
-      header={
-        <Input
-          icon="search-outline"
-          aria-label={label}
-          placeholder={label}
-          value={text}
-          onChangeText={setText}
-        />
-      }
-    >
-      <QueryView query={query} isInline>
-        {({ items }) =>
-          items.length > 0 ? (
-            items.map(renderYard)
-          ) : (
-            <EmptyState
-              icon="layers-outline"
-              title={t('appointment.noYardTitle')}
-              message={t('appointment.noYardMessage')}
-            />
-          )
-        }
-      </QueryView>
-    </Sheet>
+    />
   );
 }

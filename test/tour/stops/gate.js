@@ -1,0 +1,78 @@
+// Appointments, gate passes and the gate.
+import { createOrg, findCityId } from '../../e2e/support/api';
+import { LONG_ORG_NAME } from '../accounts';
+import { findRecord, withRecordId } from './findRecord';
+import { tapInTurn, withYardRecordId } from './operationSteps';
+
+const states = ['content', 'empty'];
+const withBookedDrop = withYardRecordId(
+  'appointmentId',
+  'appointments',
+  (item) => item.containerNo === 'CSQU3054383',
+);
+const withEntry = async (account) => ({ ...(await withBookedDrop(account)), direction: 'entry' });
+
+async function createIdleGate() {
+  const account = await createOrg('yard_operator', LONG_ORG_NAME);
+  await account.call('POST', '/yards', {
+    name: 'Uran Depot',
+    cityId: await findCityId(account, 'Nhava Sheva'),
+  });
+  return { account };
+}
+
+/** A truck that has come for any empty, so the check lists the lines' open releases. */
+async function recordEmptyPickup(account) {
+  const yard = await findRecord(account, '/yards');
+  const walkIn = { plate: 'GJ06Y7317', driverName: 'Hari Om', appointmentType: 'pickup' };
+  const { id } = await account.call('POST', `/yards/${yard.id}/walk-ins`, walkIn);
+  return { appointmentId: id, direction: 'entry' };
+}
+
+/** @type {import('../tour.spec').Stop[]} */
+export const gateStops = [
+  { screen: 'Gate', login: 'gate', states },
+  { screen: 'Gate', variant: 'idle', prepare: createIdleGate, states: ['empty'] },
+  {
+    screen: 'Gate',
+    variant: 'camera',
+    login: 'gate',
+    states: ['content', 'refused'],
+    act: tapInTurn('Scan plate'),
+  },
+  { screen: 'GateCheck', login: 'gate', prepare: withEntry },
+  {
+    screen: 'GateCheck',
+    variant: 'camera',
+    login: 'gate',
+    states: ['content', 'refused'],
+    prepare: withEntry,
+    act: tapInTurn('Scan plate'),
+  },
+  { screen: 'GateCheck', variant: 'typing', login: 'gate', prepare: withEntry, act: tapInTurn('Type it') },
+  { screen: 'GateCheck', variant: 'deny', login: 'gate', prepare: withEntry, act: tapInTurn('Deny') },
+  {
+    screen: 'GateCheck',
+    variant: 'override',
+    login: 'gate',
+    prepare: withEntry,
+    act: tapInTurn(/^Seal and damage/, /^Skip the photos/),
+  },
+  { screen: 'GateCheck', variant: 'orders', login: 'gate', prepare: recordEmptyPickup },
+  { screen: 'GateLog', login: 'gate' },
+  { screen: 'GateLog', variant: 'idle', prepare: createIdleGate, states: ['empty'] },
+  { screen: 'WalkIn', login: 'gate' },
+  { screen: 'GatePass', login: 'driver', states },
+  { screen: 'Appointments', login: 'fleet', states },
+  { screen: 'Appointment', login: 'fleet', prepare: withRecordId('appointmentId', '/appointments') },
+  {
+    screen: 'Appointment',
+    variant: 'inside',
+    login: 'gate',
+    prepare: withYardRecordId('appointmentId', 'appointments?isInside=true'),
+  },
+  { screen: 'BookAppointment', login: 'fleet', states },
+  { screen: 'BookAppointment', variant: 'yards', login: 'fleet', act: tapInTurn('Yard') },
+  { screen: 'BookAppointment', variant: 'slots', login: 'fleet', act: tapInTurn('Yard', /^Dronagiri/) },
+  { screen: 'Face', login: 'fleet', prepare: withRecordId('driverId', '/drivers') },
+];
