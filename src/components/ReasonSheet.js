@@ -19,7 +19,7 @@ export function ReasonSheet({
   const { t } = useTranslation();
   const form = useApiForm({ defaultValues: { reason: '' }, onSubmit, onSuccess: onClose });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDirty={form.isDirty} onClose={onClose}>
       {message ? <Text color="secondary">{message}</Text> : null}
       {suggestions.length > 0 && (
         <ChipGroup

@@ -5,18 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { confirmDiscard } from './feedback';
 import { Row } from './layout';
 import { ListRow, RowGroup } from './rows';
 
-/** A bottom sheet, open while mounted. `header` stays in place, and `isTall` fixes the height, for a search. */
-export function Sheet({ title, header, isTall, onClose, children }) {
+/**
+ * A bottom sheet, open while mounted. `header` stays in place, and `isTall` fixes the height, for a search.
+ * With `isDirty` it asks before the user dismisses it.
+ */
+export function Sheet({ title, header, isTall, isDirty, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  async function dismissSheet() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
   return (
     <Portal>
       <Modal
         visible
-        onDismiss={onClose}
+        onDismiss={dismissSheet}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={[styles.wrapper, { marginTop: 0, paddingTop: insets.top + spacing.xl }]}
         contentContainerStyle={[styles.container, isTall && styles.tall]}
@@ -26,7 +33,7 @@ export function Sheet({ title, header, isTall, onClose, children }) {
             <Text role="heading" variant="figure" isFlexible>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} isPlain onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} isPlain onPress={dismissSheet} />
           </Row>
           {header && <View style={styles.header}>{header}</View>}
           <ScrollView

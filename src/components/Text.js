@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 import { colors, fontFamilies, typeScale } from '../theme';
 
-const MAX_FONT_SCALE = 1.5;
+export const MAX_FONT_SCALE = 1.5;
 /** Devanagari needs room above and below the line. */
 const LINE_HEIGHTS = { en: 1.3, hi: 1.5 };
 

@@ -1,4 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
@@ -37,6 +38,17 @@ export function showError(error) {
  */
 export function askConfirmation(question) {
   return new Promise((resolve) => useFeedbackStore.setState({ question: { ...question, resolve } }));
+}
+
+/** Asks whether to lose what was typed. */
+export function confirmDiscard() {
+  return askConfirmation({
+    title: i18next.t('common.discardTitle'),
+    message: i18next.t('common.discardMessage'),
+    confirmLabel: i18next.t('common.discard'),
+    cancelLabel: i18next.t('common.keepEditing'),
+    isDestructive: true,
+  });
 }
 
 /** Runs a mutation from a button: asks `question` first if given, then shows the result. Returns whether it succeeded. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeError, isRefusal } from '../api/errors';
 import { formatMoment } from '../lib/dates';
 import { useIsOnline } from '../query/connectivity';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, spacing, TOUCH_TARGET } from '../theme';
 import { Button } from './Button';
 import { IconTile } from './Icon';
 import { Notice } from './Notice';
@@ -44,7 +44,8 @@ export function PermissionState({ icon, title, message, fallback }) {
   );
 }
 
-export function Skeleton({ cardCount = 3, hasTiles }) {
+/** `hasBanner` stands for a map or a headline card, and `hasTiles` for four figures. */
+export function Skeleton({ cardCount = 3, hasBanner, hasTiles }) {
   const { t } = useTranslation();
   const renderCard = (key, style) => (
     <Card key={key} style={style}>
@@ -55,6 +56,7 @@ export function Skeleton({ cardCount = 3, hasTiles }) {
   );
   return (
     <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
+      {hasBanner && <View style={[styles.bone, styles.banner]} />}
       {hasTiles &&
         ['top', 'bottom'].map((key) => (
           <Row key={key} gap="md">
@@ -62,6 +64,20 @@ export function Skeleton({ cardCount = 3, hasTiles }) {
           </Row>
         ))}
       {Array.from({ length: cardCount }, (_, index) => renderCard(index))}
+    </Column>
+  );
+}
+
+export function FormSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="lg" role="progressbar" aria-label={t('common.loading')}>
+      {['40%', '30%', '45%', '35%'].map((width) => (
+        <Column key={width} gap="sm">
+          <View style={[styles.bone, { width }]} />
+          <Card style={styles.control} />
+        </Column>
+      ))}
     </Column>
   );
 }
@@ -87,12 +103,14 @@ function ErrorState({ query }) {
 
 function StaleNotice({ query }) {
   const { t } = useTranslation();
-
+  const isOffline = !query.error || query.error.code === 'offline';
   return (
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      message={t('common.lastUpdated', { time: formatMoment(query.dataUpdatedAt) })}
+      message={t(isOffline ? 'common.lastUpdated' : 'common.refreshFailed', {
+        time: formatMoment(query.dataUpdatedAt),
+      })}
       action={{ label: t('common.retry'), onPress: query.refetch }}
     />
   );
@@ -105,10 +123,10 @@ function StaleNotice({ query }) {
  */
 export function QueryView({
   query,
-  skeleton = <Skeleton />,
   isInline,
   hasStaleNotice = !isInline,
   isFreshRequired,
+  skeleton = isFreshRequired ? <FormSkeleton /> : <Skeleton />,
   children,
 }) {
   const Margins = isInline ? View : Toolbar;
@@ -143,5 +161,7 @@ const styles = StyleSheet.create({
   emptyActions: { minWidth: 200, marginTop: spacing.sm },
   placeholder: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   tile: { flex: 1 },
-  bone: { height: 16, borderRadius: radii.tag, backgroundColor: colors.inset },
+  bone: { height: 16, borderRadius: radii.tag, backgroundColor: colors.border },
+  banner: { height: 150, borderRadius: radii.card },
+  control: { height: TOUCH_TARGET, borderRadius: radii.control },
 });

@@ -1,23 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Body, Footer } from '../Screen';
-import { askConfirmation } from '../feedback';
+import { confirmDiscard } from '../feedback';
 import { Row } from '../layout';
 
 function useDiscardGuard(form) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(form.isDirty, async ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    };
-    if (form.hasSaved() || (await askConfirmation(question))) navigation.dispatch(data.action);
+    if (form.hasSaved() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }
 

@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../theme';
+import { LinkButton } from '../Button';
 import { Icon } from '../Icon';
-import { Text, useTextStyle } from '../Text';
-import { Column, Tappable } from '../layout';
+import { MAX_FONT_SCALE, Text, useTextStyle } from '../Text';
+import { Column, Row, Tappable } from '../layout';
 
-/** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, isFlexible, children }) {
+/** A control with its label above, and its error or hint below. `action` is a `LinkButton` beside the label. */
+export function Field({ label, hint, error, action, isFlexible, children }) {
   return (
     <Column gap="xs" isFlexible={isFlexible}>
       {label ? (
-        <Text variant="caption" weight="semibold" color="ink">
-          {label}
-        </Text>
+        <Row>
+          <Text variant="caption" weight="semibold" color="ink" isFlexible>
+            {label}
+          </Text>
+          {action && <LinkButton {...action} />}
+        </Row>
       ) : null}
       {children}
       {error || hint ? (
@@ -59,7 +63,7 @@ export function Input({
       <TextInput
         aria-invalid={hasError}
         autoCorrect={false}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {

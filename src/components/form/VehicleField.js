@@ -4,7 +4,7 @@ import { useVehicles } from '../../hooks/fleet';
 import { formatPlate } from '../../lib/identifiers';
 import { findFitError } from '../../lib/loads';
 import { Notice } from '../Notice';
-import { EmptyState, QueryView } from '../states';
+import { EmptyState, FormSkeleton, QueryView } from '../states';
 import { SelectField } from './choiceFields';
 
 /** Renders `children(vehicles)` once the org has a vehicle, and offers to add the first until then. */
@@ -13,7 +13,7 @@ export function WithVehicles({ isRequired = true, children }) {
   const navigation = useNavigation();
   const action = { label: t('fleet.addVehicle'), onPress: () => navigation.navigate('Vehicle') };
   return (
-    <QueryView query={useVehicles()} hasStaleNotice={false}>
+    <QueryView query={useVehicles()} hasStaleNotice={false} skeleton={<FormSkeleton />}>
       {(vehicles) =>
         vehicles.length === 0 && isRequired ? (
           <EmptyState
@@ -33,6 +33,7 @@ export function WithVehicles({ isRequired = true, children }) {
 /** Holds `vehicleId`. With `cargo`, a load or trip, the vehicles that cannot carry it say why. */
 export function VehicleField({ form, vehicles, cargo, currentVehicleId, onSelect }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const describeVehicle = (vehicle) =>
     [
       t(`vehicleKind.${vehicle.kind}`),
@@ -55,6 +56,7 @@ export function VehicleField({ form, vehicles, cargo, currentVehicleId, onSelect
         label={t('fleet.vehicle')}
         hint={selected && describeVehicle(selected)}
         options={options}
+        addAction={{ label: t('fleet.addVehicle'), onPress: () => navigation.navigate('Vehicle') }}
         onSelect={onSelect}
       />
       {selected?.isBusy && selected.id !== currentVehicleId && (

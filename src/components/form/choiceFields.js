@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { toAsciiDigits } from '../../lib/identifiers';
 import { getCityName } from '../../lib/labels';
 import { colors, TOUCH_TARGET } from '../../theme';
 import { IconButton } from '../Button';
 import { CitySheet } from '../CitySheet';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { MAX_FONT_SCALE, Text, useTextStyle } from '../Text';
 import { ChipGroup } from '../choices';
-import { Column, Tappable } from '../layout';
+import { Column, Row, Tappable } from '../layout';
 import { ListRow, RowGroup } from '../rows';
 import { ControlFrame, Field, PickerControl } from './Input';
 import { useField } from './useField';
@@ -60,8 +61,34 @@ export function OptionList({ options, value, onChange }) {
   );
 }
 
-/** One of the `options` of an `OptionList`, chosen in a sheet. */
-export function SelectField({ label, hint, placeholder, options, isFlexible, onSelect, ...binding }) {
+/** Calls `onAdded` with the first option to appear after a call of the function that it returns. */
+function useAddedOption(options, onAdded) {
+  const knownValues = useRef(null);
+  useEffect(() => {
+    const added = knownValues.current && options.find(({ value }) => !knownValues.current.includes(value));
+    if (!added) return;
+    knownValues.current = null;
+    if (!added.isDisabled) onAdded(added.value);
+  });
+  return () => {
+    knownValues.current = options.map(({ value }) => value);
+  };
+}
+
+/**
+ * One of the `options` of an `OptionList`, chosen in a sheet. `addAction` is a `{ label, onPress }` that leads
+ * to a new option, which is then selected; give it only once the options have loaded.
+ */
+export function SelectField({
+  label,
+  hint,
+  placeholder,
+  options,
+  addAction,
+  isFlexible,
+  onSelect,
+  ...binding
+}) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(binding);
   const [isOpen, setIsOpen] = useState(false);
@@ -70,8 +97,19 @@ export function SelectField({ label, hint, placeholder, options, isFlexible, onS
     onSelect?.(selected);
     setIsOpen(false);
   }
+  const watchForAddition = useAddedOption(options, selectValue);
+  function startAdding() {
+    watchForAddition();
+    addAction.onPress();
+  }
   return (
-    <Field label={label} hint={hint} error={error} isFlexible={isFlexible}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      action={addAction && { ...addAction, onPress: startAdding }}
+      isFlexible={isFlexible}
+    >
       <PickerControl
         label={label}
         text={options.find((option) => option.value === value)?.label}
@@ -110,19 +148,32 @@ export function CityField({ label, hint, anyLabel, isFlexible, ...binding }) {
   );
 }
 
+/** Holds a whole number from `min` to `max`, which can be stepped or typed. */
 export function StepperField({
   label,
   hint,
   min,
   max,
   step = 1,
-  suffix = '',
+  suffix,
   isLabelHidden,
   isFlexible,
   ...binding
 }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(binding);
+  const [isCleared, setIsCleared] = useState(false);
+  const { fontFamily, fontSize, color } = useTextStyle({ weight: 'bold' });
+  function setValue(number) {
+    setIsCleared(false);
+    onChange(Math.min(max, Math.max(min, number)));
+  }
+  function typeValue(text) {
+    const digits = toAsciiDigits(text);
+    if (!/^\d*$/.test(digits)) return;
+    setValue(Number(digits));
+    setIsCleared(digits === '');
+  }
   return (
     <Field label={isLabelHidden ? null : label} hint={hint} error={error} isFlexible={isFlexible}>
       <ControlFrame hasError={Boolean(error)} style={styles.stepper}>
@@ -131,18 +182,27 @@ export function StepperField({
           isPlain
           label={t('common.decrease', { label })}
           color={value > min ? 'ink' : 'inputBorder'}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => setValue(value - step)}
         />
-        <Text weight="bold" align="center" aria-live="polite" style={styles.stepperValue}>
-          {value}
-          {suffix}
-        </Text>
+        <Row justify="center" style={styles.stepperValue}>
+          <TextInput
+            aria-label={label}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            value={isCleared ? '' : String(value)}
+            onChangeText={typeValue}
+            onBlur={() => setIsCleared(false)}
+            style={[styles.stepperInput, { fontFamily, fontSize, color }]}
+          />
+          {suffix && <Text variant="caption">{suffix}</Text>}
+        </Row>
         <IconButton
           icon="add"
           isPlain
           label={t('common.increase', { label })}
           color={value < max ? 'ink' : 'inputBorder'}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => setValue(value + step)}
         />
       </ControlFrame>
     </Field>
@@ -181,7 +241,8 @@ export function SwitchField({ label, hint, ...binding }) {
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, paddingHorizontal: 0 },
-  stepperValue: { flexGrow: 1, minWidth: 20 },
+  stepperValue: { flexGrow: 1, gap: 0 },
+  stepperInput: { width: 36, minHeight: TOUCH_TARGET, padding: 0, textAlign: 'center' },
   switchRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
   track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.secondary },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.ink },

@@ -30,25 +30,23 @@ export function toBrokerageInput({ clientId, kind, flatAmount, percent }) {
 /** Holds the id of one of a broker's clients, or null. */
 export function ClientField(props) {
   const { t } = useTranslation();
-  const clients = useClients().data ?? [];
+  const navigation = useNavigation();
+  const clients = useClients().data;
+  const addAction = clients && { label: t('clients.add'), onPress: () => navigation.navigate('EditClient') };
   const options = [
-    ...clients.map(({ id, name }) => ({ value: id, label: name })),
+    ...(clients ?? []).map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: t('clients.none') },
   ];
-  return <SelectField {...props} options={options} isOptional />;
+  return <SelectField {...props} options={options} addAction={addAction} isOptional />;
 }
 
 /** Holds `brokerage`. Only a broker sees it. */
 export function BrokerageFields({ form }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { clientId, kind } = form.watch('brokerage');
   if (!useIsBroker()) return null;
   return (
-    <Section
-      title={t('commissions.section')}
-      action={{ label: t('clients.add'), onPress: () => navigation.navigate('EditClient') }}
-    >
+    <Section title={t('commissions.section')}>
       <ClientField
         form={form}
         name="brokerage.clientId"

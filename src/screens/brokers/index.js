@@ -1,4 +1,6 @@
-import { ClientScreen, ClientsScreen, EditClientScreen } from './ClientScreens';
+import { ClientScreen } from './ClientScreen';
+import { ClientsScreen } from './ClientsScreen';
+import { EditClientScreen } from './EditClientScreen';
 
 export const brokerScreens = {
   Client: ClientScreen,

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrgLink } from '../../components/OrgLink';
 import { PagedList } from '../../components/PagedList';
 import { Screen, Toolbar } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { Chip, ChipScroller } from '../../components/choices';
 import { SearchInput } from '../../components/form/Input';
 import { Card } from '../../components/layout';
 import { useDirectory } from '../../hooks/community';
-import { OrgLink } from '../matches/matchParts';
 
 const ORG_TYPES = ['fleet_owner', 'transport_company', 'shipper', 'agent_broker', 'yard_operator'];
 
@@ -35,7 +34,7 @@ export function DirectoryScreen() {
         query={useDirectory(search, type)}
         renderItem={(org) => (
           <Card>
-            <OrgLink org={org} trailing={<Text variant="caption">{t(`orgType.${org.type}`)}</Text>} />
+            <OrgLink org={org} subtitle={t(`orgType.${org.type}`)} />
           </Card>
         )}
         empty={{

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Avatar, OrgLabel } from '../../components/OrgLabel';
+import { OrgLink } from '../../components/OrgLink';
 import { PagedList } from '../../components/PagedList';
 import { Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -15,7 +16,6 @@ import { toIndiaTime } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { OrgLink } from '../matches/matchParts';
 import { ReportButton, ReviewCard } from './communityParts';
 import { ORG_TYPES_BY_SIDE } from './orgTypes';
 

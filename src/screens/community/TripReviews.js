@@ -49,7 +49,7 @@ function ReviewSheet({ tripId, title, onClose }) {
     },
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDirty={form.isDirty} onClose={onClose}>
       <StarsField form={form} />
       <TextField
         form={form}

@@ -8,7 +8,7 @@ import { ChoiceField } from '../../components/form/choiceFields';
 import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { Row } from '../../components/layout';
-import { QueryView } from '../../components/states';
+import { FormSkeleton, QueryView } from '../../components/states';
 import { useProfile } from '../../hooks/community';
 import { useProposeContract } from '../../hooks/contracts';
 import { toIndiaDate } from '../../lib/dates';
@@ -100,7 +100,13 @@ export function ProposeContractScreen({ navigation, route }) {
   const renderForm = (org) => <ContractForm otherOrg={org} navigation={navigation} />;
   return (
     <Screen title={t('contracts.proposeTitle')}>
-      {orgId ? <QueryView query={profile}>{renderForm}</QueryView> : renderForm()}
+      {orgId ? (
+        <QueryView query={profile} skeleton={<FormSkeleton />}>
+          {renderForm}
+        </QueryView>
+      ) : (
+        renderForm()
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { ContractScreen, ContractsScreen } from './ContractScreens';
+import { ContractScreen } from './ContractScreen';
+import { ContractsScreen } from './ContractsScreen';
 import { ProposeContractScreen } from './ProposeContractScreen';
 
 export const contractScreens = {

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { RemoveButton } from '../../components/RemoveButton';
 import { Screen } from '../../components/Screen';
-import { showSuccess } from '../../components/feedback';
+import { showError, showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { IdentifierField, PhoneField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { CardRow } from '../../components/rows';
+import { ListRow, RowGroup } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { useDrivers, useRemoveDriver, useSaveDriver } from '../../hooks/fleet';
 import { formatPhone } from '../../lib/identifiers';
-import { RemoveButton } from './RemoveButton';
+import { callNumber } from '../../lib/links';
 
 /** @param {{ driver?: import('../../api/generated/client').Driver }} props */
 function DriverForm({ driver, navigation }) {
@@ -37,12 +38,20 @@ function DriverForm({ driver, navigation }) {
       )}
       <IdentifierField form={form} name="licenseNo" label={t('fleet.licence')} />
       {driver && (
-        <CardRow
-          icon="person-circle-outline"
-          title={t('face.title')}
-          subtitle={t(driver.facePhotoUrl ? 'face.enrolled' : 'face.notEnrolled')}
-          onPress={() => navigation.navigate('Face', { driverId: driver.id })}
-        />
+        <RowGroup>
+          <ListRow
+            icon="call-outline"
+            title={t('common.call', { name: driver.name })}
+            subtitle={formatPhone(driver.phone)}
+            onPress={() => callNumber(driver.phone).catch(() => showError({ code: 'no_app_for_link' }))}
+          />
+          <ListRow
+            icon="person-circle-outline"
+            title={t('face.title')}
+            subtitle={t(driver.facePhotoUrl ? 'face.enrolled' : 'face.notEnrolled')}
+            onPress={() => navigation.navigate('Face', { driverId: driver.id })}
+          />
+        </RowGroup>
       )}
     </FormBody>
   );
@@ -58,7 +67,6 @@ export function DriverScreen({ navigation, route }) {
   return (
     <Screen
       title={t(driverId ? 'fleet.driver' : 'fleet.addDriver')}
-      subtitle={driver && formatPhone(driver.phone)}
       actions={driver && <RemoveButton name={driver.name} mutation={removeDriver} />}
     >
       {driverId ? (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Avatar } from '../../components/OrgLabel';
 import { PagedList } from '../../components/PagedList';
 import { Footer, Screen, Toolbar } from '../../components/Screen';
@@ -81,7 +81,17 @@ export function FleetScreen({ navigation }) {
   const [view, setView] = useState('vehicles');
   const isVehicles = view === 'vehicles';
   return (
-    <Screen title={t('fleet.title')}>
+    <Screen
+      title={t('fleet.title')}
+      actions={
+        <IconButton
+          icon="document-attach-outline"
+          isPlain
+          label={t('accountLinks.ImportVehicles')}
+          onPress={() => navigation.navigate('ImportVehicles')}
+        />
+      }
+    >
       <Toolbar>
         <Segments
           options={['vehicles', 'drivers'].map((value) => ({ value, label: t(`fleet.${value}`) }))}

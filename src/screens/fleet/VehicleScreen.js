@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { RemoveButton } from '../../components/RemoveButton';
 import { Screen } from '../../components/Screen';
 import { showSuccess } from '../../components/feedback';
+import { DriverField } from '../../components/form/DriverField';
 import { FormBody } from '../../components/form/FormBody';
-import { ChoiceField, SelectField } from '../../components/form/choiceFields';
+import { ChoiceField } from '../../components/form/choiceFields';
 import { IdentifierField, NumberField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { QueryView } from '../../components/states';
 import { useIsBroker } from '../../hooks/brokers';
-import { useDrivers, useRemoveVehicle, useSaveVehicle, useVehicles } from '../../hooks/fleet';
-import { formatPhone, formatPlate } from '../../lib/identifiers';
+import { useRemoveVehicle, useSaveVehicle, useVehicles } from '../../hooks/fleet';
+import { formatPlate } from '../../lib/identifiers';
 import { parseDecimal } from '../../lib/money';
 import { ClientField } from '../brokers/BrokerageFields';
-import { RemoveButton } from './RemoveButton';
 
 const KINDS = ['trailer_20', 'trailer_40', 'multi_axle'];
 
 /** @param {{ vehicle?: import('../../api/generated/client').Vehicle }} props */
 function VehicleForm({ vehicle, navigation }) {
   const { t } = useTranslation();
-  const drivers = useDrivers().data ?? [];
   const isBroker = useIsBroker();
   const saveVehicle = useSaveVehicle(vehicle?.id);
   const form = useApiForm({
@@ -36,10 +35,6 @@ function VehicleForm({ vehicle, navigation }) {
       navigation.goBack();
     },
   });
-  const driverOptions = [
-    ...drivers.map((driver) => ({ value: driver.id, label: driver.name, note: formatPhone(driver.phone) })),
-    { value: null, label: t('fleet.noDriver') },
-  ];
   return (
     <FormBody form={form} submitLabel={t('fleet.saveVehicle')}>
       <IdentifierField form={form} name="plate" label={t('fleet.plate')} hint={t('fleet.plateHint')} />
@@ -52,19 +47,7 @@ function VehicleForm({ vehicle, navigation }) {
       />
       <NumberField form={form} name="capacityT" label={t('fleet.capacity')} suffix={t('units.tonnesLong')} />
       {isBroker && <ClientField form={form} name="clientId" label={t('clients.truckOwner')} />}
-      <SelectField
-        form={form}
-        name="driverId"
-        label={t('fleet.usualDriver')}
-        options={driverOptions}
-        isOptional
-      />
-      <Button
-        variant="secondary"
-        icon="person-add-outline"
-        label={t('fleet.addDriver')}
-        onPress={() => navigation.navigate('Driver')}
-      />
+      <DriverField form={form} label={t('fleet.usualDriver')} isOptional />
     </FormBody>
   );
 }

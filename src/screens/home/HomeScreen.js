@@ -52,7 +52,18 @@ function Tasks({ home: { tasks, counts }, navigation }) {
 
 function ActiveTrips({ trips, navigation }) {
   const { t } = useTranslation();
-  const emptyMessage = t(canCarryLoads(useUser()) ? 'trips.emptyProvider' : 'trips.emptyShipper');
+  const empty = canCarryLoads(useUser())
+    ? {
+        message: t('trips.emptyProvider'),
+        action: {
+          label: t('market.title.loads'),
+          onPress: () => navigation.navigate('Market', { view: 'loads' }),
+        },
+      }
+    : {
+        message: t('trips.emptyShipper'),
+        action: { label: t('postLoad.title'), onPress: () => navigation.navigate('PostLoad') },
+      };
   return (
     <Section
       title={t('home.onTheRoad')}
@@ -63,7 +74,7 @@ function ActiveTrips({ trips, navigation }) {
       <QueryView query={trips} isInline skeleton={<Skeleton cardCount={1} />}>
         {() =>
           trips.items.length === 0 ? (
-            <EmptyState icon="navigate-outline" title={t('trips.emptyTitle.active')} message={emptyMessage} />
+            <EmptyState icon="navigate-outline" title={t('trips.emptyTitle.active')} {...empty} />
           ) : (
             trips.items.slice(0, TRIP_COUNT).map((trip) => <TripCard key={trip.id} trip={trip} />)
           )

@@ -20,11 +20,15 @@ function PriceDifference({ amount }) {
   );
 }
 
-/** @param {{ bid: import('../../api/generated/client').Bid, load: import('../../api/generated/client').Load }} props */
-export function BidCard({ bid, load, isSelected, onPress }) {
+/**
+ * `distanceKm` is from the pickup to the bid's trailer, if that is posted.
+ * @param {{ bid: import('../../api/generated/client').Bid, load: import('../../api/generated/client').Load }} props
+ */
+export function BidCard({ bid, load, distanceKm, isSelected, onPress }) {
   const { t } = useTranslation();
   const terms = [
     load.count > 1 && t('loads.containerCount', { count: bid.containerCount }),
+    distanceKm !== undefined && t('bids.distanceAway', { distance: distanceKm }),
     t('bids.validFor', { duration: formatTimeLeft(bid.validUntil) }),
   ];
   return (

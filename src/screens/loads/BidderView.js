@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { OrgLink } from '../../components/OrgLink';
 import { Body, Footer } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
 import { Card, Row } from '../../components/layout';
@@ -9,9 +11,9 @@ import { useLoadBids, useWithdrawBid } from '../../hooks/bids';
 import { getBookNowPrice, isListed } from '../../lib/loads';
 import { canCarryLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { OrgLink } from '../matches/matchParts';
 import { BidCard } from './BidCard';
-import { LoadCharges, LoadHeader, LoadTrips } from './loadParts';
+import { LoadCharges } from './LoadCharges';
+import { LoadHeader, LoadTrips } from './loadParts';
 
 function OwnBid({ bid, load }) {
   const { t } = useTranslation();
@@ -35,15 +37,16 @@ function OwnBid({ bid, load }) {
 }
 
 /** @param {{ load: import('../../api/generated/client').Load }} props */
-export function BidderView({ load, navigation }) {
+export function BidderView({ load, onRefresh }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const bids = useLoadBids(load.id);
   const ownBid = bids.data?.[0];
   const canOffer = isListed(load) && canCarryLoads(user) && load.posterOrgId !== user.orgId;
   return (
     <>
-      <Body onRefresh={bids.refetch}>
+      <Body onRefresh={() => Promise.all([onRefresh(), bids.refetch()])}>
         <LoadHeader load={load} />
         <Card>
           <OrgLink org={load.poster} />

@@ -2,109 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
 import { Chip, ChipScroller } from '../../components/choices';
-import { DateField } from '../../components/form/DateField';
-import { SubmitButton } from '../../components/form/FormBody';
-import { OptionList } from '../../components/form/choiceFields';
-import { AmountField } from '../../components/form/textFields';
-import { useApiForm } from '../../components/form/useApiForm';
-import { Row } from '../../components/layout';
-import { formatDay, toIndiaDate } from '../../lib/dates';
-import { CONTAINER_SIZES } from '../../lib/loads';
-import { formatMoney, parseAmount } from '../../lib/money';
-
-const RADII_KM = [50, 100, 200];
-
-function SizeFilter({ onApply }) {
-  const { t } = useTranslation();
-  const options = CONTAINER_SIZES.map((size) => ({ value: size, label: t('units.feet', { size }) }));
-  return <OptionList options={options} onChange={(containerSize) => onApply({ containerSize })} />;
-}
-
-function DateFilter({ onApply }) {
-  const { t } = useTranslation();
-  const form = useApiForm({
-    defaultValues: { pickupFrom: toIndiaDate(), pickupTo: toIndiaDate(new Date(), 1) },
-    onSubmit: onApply,
-  });
-  const firstDate = form.watch('pickupFrom');
-  return (
-    <>
-      <Row gap="md" align="flex-start">
-        <DateField
-          form={form}
-          name="pickupFrom"
-          label={t('market.firstDate')}
-          minDate={toIndiaDate()}
-          isFlexible
-        />
-        <DateField
-          form={form}
-          name="pickupTo"
-          label={t('market.lastDate')}
-          minDate={firstDate}
-          findError={(date) => (date < firstDate ? 'range_reversed' : null)}
-          isFlexible
-        />
-      </Row>
-      <SubmitButton form={form} label={t('market.applyFilter')} />
-    </>
-  );
-}
-
-function PriceFilter({ onApply }) {
-  const { t } = useTranslation();
-  const form = useApiForm({
-    defaultValues: { minPrice: '', maxPrice: '' },
-    onSubmit: ({ minPrice, maxPrice }) =>
-      onApply({ minPrice: parseAmount(minPrice) ?? undefined, maxPrice: parseAmount(maxPrice) ?? undefined }),
-  });
-  return (
-    <>
-      <Row gap="md" align="flex-start">
-        <AmountField form={form} name="minPrice" label={t('market.minPrice')} isOptional isFlexible />
-        <AmountField form={form} name="maxPrice" label={t('market.maxPrice')} isOptional isFlexible />
-      </Row>
-      <SubmitButton form={form} label={t('market.applyFilter')} />
-    </>
-  );
-}
-
-function RadiusFilter({ onApply }) {
-  const { t } = useTranslation();
-  const options = RADII_KM.map((distance) => ({ value: distance, label: t('market.within', { distance }) }));
-  return <OptionList options={options} onChange={(radiusKm) => onApply({ radiusKm })} />;
-}
-
-function AvailabilityFilter({ onApply }) {
-  const { t } = useTranslation();
-  const form = useApiForm({ defaultValues: { availableBy: toIndiaDate() }, onSubmit: onApply });
-  return (
-    <>
-      <DateField form={form} name="availableBy" label={t('market.freeBy')} minDate={toIndiaDate()} />
-      <SubmitButton form={form} label={t('market.applyFilter')} />
-    </>
-  );
-}
-
-function RateFilter({ onApply }) {
-  const { t } = useTranslation();
-  const form = useApiForm({
-    defaultValues: { rate: '' },
-    onSubmit: ({ rate }) => onApply({ maxRatePerKm: parseAmount(rate) }),
-  });
-  return (
-    <>
-      <AmountField
-        form={form}
-        name="rate"
-        label={t('market.maxPrice')}
-        suffix={t('fleetPosts.perKm')}
-        isPositive
-      />
-      <SubmitButton form={form} label={t('market.applyFilter')} />
-    </>
-  );
-}
+import { formatDay } from '../../lib/dates';
+import { formatMoney } from '../../lib/money';
+import {
+  AvailabilityFilter,
+  DateFilter,
+  PriceFilter,
+  RadiusFilter,
+  RateFilter,
+  SizeFilter,
+} from './filterEditors';
 
 function describePriceRange(t, { minPrice, maxPrice }) {
   if (minPrice && maxPrice) return `${formatMoney(minPrice)} – ${formatMoney(maxPrice)}`;

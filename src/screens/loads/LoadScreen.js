@@ -4,7 +4,7 @@ import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ActionSheet } from '../../components/Sheet';
 import { runMutation } from '../../components/feedback';
-import { QueryView } from '../../components/states';
+import { QueryView, Skeleton } from '../../components/states';
 import { useCancelLoad, useLoad } from '../../hooks/loads';
 import { formatDay } from '../../lib/dates';
 import { isListed } from '../../lib/loads';
@@ -67,7 +67,7 @@ export function LoadScreen({ navigation, route }) {
   const query = useLoad(route.params?.loadId);
   const load = query.data;
   const isPoster = load?.posterOrgId === user.orgId && canPostLoads(user);
-  const View = isPoster ? PosterView : BidderView;
+  const LoadView = isPoster ? PosterView : BidderView;
   return (
     <Screen
       title={t('loads.title', { reference: load?.reference ?? '' })}
@@ -80,8 +80,8 @@ export function LoadScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={query}>
-        {() => <View load={load} chosenView={route.params.view} navigation={navigation} />}
+      <QueryView query={query} skeleton={<Skeleton hasBanner cardCount={2} />}>
+        {() => <LoadView load={load} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>
   );

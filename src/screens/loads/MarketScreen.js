@@ -4,7 +4,7 @@ import { TabScreen, Toolbar } from '../../components/Screen';
 import { Segments } from '../../components/choices';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { MarketplaceFleets } from '../matches/FleetPostLists';
+import { MarketplaceFleets } from '../matches/MarketplaceFleets';
 import { MarketplaceLoads } from './MarketplaceLoads';
 import { PlacedBids, PostedLoads } from './ownLists';
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Body, Footer } from '../../components/Screen';
@@ -9,9 +9,10 @@ import { useMatchingFleets } from '../../hooks/matches';
 import { isListed } from '../../lib/loads';
 import { LoadMatches, ReuseOptions } from '../matches/LoadMatches';
 import { BidCard } from './BidCard';
-import { LoadCharges, LoadHeader, LoadTrips } from './loadParts';
+import { LoadCharges } from './LoadCharges';
+import { LoadHeader, LoadTrips } from './loadParts';
 
-function BidList({ load, bids, selectedBid, onSelect }) {
+function BidList({ load, bids, matches, selectedBid, onSelect }) {
   const { t } = useTranslation();
   const reason = isListed(load) ? (load.broadcast ? 'waiting' : 'notBroadcast') : 'closed';
   return (
@@ -29,6 +30,7 @@ function BidList({ load, bids, selectedBid, onSelect }) {
               key={bid.id}
               bid={bid}
               load={load}
+              distanceKm={matches.find(({ fleet }) => fleet.vehicleId === bid.vehicleId)?.distanceKm}
               isSelected={bid === selectedBid}
               onPress={bid.status === 'active' ? () => onSelect(bid.id) : undefined}
             />
@@ -39,14 +41,18 @@ function BidList({ load, bids, selectedBid, onSelect }) {
   );
 }
 
-/** @param {{ load: import('../../api/generated/client').Load }} props */
-export function PosterView({ load, chosenView, navigation }) {
+/**
+ * The route's `view` is the open segment, and its `bidId` the selected bid; by default that is the lowest.
+ * @param {{ load: import('../../api/generated/client').Load }} props
+ */
+export function PosterView({ load, onRefresh }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { view: chosenView, bidId } = useRoute().params;
   const bids = useLoadBids(load.id);
   const matches = useMatchingFleets(load.id);
-  const [selectedBidId, setSelectedBidId] = useState(null);
   const activeBids = bids.data?.filter((bid) => bid.status === 'active') ?? [];
-  const selectedBid = activeBids.find((bid) => bid.id === selectedBidId) ?? activeBids[0];
+  const selectedBid = activeBids.find((bid) => bid.id === bidId) ?? activeBids[0];
 
   const views = [
     { value: 'bids', label: t('loads.view.bids', { number: activeBids.length }) },
@@ -62,12 +68,18 @@ export function PosterView({ load, chosenView, navigation }) {
   const view = views.some(({ value }) => value === chosenView) ? chosenView : defaultView;
   return (
     <>
-      <Body onRefresh={() => Promise.all([bids.refetch(), matches.refetch()])}>
+      <Body onRefresh={() => Promise.all([onRefresh(), bids.refetch(), matches.refetch()])}>
         <LoadHeader load={load} />
         <Segments options={views} value={view} onChange={(value) => navigation.setParams({ view: value })} />
         {view === 'matches' && <LoadMatches load={load} query={matches} />}
         {view === 'bids' && (
-          <BidList load={load} bids={bids} selectedBid={selectedBid} onSelect={setSelectedBidId} />
+          <BidList
+            load={load}
+            bids={bids}
+            selectedBid={selectedBid}
+            matches={matches.items}
+            onSelect={(id) => navigation.setParams({ bidId: id })}
+          />
         )}
         {view === 'trips' && <LoadTrips load={load} />}
         {view === 'charges' && <LoadCharges load={load} />}

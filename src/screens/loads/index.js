@@ -1,5 +1,6 @@
+import { AcceptBidScreen } from './AcceptBidScreen';
 import { BidScreen } from './BidScreen';
-import { AcceptBidScreen, BookNowScreen } from './BookingScreens';
+import { BookNowScreen } from './BookNowScreen';
 import { LoadScreen } from './LoadScreen';
 import { PostLoadScreen } from './PostLoadScreen';
 

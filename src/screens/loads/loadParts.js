@@ -4,12 +4,10 @@ import { LoadOverview } from '../../components/LoadCard';
 import { TripCard } from '../../components/TripCard';
 import { StatusTag } from '../../components/labels';
 import { RouteMap } from '../../components/map/RouteMap';
-import { ListRow, RowGroup, ValueRow } from '../../components/rows';
+import { ListRow, RowGroup } from '../../components/rows';
 import { useTrips } from '../../hooks/trips';
-import { formatDay } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
 import { MODE_ICONS } from '../../lib/legs';
-import { applyPercent, formatMoney } from '../../lib/money';
 import { spacing } from '../../theme';
 
 /** @typedef {import('../../api/generated/client').Load} Load */
@@ -37,45 +35,6 @@ export function LoadHeader({ load }) {
           ))}
         </RowGroup>
       )}
-    </>
-  );
-}
-
-/** @param {{ load: Load }} props */
-export function LoadCharges({ load }) {
-  const { t } = useTranslation();
-  const advance = applyPercent(load.targetPrice, load.advancePercent);
-  const emptyReturn = [load.emptyReturnDepot, load.emptyReturnDate && formatDay(load.emptyReturnDate)]
-    .filter(Boolean)
-    .join(', ');
-  return (
-    <>
-      <RowGroup>
-        <ValueRow label={t('loads.freightEach')} value={formatMoney(load.targetPrice)} />
-        <ValueRow
-          label={t('loads.advance')}
-          note={t('loads.advanceNote', { percent: load.advancePercent })}
-          value={formatMoney(advance)}
-        />
-        <ValueRow
-          label={t('loads.balance')}
-          note={t('loads.balanceNote')}
-          value={formatMoney(load.targetPrice - advance)}
-        />
-        <ValueRow
-          label={t('loads.haltingRate')}
-          value={load.haltingRate > 0 ? formatMoney(load.haltingRate) : t('common.none')}
-        />
-      </RowGroup>
-      <RowGroup>
-        <ValueRow label={t('loads.cargo')} value={load.cargoType} />
-        <ValueRow label={t('loads.movement')} value={t(`movement.${load.movement}`)} />
-        {load.shippingLine && <ValueRow label={t('loads.shippingLine')} value={load.shippingLine} />}
-        {load.shipmentReference && (
-          <ValueRow label={t('loads.shipmentReference')} value={load.shipmentReference} />
-        )}
-        {emptyReturn ? <ValueRow label={t('loads.emptyReturn')} value={emptyReturn} /> : null}
-      </RowGroup>
     </>
   );
 }

@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { LoadCard } from '../../components/LoadCard';
+import { OrgLink } from '../../components/OrgLink';
 import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
 import { Card } from '../../components/layout';
+import { Section } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { usePostedLoads } from '../../hooks/loads';
 import { useFleetPost, useInviteFleet, useMatchingLoads, useWithdrawFleetPost } from '../../hooks/matches';
 import { formatLane } from '../../lib/labels';
 import { findFitError } from '../../lib/loads';
+import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { FleetPostOverview, MatchReasons, MatchTag, OrgLink } from './matchParts';
+import { FleetPostOverview } from './FleetPostCard';
+import { MatchReasons, MatchTag } from './matchParts';
 
 /** @typedef {import('../../api/generated/client').FleetPost} FleetPost */
 
@@ -24,9 +28,7 @@ function PostHeader({ post, listTitle, children }) {
         <FleetPostOverview post={post} />
         {post.lanes.length > 0 && <Text variant="caption">{post.lanes.map(formatLane).join('\n')}</Text>}
       </Card>
-      <Text role="heading" variant="heading">
-        {listTitle}
-      </Text>
+      {listTitle && <Section title={listTitle} />}
     </>
   );
 }
@@ -105,7 +107,8 @@ export function FleetPostScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useFleetPost(route.params?.postId);
   const withdrawPost = useWithdrawFleetPost(route.params?.postId);
-  const isOwn = query.data?.orgId === useUser().orgId;
+  const user = useUser();
+  const isOwn = query.data?.orgId === user.orgId && canCarryLoads(user);
 
   async function confirmWithdrawal() {
     const question = {
@@ -115,6 +118,18 @@ export function FleetPostScreen({ navigation, route }) {
     };
     if (await runMutation(withdrawPost, { question, successMessage: t('fleetPosts.withdrawn') }))
       navigation.goBack();
+  }
+
+  function renderPost(post) {
+    if (isOwn) return <MatchingLoads post={post} />;
+    if (canPostLoads(user)) return <InvitableLoads post={post} navigation={navigation} />;
+    return (
+      <Body onRefresh={query.refetch}>
+        <PostHeader post={post}>
+          <OrgLink org={post.org} />
+        </PostHeader>
+      </Body>
+    );
   }
 
   return (
@@ -128,9 +143,7 @@ export function FleetPostScreen({ navigation, route }) {
       }
     >
       <QueryView query={query} hasStaleNotice={false}>
-        {(post) =>
-          isOwn ? <MatchingLoads post={post} /> : <InvitableLoads post={post} navigation={navigation} />
-        }
+        {renderPost}
       </QueryView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { OrgLink } from '../../components/OrgLink';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
 import { Facts, PlateLabel, Tag } from '../../components/labels';
@@ -9,7 +10,7 @@ import { Section } from '../../components/rows';
 import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { useInviteFleet, useReuseOptions } from '../../hooks/matches';
 import { getCityName } from '../../lib/labels';
-import { MatchReasons, MatchTag, OrgLink } from './matchParts';
+import { MatchReasons, MatchTag } from './matchParts';
 
 /** @typedef {import('../../api/generated/client').Load} Load */
 

@@ -1,5 +1,5 @@
-import { OwnFleetPostsScreen } from './FleetPostLists';
 import { FleetPostScreen } from './FleetPostScreen';
+import { OwnFleetPostsScreen } from './OwnFleetPostsScreen';
 import { PostFleetScreen } from './PostFleetScreen';
 import { ReturnLoadsScreen } from './ReturnLoadsScreen';
 import { SavedLanesScreen } from './SavedLanesScreen';

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, OrgLabel } from '../../components/OrgLabel';
 import { Text } from '../../components/Text';
 import { ProgressBar } from '../../components/figures';
-import { Facts, PlateLabel, Tag } from '../../components/labels';
-import { Column, Row, Tappable } from '../../components/layout';
-import { formatDay, toIndiaDate } from '../../lib/dates';
-import { formatDistance, getCityName } from '../../lib/labels';
+import { Tag } from '../../components/labels';
+import { Column, Row } from '../../components/layout';
+import { formatDistance } from '../../lib/labels';
 import { formatMoney } from '../../lib/money';
 
 const GOOD_PERCENT = 80;
@@ -55,55 +52,5 @@ export function MatchReasons({ match, org }) {
         </Text>
       )}
     </Column>
-  );
-}
-
-/** An org that opens its profile. */
-export function OrgLink({ org, trailing }) {
-  const navigation = useNavigation();
-  return (
-    <Tappable onPress={() => navigation.navigate('Profile', { orgId: org.id })}>
-      <Row gap="md">
-        <Avatar name={org.name} />
-        <Column isFlexible>
-          <OrgLabel org={org} isProminent />
-        </Column>
-        {trailing}
-      </Row>
-    </Tappable>
-  );
-}
-
-/** @param {{ post: import('../../api/generated/client').FleetPost }} props */
-export function FleetPostOverview({ post }) {
-  const { t } = useTranslation();
-  const availability =
-    post.availableFrom <= toIndiaDate()
-      ? t('fleetPosts.freeNow')
-      : t('fleetPosts.freeFrom', { day: formatDay(post.availableFrom) });
-  return (
-    <>
-      <Row align="flex-start">
-        <Column gap="xs" isFlexible>
-          <Text variant="heading">
-            {getCityName(post.city)} <Text variant="caption">{post.city.stateCode}</Text>
-          </Text>
-          <PlateLabel plate={post.vehiclePlate} />
-        </Column>
-        <Column align="flex-end" gap="xs">
-          {post.askingRatePerKm && <Text variant="figure">{formatMoney(post.askingRatePerKm)}</Text>}
-          <Text variant="caption">
-            {t(post.askingRatePerKm ? 'fleetPosts.perKm' : 'fleetPosts.openToOffers')}
-          </Text>
-        </Column>
-      </Row>
-      <Facts
-        items={[
-          t(`vehicleKind.${post.vehicleKind}`),
-          t('units.tonnes', { weight: post.capacityT }),
-          availability,
-        ]}
-      />
-    </>
   );
 }

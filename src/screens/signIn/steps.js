@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { LinkButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -50,6 +52,14 @@ export function CodeStep({ phone, sentAt, onResent, onBack }) {
     onSubmit: ({ code, taxId }) => verifyCode.mutateAsync({ phone, code, taxId: omitBlank(taxId) }),
   });
   const needsTaxId = verifyCode.error?.code === 'tax_id_required' || form.watch('taxId') !== '';
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 
   async function resendCode() {
     if (await runMutation(requestCode, { input: phone, successMessage: t('signIn.codeResent') }))

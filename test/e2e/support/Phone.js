@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 export class Phone {
   constructor(page) {
     this.page = page;
+    this.tapCount = 0;
   }
 
   /** The topmost visible control with this role and name: a string matches the whole name. */
@@ -11,12 +12,17 @@ export class Phone {
     return this.page.getByRole(role, { name, exact: true }).last();
   }
 
+  #click(locator) {
+    this.tapCount += 1;
+    return locator.click();
+  }
+
   tap(name, role) {
-    return this.getControl(name, role).click();
+    return this.#click(this.getControl(name, role));
   }
 
   openTab(name) {
-    return this.page.getByRole('tablist').last().getByRole('tab', { name, exact: true }).click();
+    return this.#click(this.page.getByRole('tablist').last().getByRole('tab', { name, exact: true }));
   }
 
   fill(label, text) {
@@ -25,7 +31,7 @@ export class Phone {
 
   /** Answers the confirmation dialog. */
   confirm(label) {
-    return this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
+    return this.#click(this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }));
   }
 
   getText(text) {

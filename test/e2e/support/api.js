@@ -86,6 +86,16 @@ export async function postLoad(shipper, overrides) {
   });
 }
 
+export function placeBid(fleet, load, { amount, vehicleId }) {
+  const validUntil = new Date(Date.now() + 86_400_000).toISOString();
+  return fleet.call('POST', `/loads/${load.id}/bids`, {
+    amount,
+    vehicleId,
+    validUntil,
+    expectedVersion: load.version,
+  });
+}
+
 /** A booked trip between a new shipper and a new fleet. */
 export async function createDeal(loadOverrides) {
   const [shipper, fleet] = [

@@ -1,5 +1,13 @@
 // Sign-in, Home, loads, bids, trailers, contracts, brokers, the community and the fleet.
-import { addTruck, createOrg, findCityId, generatePhone, postLoad, signInByApi } from '../../e2e/support/api';
+import {
+  addTruck,
+  createOrg,
+  findCityId,
+  generatePhone,
+  placeBid,
+  postLoad,
+  signInByApi,
+} from '../../e2e/support/api';
 import { LONG_ORG_NAME } from '../accounts';
 import { withRecordId } from './findRecord';
 
@@ -22,12 +30,7 @@ async function createLongNamedBid() {
     count: 12,
     targetPrice: 18_450_000,
   });
-  const bid = await fleet.call('POST', `/loads/${load.id}/bids`, {
-    amount: 17_275_000,
-    vehicleId,
-    validUntil: new Date(Date.now() + 86_400_000).toISOString(),
-    expectedVersion: load.version,
-  });
+  const bid = await placeBid(fleet, load, { amount: 17_275_000, vehicleId });
   return { account: shipper, loadId: load.id, bidId: bid.id };
 }
 
@@ -178,6 +181,7 @@ export const marketplaceStops = [
     states,
     prepare: withRecordId('postId', '/fleets'),
   },
+  { screen: 'FleetPost', variant: 'other-fleet', login: 'fleet', prepare: withRecordId('postId', '/fleets') },
   { screen: 'ReturnLoads', variant: 'trips', login: 'fleet', states },
   { screen: 'ReturnLoads', login: 'fleet', prepare: withRecordId('tripId', '/trips?phase=active') },
   { screen: 'SavedLanes', prepare: saveLanes },

@@ -1,82 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Lane } from '../../components/Lane';
 import { Notice } from '../../components/Notice';
-import { OrgLabel } from '../../components/OrgLabel';
-import { PagedList } from '../../components/PagedList';
+import { OrgLink } from '../../components/OrgLink';
 import { Body, Footer, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
 import { HeadlineCard } from '../../components/figures';
-import { Facts, StatusTag } from '../../components/labels';
-import { Card, Column, Divider, Row } from '../../components/layout';
+import { StatusTag } from '../../components/labels';
+import { Card, Row } from '../../components/layout';
 import { RowGroup, ValueRow } from '../../components/rows';
-import { QueryView } from '../../components/states';
-import { useContract, useContractAction, useContracts } from '../../hooks/contracts';
-import { formatDay, toIndiaDate } from '../../lib/dates';
+import { QueryView, Skeleton } from '../../components/states';
+import { useContract, useContractAction } from '../../hooks/contracts';
 import { formatLane } from '../../lib/labels';
 import { formatMoney } from '../../lib/money';
 import { useUser } from '../../session/sessionStore';
-import { OrgLink } from '../matches/matchParts';
+import { deriveContractStatus, formatValidity, getOtherOrg } from './contractFacts';
 
 /** @typedef {import('../../api/generated/client').Contract} Contract */
-
-/** @param {Contract} contract */
-function deriveStatus({ status, validTo }) {
-  return ['proposed', 'active'].includes(status) && validTo < toIndiaDate() ? 'expired' : status;
-}
-
-const formatValidity = ({ validFrom, validTo }) => `${formatDay(validFrom)} – ${formatDay(validTo)}`;
-const getOtherOrg = (contract, orgId) =>
-  contract.shipperOrgId === orgId ? contract.provider : contract.shipper;
-
-export function ContractsScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { orgId } = useUser();
-  const renderContract = (contract) => (
-    <Card onPress={() => navigation.navigate('Contract', { contractId: contract.id })}>
-      <Row align="flex-start">
-        <Lane origin={contract.origin} destination={contract.destination} />
-        <Column align="flex-end" gap="xs">
-          <Text variant="figure">{formatMoney(contract.ratePerContainer)}</Text>
-          <Text variant="caption">{t('loads.perContainer')}</Text>
-        </Column>
-      </Row>
-      <Facts
-        items={[
-          t('units.feet', { size: contract.containerSize }),
-          formatValidity(contract),
-          t('wallet.tripCount', { count: contract.tripCount }),
-        ]}
-      />
-      <Divider />
-      <Row justify="space-between">
-        <OrgLabel org={getOtherOrg(contract, orgId)} />
-        <StatusTag type="contract" status={deriveStatus(contract)} />
-      </Row>
-    </Card>
-  );
-  return (
-    <Screen title={t('contracts.title')}>
-      <PagedList
-        query={useContracts()}
-        renderItem={renderContract}
-        empty={{
-          icon: 'document-text-outline',
-          title: t('contracts.emptyTitle'),
-          message: t('contracts.emptyMessage'),
-        }}
-      />
-      <Footer>
-        <Button
-          icon="add"
-          label={t('contracts.proposeTitle')}
-          onPress={() => navigation.navigate('ProposeContract')}
-        />
-      </Footer>
-    </Screen>
-  );
-}
 
 /** `name` words the button, its question and its result. */
 function ContractButton({ contract, action, name = action }) {
@@ -104,7 +43,7 @@ function ContractButton({ contract, action, name = action }) {
 function ContractActions({ contract, navigation }) {
   const { t } = useTranslation();
   const { orgId } = useUser();
-  const status = deriveStatus(contract);
+  const status = deriveContractStatus(contract);
   if (status !== 'proposed' && status !== 'active') return null;
   const isAnswerDue = status === 'proposed' && contract.proposerOrgId !== orgId;
   return (
@@ -134,7 +73,7 @@ export function ContractScreen({ navigation, route }) {
   const query = useContract(route.params?.contractId);
   return (
     <Screen title={t('contracts.detailTitle', { reference: query.data?.reference ?? '' })}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<Skeleton hasBanner cardCount={2} />}>
         {(contract) => (
           <>
             <Body onRefresh={query.refetch}>
@@ -142,7 +81,7 @@ export function ContractScreen({ navigation, route }) {
                 label={t('contracts.rate')}
                 value={formatMoney(contract.ratePerContainer)}
                 note={formatLane(contract)}
-                tag={<StatusTag type="contract" status={deriveStatus(contract)} />}
+                tag={<StatusTag type="contract" status={deriveContractStatus(contract)} />}
               />
               <Card>
                 <OrgLink org={getOtherOrg(contract, orgId)} />

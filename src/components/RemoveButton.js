@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
-import { runMutation } from '../../components/feedback';
+import { IconButton } from './Button';
+import { runMutation } from './feedback';
 
-/** Removes the vehicle or driver called `name` with `mutation`, then leaves the screen. */
+/** Removes the record called `name` with `mutation`, then leaves the screen. */
 export function RemoveButton({ name, mutation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
