@@ -1,5 +1,5 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaultTheme } from '@react-navigation/native';
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
 export const colors = {
   ink: '#0B0D10',
@@ -68,10 +68,10 @@ export const typeScale = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.en.regular } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: colors.ink,
     background: colors.background,
     surface: colors.surface,
@@ -79,12 +79,12 @@ export const paperTheme = {
     inverseSurface: colors.ink,
     error: colors.error,
     backdrop: colors.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.surface },
+    elevation: { ...PaperDefaultTheme.colors.elevation, level3: colors.surface },
   },
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaultTheme,
   colors: {
     primary: colors.ink,
     background: colors.background,
