@@ -7,6 +7,11 @@ const API_IMPORTS = {
   group: ['**/api/client', 'axios'],
   message: 'A screen calls a hook, which calls the API.',
 };
+const KEYBOARD_IMPORT = {
+  name: 'react-native',
+  importNames: ['KeyboardAvoidingView'],
+  message: 'App has the only one. A nested one measures from its parent, and pads by the wrong height.',
+};
 
 module.exports = defineConfig([
   globalIgnores(['server/', 'build/', 'dev/build/', 'src/api/generated/', '**/.expo/']),
@@ -30,7 +35,7 @@ module.exports = defineConfig([
   {
     files: ['src/screens/**', 'src/components/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, API_IMPORTS] }],
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, API_IMPORTS], paths: [KEYBOARD_IMPORT] }],
       'no-restricted-syntax': [
         'error',
         {

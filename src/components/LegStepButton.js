@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { recordStep } from '../hooks/driving';
-import { recordLegStep } from '../hooks/legs';
+import { recordLegStep, recordStep } from '../hooks/driving';
 import { getCityName } from '../lib/labels';
 import { getNextLegStep } from '../lib/legs';
 import { getCurrentLeg } from '../lib/trips';

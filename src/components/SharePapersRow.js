@@ -17,7 +17,7 @@ export function SharePapersRow({ trip }) {
   const papers = [
     trip.account && 'booking-confirmation',
     hasReached(trip, 'loaded') && 'lorry-receipt',
-    trip.pods.length > 0 && 'pod',
+    trip.pods.some((pod) => !pod.isPending) && 'pod',
     trip.invoiceStatus && 'invoice',
   ].filter(Boolean);
   const actions = papers.map((paper) => ({

@@ -4,7 +4,7 @@ import { useNow } from '../hooks/time';
 import { formatDay, formatMoment } from '../lib/dates';
 import { formatDistance, formatLane } from '../lib/labels';
 import { formatMoney } from '../lib/money';
-import { computeProgress, deriveTrackingStatus, isActive } from '../lib/trips';
+import { computeProgress, deriveTrackingStatus, getCounterparty, isActive } from '../lib/trips';
 import { Text } from './Text';
 import { ProgressBar } from './figures';
 import { PlateLabel, StatusTag, Tag } from './labels';
@@ -32,7 +32,7 @@ function describeProgress(t, trip) {
       t('trips.arrives', { time: formatMoment(trip.etaAt) }),
     ];
   }
-  const counterparty = trip.viewer.isShipper ? trip.provider : trip.shipper;
+  const counterparty = getCounterparty(trip);
   if (isActive(trip)) return [counterparty.name, t('trips.pickupOn', { day: formatDay(trip.pickupDate) })];
   const invoiceStatus =
     trip.status === 'delivered' && trip.invoiceStatus && t(`status.invoice.${trip.invoiceStatus}`);

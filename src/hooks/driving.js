@@ -35,6 +35,11 @@ export function recordStep(trip, status) {
   return enqueueActions(trip, [{ type: 'step', fields: { status } }]);
 }
 
+/** Queues the start or the hand-over of the trip's current leg. */
+export function recordLegStep(trip, step) {
+  return enqueueActions(trip, [{ type: 'leg', fields: { seq: trip.currentLegSeq, step } }]);
+}
+
 export function recordReport(trip, kind, note) {
   return enqueueActions(trip, [{ type: 'report', fields: { kind, note } }]);
 }

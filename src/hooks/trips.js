@@ -26,6 +26,10 @@ export function useAssignLeg(tripId, seq) {
   return useApiMutation((input, options) => api.trips.assignLeg(tripId, seq, input, options));
 }
 
+export function useSaveLegReference(tripId, seq) {
+  return useApiMutation((input, options) => api.trips.setLegReference(tripId, seq, input, options));
+}
+
 export function useCancelTrip(id) {
   return useApiMutation((input, options) => api.trips.cancelTrip(id, input, options));
 }

@@ -16,6 +16,14 @@ export function isActive(trip) {
   return trip.status !== 'cancelled' && !hasReached(trip, 'delivered');
 }
 
+/**
+ * The org on the other side of the trip from its viewer.
+ * @param {TripSummary} trip
+ */
+export function getCounterparty(trip) {
+  return trip.viewer.isShipper ? trip.provider : trip.shipper;
+}
+
 /** @param {TripSummary} trip */
 export function getNextStep(trip) {
   return isActive(trip) ? TRIP_STEPS[TRIP_STEPS.indexOf(trip.status) + 1] : null;

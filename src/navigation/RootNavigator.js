@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OnboardingScreen } from '../screens/account/ProfileSetupScreen';
-import { RestoreScreen, SuspendedScreen } from '../screens/account/deletionScreens';
+import { RestoreScreen, SuspendedScreen } from '../screens/account/holdScreens';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useSessionStore, useUser } from '../session/sessionStore';
 import { TabNavigator } from './TabNavigator';

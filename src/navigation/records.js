@@ -6,7 +6,10 @@ export const RECORD_TYPES = {
   due: { icon: 'wallet-outline', getRoute: (tripId) => ['Pay', { tripId }] },
   invitation: { icon: 'mail-outline', getRoute: () => ['Tabs', { screen: 'Account' }, { pop: true }] },
   invoice: { icon: 'receipt-outline', getRoute: (tripId) => ['Invoice', { tripId }] },
-  load: { icon: 'pricetags-outline', getRoute: (loadId) => ['Load', { loadId }] },
+  load: {
+    icon: 'pricetags-outline',
+    getRoute: (loadId, params) => ['Load', { loadId, bidId: params?.bidId }],
+  },
   load_matches: { icon: 'bus-outline', getRoute: (loadId) => ['Load', { loadId, view: 'matches' }] },
   payment: { icon: 'wallet-outline', getRoute: (paymentId) => ['Payment', { paymentId }] },
   payout_account: { icon: 'business-outline', getRoute: () => ['PayoutAccount'] },
@@ -17,7 +20,7 @@ export const RECORD_TYPES = {
 };
 
 /** Opens the record that an alert or a task names. One that names none opens nothing. */
-export function openRecord(navigation, { recordType, recordId }) {
-  const route = RECORD_TYPES[recordType]?.getRoute(recordId);
+export function openRecord(navigation, { recordType, recordId, params }) {
+  const route = RECORD_TYPES[recordType]?.getRoute(recordId, params);
   if (route) navigation.navigate(...route);
 }

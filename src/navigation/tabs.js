@@ -1,6 +1,7 @@
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AdminHomeScreen } from '../screens/admin/AdminHomeScreen';
-import { AdminMoneyScreen, ReviewScreen } from '../screens/admin/queueScreens';
+import { AdminMoneyScreen } from '../screens/admin/AdminMoneyScreen';
+import { ReviewScreen } from '../screens/admin/ReviewScreen';
 import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
 import { GatePassScreen } from '../screens/gate/GatePassScreen';
 import { GateScreen } from '../screens/gate/GateScreen';
@@ -8,8 +9,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MarketScreen } from '../screens/loads/MarketScreen';
 import { WalletScreen } from '../screens/money/WalletScreen';
 import { TrackTabScreen } from '../screens/shipments/WatchListScreens';
+import { InboxScreen } from '../screens/support/InboxScreen';
 import { SupportTabScreen } from '../screens/support/SupportScreen';
-import { InboxScreen } from '../screens/support/chatScreens';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { YardHomeScreen } from '../screens/yard/YardHomeScreen';
 import { YardScreen } from '../screens/yard/YardScreen';

@@ -20,12 +20,12 @@ async function presentNewAlerts(userId, notifications, { isHistory }) {
   // What came before this phone's first sign-in belongs in the inbox only.
   if (isHistory && lastId === null) return;
   for (const notification of fresh.filter(({ readAt }) => !readAt).reverse()) {
-    const { id, recordType, recordId } = notification;
+    const { id, recordType, recordId, params } = notification;
     await getDevice().notifications.presentAlert({
       id,
       title: i18next.t('common.appName'),
       body: describeAlert(notification),
-      data: { id, recordType, recordId },
+      data: { id, recordType, recordId, params },
     });
   }
 }

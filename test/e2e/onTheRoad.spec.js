@@ -1,6 +1,7 @@
 import { API_URL } from './support/addresses';
 import { callApi, createDeal, createOrg, SEEDED, signInByApi, takeSteps } from './support/api';
 import { expect, test } from './support/fixtures';
+import { drawPaperPhoto, pickFromGallery } from './support/paperPhoto';
 import { capturePod, takeDriverSteps } from './support/steps';
 
 const NEAR_PANVEL = {
@@ -126,33 +127,14 @@ test('with the camera refused, a 12-megapixel photo from the gallery is shrunk b
 }) => {
   const deal = await createDeal();
   const driver = await openPhone({ account: deal.driver, permissions: [] });
-  const photo = await driver.page.evaluate(() => {
-    const context = Object.assign(document.createElement('canvas'), { width: 3000, height: 4000 }).getContext(
-      '2d',
-    );
-    const paper = context.createImageData(3000, 4000);
-    paper.data.forEach((_, index) => (paper.data[index] = index % 4 === 3 ? 255 : 215 + Math.random() * 40));
-    context.putImageData(paper, 0, 0);
-    context.font = '52px sans-serif';
-    for (let line = 1; line < 48; line += 1)
-      context.fillText(
-        `${line}. Received one container CSQU 305438 3, seal 004217, 24 tonnes of granules, in good condition.`,
-        150,
-        line * 82,
-      );
-    return context.canvas.toDataURL('image/jpeg', 0.95).split(',')[1];
-  });
+  const photo = await drawPaperPhoto(driver.page);
   await driver.tap(/^Add expense/);
   await driver.tap('Toll', 'radio');
   await driver.fill('Amount', '350');
   await driver.tap('Add photo');
   await driver.expectText('The camera is off');
   await driver.capture('camera-refused');
-  const chooser = driver.page.waitForEvent('filechooser');
-  await driver.tap('From gallery');
-  await (
-    await chooser
-  ).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(photo, 'base64') });
+  await pickFromGallery(driver, photo);
   await expect(driver.getControl('Remove photo')).toBeVisible();
 
   const byteCount = await driver

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExpenseSheet } from '../../components/ExpenseSheet';
 import { ReasonSheet } from '../../components/ReasonSheet';
+import { SharePapersRow } from '../../components/SharePapersRow';
 import { showError, showSuccess } from '../../components/feedback';
 import { ListRow, RowGroup } from '../../components/rows';
 import { recordExpense, recordReport } from '../../hooks/driving';
 import { getNextLegStep } from '../../lib/legs';
 import { callNumber } from '../../lib/links';
-import { describeDocuments, isActive } from '../../lib/trips';
+import { describeDocuments, hasReached, isActive } from '../../lib/trips';
 
 const DELAY_REASONS = ['traffic', 'breakdown', 'checkpost', 'weather', 'waiting'];
 
@@ -59,6 +60,7 @@ export function DriverActions({ trip }) {
           subtitle={describeDocuments(trip)}
           onPress={() => navigation.navigate('TripDocuments', { tripId: trip.id })}
         />
+        {hasReached(trip, 'loaded') && <SharePapersRow trip={trip} />}
         {trip.providerPhone && (
           <ListRow
             icon="call-outline"

@@ -4,6 +4,7 @@ import { LegStepButton } from '../../components/LegStepButton';
 import { Notice } from '../../components/Notice';
 import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, Footer } from '../../components/Screen';
+import { TripExpenses } from '../../components/TripExpenses';
 import { TripTimeline } from '../../components/TripTimeline';
 import { Card } from '../../components/layout';
 import { findOwnLeg } from '../../lib/legs';
@@ -30,11 +31,12 @@ export function DriverTrip({ trip, isInTab, onRefresh, children }) {
         <OutboxNotice />
         {trip.status === 'in_transit' && isDrivenBy(trip, user) && <LocationNotice />}
         <EwayBillNotice trip={trip} />
-        <StopCard trip={trip} />
+        {isActive(trip) && <StopCard trip={trip} />}
         <Card>
           <TripTimeline trip={trip} />
         </Card>
         <DriverActions trip={trip} />
+        <TripExpenses trip={trip} />
         {children}
       </Body>
       {isActive(trip) && (

@@ -29,7 +29,7 @@ function describeItem(t, { type, fields }) {
     return { icon: 'receipt-outline', title: fields.kind, notes: [formatMoney(fields.amount)] };
   return {
     icon: 'flag-outline',
-    title: t([`timeline.${fields.status ?? fields.kind}`, 'outbox.update']),
+    title: t(`timeline.${type === 'leg' ? `leg_${fields.step}` : (fields.status ?? fields.kind)}`),
     notes: [fields.note],
   };
 }

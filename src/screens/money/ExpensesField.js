@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpenseRow } from '../../components/ExpenseRow';
 import { ExpenseSheet } from '../../components/ExpenseSheet';
 import { Notice } from '../../components/Notice';
 import { Field } from '../../components/form/Input';
 import { useField } from '../../components/form/useField';
 import { RowGroup, Section } from '../../components/rows';
 import { listUnbilledExpenses } from '../../lib/invoices';
-import { ExpenseRow } from './invoiceParts';
 
 /** The invoice's expense lines, and an offer of each expense recorded on the trip that is not among them. */
 export function ExpensesField({ form, trip }) {

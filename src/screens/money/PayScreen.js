@@ -9,6 +9,7 @@ import { EmptyState, QueryView } from '../../components/states';
 import { useInvoice, useStartPayment } from '../../hooks/money';
 import { computePayableAmount } from '../../lib/invoices';
 import { formatAmount, formatMoney, parseAmount } from '../../lib/money';
+import { getCounterparty } from '../../lib/trips';
 
 function PayForm({ trip, invoice, navigation }) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ function PayForm({ trip, invoice, navigation }) {
         label={t(`paymentKind.${kind}`)}
         value={formatMoney(payableAmount)}
         note={t('pay.payee', {
-          name: (isRefund ? trip.shipper : trip.provider).name,
+          name: getCounterparty(trip).name,
           reference: trip.reference,
         })}
       />

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components/Text';
 import { HeadlineCard } from '../../components/figures';
 import { StatusTag } from '../../components/labels';
-import { CardRow, ListRow, Section } from '../../components/rows';
+import { CardRow, Section } from '../../components/rows';
 import { formatDayAndTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 
@@ -29,20 +28,6 @@ export function describeWaits(t, { pickupWaitMinutes, deliveryWaitMinutes, halti
   const formatWait = (minutes) => t('dates.hours', { count: Math.round(minutes / 60) });
   const waits = { pickup: formatWait(pickupWaitMinutes), delivery: formatWait(deliveryWaitMinutes) };
   return t('invoice.recordedWaits', { ...waits, count: haltingDays });
-}
-
-/** @param {{ expense: import('../../api/generated/client').Expense }} props */
-export function ExpenseRow({ expense, onPress }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon="receipt-outline"
-      title={expense.kind}
-      subtitle={t(expense.receiptUrl ? 'expenses.receiptAttached' : 'expenses.noReceipt')}
-      trailing={<Text weight="semibold">{formatMoney(expense.amount)}</Text>}
-      onPress={onPress}
-    />
-  );
 }
 
 /** @param {{ trip: import('../../api/generated/client').Trip }} props */

@@ -9,6 +9,7 @@ import { EmptyState, QueryView } from '../../components/states';
 import { useDues, usePayments, useWalletInsights } from '../../hooks/money';
 import { DueAmount, DueRow } from './DueRow';
 import { AgeSection, MonthlyChart } from './WalletInsights';
+import { WalletSummary } from './WalletSummary';
 
 function describeNoDues(t) {
   return {
@@ -19,12 +20,12 @@ function describeNoDues(t) {
   };
 }
 
-function DueList({ header }) {
+function DueList() {
   const { t } = useTranslation();
   const openTransfers = usePayments({ isOpen: true }).items;
-  const fullHeader = (
+  const header = (
     <>
-      {header}
+      <WalletSummary />
       {openTransfers.length > 0 && (
         <>
           <Section title={t('wallet.awaitingConfirmation')}>
@@ -40,7 +41,7 @@ function DueList({ header }) {
   return (
     <PagedList
       query={useDues({})}
-      header={fullHeader}
+      header={header}
       renderItem={(due) => <DueRow due={due} />}
       getKey={(due) => due.tripId}
       empty={describeNoDues(t)}
@@ -48,19 +49,16 @@ function DueList({ header }) {
   );
 }
 
-function InsightsBody({ header, children }) {
+function InsightsBody({ children }) {
   const query = useWalletInsights();
   return (
-    <Body onRefresh={query.refetch}>
-      {header}
-      <QueryView query={query} isInline hasStaleNotice>
-        {children}
-      </QueryView>
-    </Body>
+    <QueryView query={query}>
+      {(insights) => <Body onRefresh={query.refetch}>{children(insights)}</Body>}
+    </QueryView>
   );
 }
 
-function CounterpartyList({ header }) {
+function CounterpartyList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const renderCounterparty = ({ org, receivableAmount, payableAmount, tripCount }) => (
@@ -74,7 +72,7 @@ function CounterpartyList({ header }) {
     />
   );
   return (
-    <InsightsBody header={header}>
+    <InsightsBody>
       {({ counterparties }) =>
         counterparties.length > 0 ? (
           counterparties.map(renderCounterparty)
@@ -86,7 +84,7 @@ function CounterpartyList({ header }) {
   );
 }
 
-function PaymentList({ header }) {
+function PaymentList() {
   const { t } = useTranslation();
   const empty = {
     icon: 'wallet-outline',
@@ -96,17 +94,16 @@ function PaymentList({ header }) {
   return (
     <PagedList
       query={usePayments({})}
-      header={header}
       renderItem={(payment) => <PaymentRow payment={payment} />}
       empty={empty}
     />
   );
 }
 
-function Report({ header }) {
+function Report() {
   const { t } = useTranslation();
   return (
-    <InsightsBody header={header}>
+    <InsightsBody>
       {({ ages, months }) => (
         <>
           <AgeSection title={t('wallet.receivableByAge')} ages={ages} field="receivableAmount" />
@@ -118,7 +115,7 @@ function Report({ header }) {
   );
 }
 
-/** The wallet's segments. Each scrolls under the `header` that it is given. */
+/** The wallet's segments. */
 export const WALLET_VIEWS = {
   dues: DueList,
   parties: CounterpartyList,

@@ -6,7 +6,7 @@ import { runMutation } from '../../components/feedback';
 import { useConfirmLoading } from '../../hooks/trips';
 import { computePayableAmount } from '../../lib/invoices';
 import { getCurrentLeg, hasReached, isActive } from '../../lib/trips';
-import { ReinstateBar } from '../admin/toolScreens';
+import { ReinstateBar } from '../admin/ReinstateBar';
 
 /** @typedef {import('../../api/generated/client').Trip} Trip */
 
@@ -15,29 +15,22 @@ import { ReinstateBar } from '../admin/toolScreens';
  * @param {Trip} trip
  */
 function findNextAction(trip) {
-  const { viewer, account, invoiceStatus } = trip;
+  const { viewer, invoiceStatus } = trip;
   const leg = getCurrentLeg(trip);
+  const amount = computePayableAmount(trip);
   if (viewer.isProvider && isActive(trip) && leg.mode === 'road' && !leg.driverId)
     return { name: 'assignTruck', screen: 'AssignTruck' };
   if (viewer.isProvider && isActive(trip) && leg.mode !== 'road') return { name: 'legStep' };
   if (viewer.isDriver && isActive(trip)) return { name: 'drive', screen: 'DriverTrip' };
   if (viewer.isProvider && trip.status === 'delivered' && [null, 'draft'].includes(invoiceStatus))
     return { name: 'makeInvoice', screen: 'Invoice' };
-  if (viewer.isProvider && computePayableAmount(trip) > 0)
-    return { name: 'refund', screen: 'Pay', amount: computePayableAmount(trip) };
+  if (viewer.isProvider && amount > 0) return { name: 'refund', screen: 'Pay', amount };
   if (viewer.isProvider && invoiceStatus === 'disputed') return { name: 'openInvoice', screen: 'Invoice' };
   if (!viewer.isShipper || trip.status === 'cancelled' || trip.status === 'closed') return null;
   if (invoiceStatus) return { name: 'openInvoice', screen: 'Invoice' };
   if (hasReached(trip, 'loaded') && !trip.loadingConfirmedAt) return { name: 'confirmLoading' };
-  const amount = account.advanceAmount - account.paidAmount - account.pendingAmount;
-  return amount > 0
-    ? {
-        name: 'payAdvance',
-        screen: 'Pay',
-        amount,
-        variant: trip.loadingConfirmedAt ? 'primary' : 'secondary',
-      }
-    : null;
+  const variant = trip.loadingConfirmedAt ? 'primary' : 'secondary';
+  return amount > 0 ? { name: 'payAdvance', screen: 'Pay', amount, variant } : null;
 }
 
 /** @param {{ trip: Trip }} props */

@@ -7,7 +7,7 @@ import { IdentifierField } from '../../components/form/textFields';
 import { omitBlank, useApiForm } from '../../components/form/useApiForm';
 import { StatusTag } from '../../components/labels';
 import { ListRow, RowGroup, Section } from '../../components/rows';
-import { useSaveLegReference } from '../../hooks/legs';
+import { useSaveLegReference } from '../../hooks/trips';
 import { formatPlate } from '../../lib/identifiers';
 import { formatLane } from '../../lib/labels';
 import { deriveLegState, MODE_ICONS } from '../../lib/legs';

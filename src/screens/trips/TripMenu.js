@@ -5,7 +5,7 @@ import { ReasonSheet } from '../../components/ReasonSheet';
 import { ActionSheet } from '../../components/Sheet';
 import { showSuccess } from '../../components/feedback';
 import { useCancelTrip } from '../../hooks/trips';
-import { getCurrentLeg, hasReached, isActive } from '../../lib/trips';
+import { getCounterparty, getCurrentLeg, hasReached, isActive } from '../../lib/trips';
 
 const CANCELLATION_REASONS = ['cargoNotReady', 'vesselDelayed', 'breakdown', 'noTruck'];
 
@@ -34,6 +34,7 @@ export function TripMenu({ trip, navigation }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const { isShipper, isProvider, isAdmin } = trip.viewer;
+  const counterparty = getCounterparty(trip);
   const openScreen = (name) => () => navigation.navigate(name, { tripId: trip.id });
   const canCancel = isActive(trip) && (isAdmin || !hasReached(trip, 'loaded'));
   const actions = [
@@ -60,6 +61,11 @@ export function TripMenu({ trip, navigation }) {
       icon: 'cube-outline',
       title: t('trips.viewLoad'),
       onPress: () => navigation.navigate('Load', { loadId: trip.loadId }),
+    },
+    (isShipper || isProvider) && {
+      icon: 'business-outline',
+      title: t('trips.viewProfile', { name: counterparty.name }),
+      onPress: () => navigation.navigate('Profile', { orgId: counterparty.id }),
     },
     isShipper && {
       icon: 'repeat',

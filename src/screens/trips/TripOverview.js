@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
+import { IconTile } from '../../components/Icon';
 import { Avatar } from '../../components/OrgLabel';
 import { Text } from '../../components/Text';
 import { TripTag } from '../../components/TripCard';
@@ -9,6 +10,7 @@ import { Column, Row } from '../../components/layout';
 import { useNow } from '../../hooks/time';
 import { formatAge, formatDay, formatDayAndTime, formatTime } from '../../lib/dates';
 import { formatDistance, formatLane, getCityName } from '../../lib/labels';
+import { MODE_ICONS } from '../../lib/legs';
 import { callNumber } from '../../lib/links';
 import { computeProgress, estimateRestedArrival, getCurrentLeg, isActive } from '../../lib/trips';
 
@@ -64,7 +66,7 @@ export function TruckRow({ trip }) {
   const leg = getCurrentLeg(trip);
   return (
     <Row gap="md">
-      <Avatar />
+      {leg.driverName ? <Avatar name={leg.driverName} /> : <IconTile name={MODE_ICONS[leg.mode]} />}
       <Column gap="xs" isFlexible>
         <Text weight="semibold">
           {leg.driverName ?? (leg.mode === 'road' ? t('trips.truckToBeAssigned') : t(`mode.${leg.mode}`))}

@@ -3,6 +3,7 @@ import { EwayBillNotice } from '../../components/EwayBillNotice';
 import { MapSheetLayout } from '../../components/MapSheetLayout';
 import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, Screen } from '../../components/Screen';
+import { TripExpenses } from '../../components/TripExpenses';
 import { TripTimeline } from '../../components/TripTimeline';
 import { Divider } from '../../components/layout';
 import { QueryView } from '../../components/states';
@@ -10,12 +11,14 @@ import { useTrip } from '../../hooks/trips';
 import { DriverTripScreen } from '../driver/DriverTripScreen';
 import { ShareButton } from './ShareButton';
 import { TripActionBar } from './TripActionBar';
+import { TripContacts } from './TripContacts';
 import { TripFollowUps } from './TripFollowUps';
 import { TripLegs } from './TripLegs';
 import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
+import { TripMoney } from './TripMoney';
 import { TripHeadline, TruckRow } from './TripOverview';
-import { TripRecords } from './TripRecords';
+import { TripPapers } from './TripPapers';
 
 export function TripScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -52,7 +55,10 @@ export function TripScreen({ navigation, route }) {
               <TripLegs trip={trip} />
               <TripTimeline trip={trip} />
               <TripFollowUps trip={trip} />
-              <TripRecords trip={trip} navigation={navigation} />
+              <TripPapers trip={trip} navigation={navigation} />
+              <TripMoney trip={trip} />
+              {trip.viewer.isProvider && <TripExpenses trip={trip} />}
+              <TripContacts trip={trip} />
             </Body>
             <TripActionBar trip={trip} navigation={navigation} />
           </>

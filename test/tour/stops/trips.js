@@ -1,44 +1,173 @@
 // Trips, the driver's screens and money.
+import { createDeal, takeSteps } from '../../e2e/support/api';
+import { deliverTrip, payAdvance, submitInvoice } from '../../e2e/support/deals';
+import { capturePod, takeDriverSteps } from '../../e2e/support/steps';
 import { findRecord, withRecordId } from './findRecord';
 
 const states = ['content', 'empty'];
 const withTrip = (predicate) => withRecordId('tripId', '/trips?limit=100', predicate);
 const withTripIn = (status) => withTrip((trip) => trip.status === status);
 const withInvoiceIn = (status) => withTrip((trip) => trip.invoiceStatus === status);
+const tapInOrder =
+  (...labels) =>
+  async (phone) => {
+    for (const label of labels) await phone.tap(label);
+  };
+
+/** A new deal, as its `party`. `advanceDeal` may return more route params. */
+function withDeal(party, advanceDeal) {
+  return async () => {
+    const deal = await createDeal({ haltingRate: 150_000 });
+    return { account: deal[party], tripId: deal.trip.id, ...(await advanceDeal?.(deal)) };
+  };
+}
+
+const startTrip = (deal) => takeSteps(deal, 'at_pickup', 'loaded', 'in_transit');
+
+async function cancelPaidTrip(deal) {
+  await payAdvance(deal, 'captured');
+  await deal.shipper.call('POST', `/trips/${deal.trip.id}/cancel`, { reason: 'Cargo not ready' });
+}
+
+async function disputeInvoice(deal) {
+  const { id } = await submitInvoice(deal, { haltingDays: 2, freight: 4_200_000 });
+  await deal.shipper.call('POST', `/invoices/${id}/dispute`, { reason: 'The truck waited one day.' });
+}
+
+async function startTransfer(deal) {
+  return { paymentId: (await payAdvance(deal, 'pending')).id };
+}
+
+async function reportTransfer(deal) {
+  const { paymentId } = await startTransfer(deal);
+  await deal.shipper.call('POST', `/payments/${paymentId}/reference`, { bankReference: 'HDFC2601123456' });
+  return { paymentId };
+}
+
+async function failPayment(deal) {
+  await payAdvance(deal, 'failed');
+  return { paymentId: (await findRecord(deal.shipper, '/payments')).id };
+}
+
+async function deliverOffline(phone) {
+  await phone.expectText('Pick up from');
+  await phone.page.context().setOffline(true);
+  await takeDriverSteps(phone, 'Arrived at pickup', 'Loaded', 'Start trip');
+  await phone.tap('Delivered');
+  await capturePod(phone, 'Stores gate');
+  await phone.tap('View');
+}
+
+async function takeRefusedStep(phone, { tripId }) {
+  await phone.page.route(`**/trips/${tripId}/events`, (route) =>
+    route.fulfill({
+      status: 404,
+      json: { code: 'not_found' },
+      headers: { 'access-control-allow-origin': '*' },
+    }),
+  );
+  await takeDriverSteps(phone, 'Arrived at pickup');
+  await phone.tap('View');
+}
+
+const movingTrip = { screen: 'Trip', login: 'shipper', prepare: withTripIn('in_transit') };
+const driverHome = { screen: 'DriverHome', login: 'driver' };
+const podCapture = { screen: 'PodCapture', prepare: withDeal('driver', startTrip) };
+const wallet = { screen: 'Wallet', login: 'fleet', states };
+const submittedInvoice = { screen: 'Invoice', login: 'shipper', prepare: withInvoiceIn('submitted') };
 
 /** @type {import('../tour.spec').Stop[]} */
 export const tripStops = [
   { screen: 'Trips', login: 'fleet', states },
-  { screen: 'Trip', login: 'shipper', prepare: withTripIn('in_transit') },
+  { screen: 'Trips', variant: 'delivered', login: 'fleet', act: (phone) => phone.tap('Delivered', 'tab') },
+  movingTrip,
+  { ...movingTrip, variant: 'no-map', storage: { hidesMap: 'true' }, act: tapInOrder() },
+  { ...movingTrip, variant: 'share', act: tapInOrder('Share tracking') },
+  { ...movingTrip, variant: 'pdfs', act: tapInOrder(/^Share a PDF/) },
+  {
+    screen: 'Trip',
+    variant: 'records',
+    prepare: withDeal('fleet', deliverTrip),
+    act: tapInOrder('Show details'),
+  },
+  { screen: 'Trip', variant: 'menu', prepare: withDeal('fleet'), act: tapInOrder('More') },
+  { screen: 'Trip', variant: 'cancel', prepare: withDeal('shipper'), act: tapInOrder('More', 'Cancel trip') },
+  { screen: 'Trip', variant: 'cancelled', prepare: withDeal('fleet', cancelPaidTrip), act: tapInOrder() },
+  {
+    screen: 'Trip',
+    variant: 'legs',
+    login: 'transporter',
+    prepare: withTrip((trip) => trip.mode !== 'road'),
+    act: tapInOrder('Show details'),
+  },
   { screen: 'TripDocuments', login: 'fleet', prepare: withTripIn('at_pickup') },
   { screen: 'AssignTruck', login: 'fleet', prepare: withTripIn('at_pickup') },
   { screen: 'LiveMap', login: 'fleet', states },
   { screen: 'Pod', login: 'shipper', prepare: withTripIn('delivered') },
 
-  { screen: 'DriverHome', login: 'driver', states },
-  { screen: 'DriverTrip', login: 'driver', prepare: withTripIn('at_pickup') },
-  { screen: 'PodCapture', login: 'fleet', prepare: withTripIn('in_transit') },
+  { ...driverHome, states },
+  { ...driverHome, variant: 'step', act: tapInOrder('Loaded') },
+  { ...driverHome, variant: 'delay', act: tapInOrder('Report a delay') },
+  { ...driverHome, variant: 'expense', act: tapInOrder(/^Add expense/) },
   {
-    screen: 'PodCapture',
-    variant: 'camera',
-    login: 'fleet',
+    ...driverHome,
+    variant: 'moving',
     states: ['content', 'refused'],
-    prepare: withTripIn('in_transit'),
-    act: (phone) => phone.tap('Add photo'),
+    prepare: withDeal('driver', startTrip),
+    act: tapInOrder(),
   },
+  {
+    ...driverHome,
+    variant: 'battery',
+    prepare: withDeal('driver', startTrip),
+    act: tapInOrder('Keep it on'),
+  },
+  { ...driverHome, variant: 'delivered', prepare: withDeal('driver', deliverTrip), act: tapInOrder() },
+  { ...driverHome, variant: 'outbox', prepare: withDeal('driver'), act: deliverOffline },
+  { ...driverHome, variant: 'refusal', prepare: withDeal('driver'), act: takeRefusedStep },
+  { screen: 'DriverTrip', prepare: withDeal('driver', deliverTrip) },
+  podCapture,
+  { ...podCapture, variant: 'errors', act: tapInOrder('Confirm delivery') },
+  { ...podCapture, variant: 'camera', states: ['content', 'refused'], act: tapInOrder('Add photo') },
+  { ...podCapture, variant: 'signature', act: tapInOrder('Tap to sign') },
   { screen: 'Outbox', login: 'driver' },
 
-  { screen: 'Wallet', login: 'fleet', states },
+  wallet,
+  { ...wallet, variant: 'parties', act: (phone) => phone.tap('Parties', 'tab') },
+  { ...wallet, variant: 'payments', act: (phone) => phone.tap('Payments', 'tab') },
+  { ...wallet, variant: 'report', act: (phone) => phone.tap('Report', 'tab') },
+  { screen: 'Wallet', variant: 'broker', login: 'broker', act: tapInOrder() },
   { screen: 'Billing', login: 'fleet', states },
   { screen: 'Commissions', login: 'broker', states },
   {
     screen: 'Counterparty',
-    login: 'fleet',
-    prepare: async (fleet) => ({ orgId: (await findRecord(fleet, '/wallet/dues')).counterparty.id }),
+    login: 'shipper',
+    prepare: async (shipper) => ({
+      orgId: (await findRecord(shipper, '/wallet/dues', ({ kind }) => kind === 'balance')).counterparty.id,
+    }),
   },
-  { screen: 'Invoice', login: 'shipper', prepare: withInvoiceIn('submitted') },
+  submittedInvoice,
+  { ...submittedInvoice, variant: 'dispute', act: tapInOrder('Dispute') },
+  {
+    screen: 'Invoice',
+    variant: 'editor',
+    prepare: withDeal('fleet', deliverTrip),
+    act: tapInOrder('Increase: Halting days'),
+  },
+  { screen: 'Invoice', variant: 'disputed', prepare: withDeal('fleet', disputeInvoice), act: tapInOrder() },
+  { screen: 'Invoice', variant: 'paid', login: 'fleet', prepare: withInvoiceIn('paid'), act: tapInOrder() },
+  { screen: 'Invoice', variant: 'none', prepare: withDeal('shipper'), act: tapInOrder() },
   { screen: 'Pay', login: 'shipper', prepare: withInvoiceIn('approved') },
   { screen: 'Payment', login: 'fleet', prepare: withRecordId('paymentId', '/payments') },
+  { screen: 'Payment', variant: 'transfer', prepare: withDeal('shipper', startTransfer), act: tapInOrder() },
+  { screen: 'Payment', variant: 'decision', prepare: withDeal('fleet', reportTransfer), act: tapInOrder() },
+  { screen: 'Payment', variant: 'failed', prepare: withDeal('shipper', failPayment), act: tapInOrder() },
   { screen: 'PayoutAccount', login: 'fleet', states },
+  {
+    screen: 'PayoutAccount',
+    variant: 'form',
+    prepare: withDeal('fleet'),
+    act: tapInOrder('Add bank account'),
+  },
   { screen: 'Statement', login: 'fleet' },
 ];
