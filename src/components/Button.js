@@ -65,7 +65,7 @@ export function IconButton({ icon, label, badgeCount, isPlain, color, onPress })
       <Icon name={icon} size={22} color={color} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="label" color="inverse" style={styles.badgeText}>
+          <Text variant="label" color="inverse" allowFontScaling={false} style={styles.badgeText}>
             {badgeCount > 9 ? '9+' : badgeCount}
           </Text>
         </View>
@@ -104,8 +104,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: 4,
-    right: 4,
+    top: -4,
+    right: -4,
     minWidth: 17,
     paddingHorizontal: 3,
     borderRadius: 9,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCitySearch } from '../hooks/cities';
 import { getCityName } from '../lib/labels';
+import { getRegionName } from './Lane';
 import { SearchSheet } from './SearchSheet';
 import { ListRow } from './rows';
 
@@ -30,7 +31,7 @@ export function CitySheet({ title, anyLabel, onSelect, onClose }) {
         key={city.id}
         icon={ICONS[city.kind]}
         title={getCityName(city)}
-        subtitle={city.state}
+        subtitle={getRegionName(city)}
         onPress={() => selectCity(city)}
       />
     ));

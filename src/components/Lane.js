@@ -1,8 +1,17 @@
+import i18next from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCityName } from '../lib/labels';
 import { colors } from '../theme';
 import { Text } from './Text';
 import { Column, Row } from './layout';
+
+/**
+ * The state of a city, or the country of a foreign port. One that the server adds later reads in English.
+ * @param {import('../api/generated/client').City} city
+ */
+export function getRegionName({ state }) {
+  return i18next.t(`regions.${state}`, { defaultValue: state });
+}
 
 /** The ring that marks an origin, or the square that marks a destination. */
 export function LaneMark({ isDestination, size = 10 }) {

@@ -15,18 +15,17 @@ import { Card, Column, Divider, Row, Tappable } from './layout';
 /** @typedef {import('../api/generated/client').LoadSummary} LoadSummary */
 
 /**
- * The lane, price and facts of a load. `caption` replaces "per container".
+ * The lane, price and facts of a load. `caption` replaces "per container", and `factForDate` the pickup date.
  * @param {{ load: LoadSummary }} props
  */
-export function LoadOverview({ load, caption, extraFacts = [] }) {
+export function LoadOverview({ load, caption, factForDate }) {
   const { t } = useTranslation();
   const facts = [
     formatEquipment(load, isListed(load) ? countRemaining(load) : load.count),
     t('units.tonnes', { weight: load.weightT }),
     formatDistance(load.distanceKm),
-    formatDay(load.pickupDate),
+    factForDate ?? formatDay(load.pickupDate),
     load.mode !== 'road' && t(`mode.${load.mode}`),
-    ...extraFacts,
   ];
   return (
     <>

@@ -15,44 +15,64 @@ export function Avatar({ name, size = 40 }) {
   );
 }
 
-/**
- * An org's name with its verification and rating.
- * @param {{ org: import('../api/generated/client').OrgSummary, isProminent?: boolean }} props
- */
-export function OrgLabel({ org, isProminent }) {
+/** @typedef {import('../api/generated/client').OrgSummary} OrgSummary */
+
+/** @param {{ org: OrgSummary }} props */
+function Rating({ org }) {
   const { t } = useTranslation();
+  const average = org.ratingAvg.toFixed(1);
   return (
-    <Row isWrapping style={styles.label}>
-      <Text
-        variant={isProminent ? 'body' : 'caption'}
-        weight={isProminent ? 'semibold' : 'medium'}
-        color="ink"
-        numberOfLines={2}
-        style={styles.name}
-      >
-        {org.name}
+    <Row gap="xs" role="img" aria-label={t('common.rating', { average, count: org.ratingCount })}>
+      <Icon name="star" size={13} color="star" />
+      <Text variant="caption" weight="bold" color="ink">
+        {average}
       </Text>
-      {org.verifyStatus === 'verified' ? (
-        <View role="img" aria-label={t('status.verification.verified')}>
-          <Icon name="shield-checkmark" size={15} color="accent" />
-        </View>
-      ) : (
-        <Tag label={t('status.verification.unverified')} />
-      )}
-      {org.ratingCount > 0 && (
-        <Row
-          gap="xs"
-          role="img"
-          aria-label={t('common.rating', { average: org.ratingAvg.toFixed(1), count: org.ratingCount })}
+      <Text variant="caption">({org.ratingCount})</Text>
+    </Row>
+  );
+}
+
+/**
+ * An org's name with its verification, rating and `note`. With `isProminent` those go under the name, which
+ * takes up to `lineCount` lines.
+ * @param {{ org: OrgSummary, isProminent?: boolean, lineCount?: number, note?: string }} props
+ */
+export function OrgLabel({ org, isProminent, lineCount = isProminent ? 2 : 1, note }) {
+  const { t } = useTranslation();
+  const isVerified = org.verifyStatus === 'verified';
+  const details = [
+    !isVerified && <Tag key="unverified" label={t('status.verification.unverified')} />,
+    org.ratingCount > 0 && <Rating key="rating" org={org} />,
+    note && (
+      <Text key="note" variant="caption">
+        {note}
+      </Text>
+    ),
+  ].filter(Boolean);
+  return (
+    <View style={[styles.label, !isProminent && styles.line]}>
+      <Row style={styles.label}>
+        <Text
+          variant={isProminent ? 'body' : 'caption'}
+          weight={isProminent ? 'semibold' : 'medium'}
+          color="ink"
+          numberOfLines={lineCount}
+          style={styles.label}
         >
-          <Icon name="star" size={13} color="star" />
-          <Text variant="caption" weight="bold" color="ink">
-            {org.ratingAvg.toFixed(1)}
-          </Text>
-          <Text variant="caption">({org.ratingCount})</Text>
+          {org.name}
+        </Text>
+        {isVerified && (
+          <View role="img" aria-label={t('status.verification.verified')}>
+            <Icon name="shield-checkmark" size={15} color="accent" />
+          </View>
+        )}
+      </Row>
+      {details.length > 0 && (
+        <Row isWrapping style={styles.label}>
+          {details}
         </Row>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -64,5 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   label: { flexShrink: 1, columnGap: 6, rowGap: 2 },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

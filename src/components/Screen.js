@@ -110,7 +110,7 @@ export function Footer({ isInTab, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  bar: { minHeight: 56, paddingHorizontal: spacing.xs },
+  bar: { minHeight: 56, padding: spacing.xs },
   barActions: { minWidth: TOUCH_TARGET },
   tabHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

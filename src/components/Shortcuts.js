@@ -14,9 +14,14 @@ export function Shortcuts({ shortcuts }) {
   const navigation = useNavigation();
   // Half of the next shortcut shows that the row scrolls.
   const columnCount = shortcuts.length > VISIBLE_COUNT ? VISIBLE_COUNT + 0.5 : VISIBLE_COUNT;
-  const width = useWindowDimensions().width / columnCount;
+  const width = (useWindowDimensions().width - 2 * spacing.sm) / columnCount;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
       {shortcuts.map(({ route, icon }, index) => (
         <Tappable key={route} onPress={() => navigation.navigate(route)} style={[styles.shortcut, { width }]}>
           <View style={[styles.tile, index === 0 && styles.mainTile]}>
@@ -33,7 +38,8 @@ export function Shortcuts({ shortcuts }) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  shortcut: { alignItems: 'center', gap: spacing.xs },
+  content: { paddingHorizontal: spacing.sm },
+  shortcut: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
   tile: {
     width: 52,
     height: 52,

@@ -27,12 +27,12 @@ export function Divider() {
 }
 
 /** Anything that can be pressed. It dims while pressed or disabled. */
-export function Tappable({ role = 'button', disabled, style, ...props }) {
+export function Tappable({ role = 'button', disabled, isDimmed = disabled, style, ...props }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

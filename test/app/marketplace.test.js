@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import hindi from '../../src/i18n/hi/common.json';
 import { buildLoad, buildOrg, buildPage, buildUser, NHAVA_SHEVA } from '../support/records';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -85,6 +87,13 @@ test('a price filter typed in reverse order searches the same range', async () =
     minPrice: 3_000_000,
     maxPrice: 5_000_000,
   });
+});
+
+test('every state and country of the city list has a Hindi name', () => {
+  const [header, ...rows] = readFileSync('server/data/cities.csv', 'utf8').trim().split('\n');
+  const stateIndex = header.split(',').indexOf('state');
+  const states = new Set(rows.map((row) => row.split(',')[stateIndex]));
+  expect(new Set(Object.keys(hindi.regions))).toEqual(states);
 });
 
 test('closing a sheet with typed text asks first', async () => {

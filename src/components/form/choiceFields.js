@@ -41,6 +41,8 @@ export function OptionList({ options, value, onChange }) {
           role="radio"
           aria-checked={option.value === value}
           disabled={option.isDisabled}
+          // Not dimmed, so that its note, which says why, stays legible.
+          isDimmed={false}
           onPress={() => onChange(option.value)}
         >
           <ListRow
@@ -51,7 +53,11 @@ export function OptionList({ options, value, onChange }) {
               option.value === value ? (
                 <Icon name="checkmark-circle" size={22} />
               ) : (
-                <Icon name="ellipse-outline" size={22} color="inputBorder" />
+                <Icon
+                  name={option.isDisabled ? 'ban-outline' : 'ellipse-outline'}
+                  size={22}
+                  color={option.isDisabled ? 'secondary' : 'inputBorder'}
+                />
               )
             }
           />

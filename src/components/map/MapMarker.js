@@ -4,13 +4,13 @@ import { LaneMark } from '../Lane';
 import { Text } from '../Text';
 import { Tappable } from '../layout';
 
-export const MARKER_SIZE = { width: 132, height: 64 };
+export const MARKER_SIZE = { width: 160, height: 64 };
 
 /**
- * A mark in the centre of a box of `MARKER_SIZE`, with its label underneath.
+ * A mark in the centre of a box of `MARKER_SIZE`, with its label underneath or above.
  * @param {{ marker: import('./RouteMap').Marker }} props
  */
-export function MapMarker({ marker: { kind, label, isStale, onPress } }) {
+export function MapMarker({ marker: { kind, label, isLabelAbove, isStale, onPress } }) {
   const Container = onPress ? Tappable : View;
   return (
     <Container style={[styles.box, !onPress && styles.inert]} onPress={onPress}>
@@ -22,7 +22,13 @@ export function MapMarker({ marker: { kind, label, isStale, onPress } }) {
         <LaneMark isDestination={kind === 'destination'} size={14} />
       )}
       {label ? (
-        <Text variant="caption" weight="medium" color="ink" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="ink"
+          numberOfLines={1}
+          style={[styles.label, isLabelAbove ? { top: 0 } : { bottom: 0 }]}
+        >
           {label}
         </Text>
       ) : null}
@@ -46,7 +52,6 @@ const styles = StyleSheet.create({
   staleTruck: { backgroundColor: colors.warning },
   label: {
     position: 'absolute',
-    bottom: 0,
     paddingHorizontal: 5,
     borderRadius: 4,
     overflow: 'hidden',

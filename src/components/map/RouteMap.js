@@ -11,7 +11,7 @@ import { Card, Column, Row } from '../layout';
 /**
  * @typedef {import('../../api/generated/client').Point} Point
  * @typedef {{ id: string, kind: 'origin' | 'destination' | 'truck', point: Point, label?: string,
- *   isStale?: boolean, onPress?: () => void }} Marker
+ *   isLabelAbove?: boolean, isStale?: boolean, onPress?: () => void }} Marker
  * @typedef {{ id: string, points: Point[], color: string, isDashed?: boolean }} Line
  * @typedef {{ bounds: { north: number, south: number, east: number, west: number },
  *   padding: { top: number, right: number, bottom: number, left: number },
@@ -52,7 +52,7 @@ export function MapCanvas({ lines = [], markers, topInset = 0, bottomInset = 0, 
     <View style={[styles.map, style]}>
       <MapView
         bounds={computeBounds(points)}
-        padding={{ top: topInset + 24, right: 64, bottom: bottomInset + 40, left: 64 }}
+        padding={{ top: topInset + 38, right: 72, bottom: bottomInset + 38, left: 72 }}
         lines={drawnLines}
         markers={markers}
         onError={() => setHasFailed(true)}
@@ -74,6 +74,8 @@ export function RouteMap({
     kind,
     point: city,
     label: getCityName(city),
+    // Away from the route, which leaves the northern end southwards.
+    isLabelAbove: city.lat > Math.min(origin.lat, destination.lat),
   }));
   const fallback = (
     <Row>

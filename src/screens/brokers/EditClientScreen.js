@@ -4,7 +4,7 @@ import { showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { PhoneField, TextField } from '../../components/form/textFields';
 import { omitBlank, useApiForm } from '../../components/form/useApiForm';
-import { FormSkeleton, QueryView } from '../../components/states';
+import { QueryView } from '../../components/states';
 import { useClients, useSaveClient } from '../../hooks/brokers';
 
 function ClientForm({ client, navigation }) {
@@ -41,13 +41,18 @@ function ClientForm({ client, navigation }) {
 export function EditClientScreen({ navigation, route }) {
   const { t } = useTranslation();
   const clientId = route.params?.clientId;
+  const clients = useClients();
+  const client = clients.data?.find(({ id }) => id === clientId);
+  const renderForm = () => <ClientForm client={client} navigation={navigation} />;
   return (
     <Screen title={t(clientId ? 'clients.edit' : 'clients.add')}>
-      <QueryView query={useClients()} skeleton={<FormSkeleton />}>
-        {(clients) => (
-          <ClientForm client={clients.find(({ id }) => id === clientId)} navigation={navigation} />
-        )}
-      </QueryView>
+      {clientId ? (
+        <QueryView query={clients} isFreshRequired>
+          {renderForm}
+        </QueryView>
+      ) : (
+        renderForm()
+      )}
     </Screen>
   );
 }

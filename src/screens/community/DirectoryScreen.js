@@ -34,7 +34,7 @@ export function DirectoryScreen() {
         query={useDirectory(search, type)}
         renderItem={(org) => (
           <Card>
-            <OrgLink org={org} subtitle={t(`orgType.${org.type}`)} />
+            <OrgLink org={org} note={t(`orgType.${org.type}`)} />
           </Card>
         )}
         empty={{

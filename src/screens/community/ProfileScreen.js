@@ -4,12 +4,10 @@ import { Avatar, OrgLabel } from '../../components/OrgLabel';
 import { OrgLink } from '../../components/OrgLink';
 import { PagedList } from '../../components/PagedList';
 import { Footer, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
-import { FigureTile } from '../../components/figures';
 import { Facts } from '../../components/labels';
 import { Card, Column, Row } from '../../components/layout';
-import { Section } from '../../components/rows';
+import { RowGroup, Section, ValueRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { useProfile, useProfileReviews, useSetRecommendation } from '../../hooks/community';
 import { toIndiaTime } from '../../lib/dates';
@@ -30,29 +28,28 @@ function ProfileHeader({ profile }) {
       <Card>
         <Row gap="md">
           <Avatar name={profile.name} size={56} />
-          <Column gap="xs" isFlexible>
-            <OrgLabel org={profile} isProminent />
-            <Text variant="caption">
-              {t(`orgType.${type}`)} ·{' '}
-              {t('community.since', { month: toIndiaTime(profile.joinedAt).format('MMM YYYY') })}
-            </Text>
+          <Column isFlexible>
+            <OrgLabel org={profile} isProminent lineCount={5} note={t(`orgType.${type}`)} />
           </Column>
         </Row>
       </Card>
-      <Row align="stretch">
-        <FigureTile label={t('tabs.Trips')} icon="navigate-outline" value={profile.tripCount} />
+      <RowGroup>
+        <ValueRow label={t('community.joined')} value={toIndiaTime(profile.joinedAt).format('MMM YYYY')} />
+        <ValueRow label={t('community.deliveredTrips')} value={profile.tripCount} />
         {ORG_TYPES_BY_SIDE.provider.includes(type) && (
-          <FigureTile label={t('fleet.vehicles')} icon="bus-outline" value={profile.vehicleCount} />
+          <ValueRow label={t('fleet.vehicles')} value={profile.vehicleCount} />
         )}
         {ORG_TYPES_BY_SIDE.shipper.includes(type) && (
-          <FigureTile
+          <ValueRow
             label={t('community.paysIn')}
-            icon="time-outline"
-            value={usualDaysToPay ?? '–'}
-            note={t(usualDaysToPay === null ? 'community.fewInvoices' : 'community.daysUsually')}
+            value={
+              usualDaysToPay === null
+                ? t('community.fewInvoices')
+                : t('dates.days', { count: usualDaysToPay })
+            }
           />
         )}
-      </Row>
+      </RowGroup>
       {profile.lanes.length > 0 && (
         <Section title={t('community.lanes')}>
           <Facts items={profile.lanes.map(formatLane)} />

@@ -85,7 +85,7 @@ export function FleetScreen({ navigation }) {
       title={t('fleet.title')}
       actions={
         <IconButton
-          icon="document-attach-outline"
+          icon="cloud-upload-outline"
           isPlain
           label={t('accountLinks.ImportVehicles')}
           onPress={() => navigation.navigate('ImportVehicles')}

@@ -3,7 +3,7 @@ import { canCarryLoads, canPostLoads, hasAnyRole } from '../../lib/roles';
 /** The shortcuts on Home, most important first. */
 export const HOME_SHORTCUTS = [
   { route: 'PostLoad', icon: 'add', isShown: canPostLoads },
-  { route: 'PostFleet', icon: 'add-circle-outline', isShown: canCarryLoads },
+  { route: 'PostFleet', icon: 'megaphone-outline', isShown: canCarryLoads },
   { route: 'Appointments', icon: 'calendar-outline', isShown: canCarryLoads },
   { route: 'WatchList', icon: 'boat-outline', isShown: () => true },
   { route: 'Fleet', icon: 'bus-outline', isShown: canCarryLoads },

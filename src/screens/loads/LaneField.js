@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { CitySheet } from '../../components/CitySheet';
-import { LaneMark } from '../../components/Lane';
+import { getRegionName, LaneMark } from '../../components/Lane';
 import { Text } from '../../components/Text';
 import { Field } from '../../components/form/Input';
 import { useField } from '../../components/form/useField';
@@ -41,7 +41,8 @@ export function LaneField({ form }) {
           numberOfLines={1}
           isFlexible
         >
-          {city ? getCityName(city) : t(`lane.${end}`)} <Text variant="caption">{city?.state}</Text>
+          {city ? getCityName(city) : t(`lane.${end}`)}{' '}
+          <Text variant="caption">{city && getRegionName(city)}</Text>
         </Text>
       </Tappable>
     );

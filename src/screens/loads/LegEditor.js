@@ -22,7 +22,7 @@ function LegCard({ number, leg, from, to, isLast, onChange, onRemove }) {
       <Row>
         <Column isFlexible>
           <Text variant="label">{t('legs.number', { number })}</Text>
-          <Text weight="semibold">{`${formatEnd(from)} → ${formatEnd(to)}`}</Text>
+          {(from || to) && <Text weight="semibold">{`${formatEnd(from)} → ${formatEnd(to)}`}</Text>}
         </Column>
         {onRemove && (
           <IconButton icon="trash-outline" isPlain label={t('legs.remove', { number })} onPress={onRemove} />

@@ -18,6 +18,9 @@ export function PaymentTerms({ load, price, count = 1 }) {
   return (
     <RowGroup>
       <ValueRow label={t('loads.freightEach')} value={formatMoney(price)} />
+      {count > 1 && (
+        <ValueRow label={t('loads.freightTotal', { count })} value={formatMoney(price * count)} />
+      )}
       <ValueRow
         label={t('loads.advance')}
         note={t('loads.advanceNote', { percent: load.advancePercent })}

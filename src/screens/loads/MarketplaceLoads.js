@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadCard } from '../../components/LoadCard';
 import { PagedList } from '../../components/PagedList';
@@ -11,6 +11,11 @@ import { useUser } from '../../session/sessionStore';
 import { MatchTag } from '../matches/matchParts';
 import { FilterChips } from './FilterChips';
 import { LaneFilter } from './LaneFilter';
+
+/** Memoized, because fetching a page renders the list three times while it scrolls. */
+const ListedLoad = memo(function ListedLoad({ load, score }) {
+  return <LoadCard load={load} trailing={score !== undefined && <MatchTag score={score} />} />;
+});
 
 export function MarketplaceLoads({ navigation }) {
   const { t } = useTranslation();
@@ -27,11 +32,9 @@ export function MarketplaceLoads({ navigation }) {
         action: { label: t('market.clearFilters'), variant: 'secondary', onPress: () => setFilter({}) },
       }
     : { title: t('market.emptyTitle'), message: t('market.emptyMessage') };
-  function renderLoad(load) {
-    const match = matches.find(({ id }) => id === load.id);
-    return <LoadCard load={load} trailing={match && <MatchTag score={match.score} />} />;
-  }
-
+  const renderLoad = (load) => (
+    <ListedLoad load={load} score={matches.find(({ id }) => id === load.id)?.score} />
+  );
   return (
     <>
       <Toolbar>

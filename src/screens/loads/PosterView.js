@@ -12,7 +12,7 @@ import { BidCard } from './BidCard';
 import { LoadCharges } from './LoadCharges';
 import { LoadHeader, LoadTrips } from './loadParts';
 
-function BidList({ load, bids, matches, selectedBid, onSelect }) {
+function BidList({ load, bids, matches, selectedBid, onSelect, onShowMatches }) {
   const { t } = useTranslation();
   const reason = isListed(load) ? (load.broadcast ? 'waiting' : 'notBroadcast') : 'closed';
   return (
@@ -23,6 +23,13 @@ function BidList({ load, bids, matches, selectedBid, onSelect }) {
             icon="pricetags-outline"
             title={t('bids.emptyTitle')}
             message={t(`bids.emptyMessage.${reason}`)}
+            action={
+              matches.length > 0 && {
+                label: t('matches.seeFleets'),
+                variant: 'secondary',
+                onPress: onShowMatches,
+              }
+            }
           />
         ) : (
           items.map((bid) => (
@@ -53,9 +60,10 @@ export function PosterView({ load, onRefresh }) {
   const matches = useMatchingFleets(load.id);
   const activeBids = bids.data?.filter((bid) => bid.status === 'active') ?? [];
   const selectedBid = activeBids.find((bid) => bid.id === bidId) ?? activeBids[0];
+  const bidCount = isListed(load) ? activeBids.length : (bids.data?.length ?? 0);
 
   const views = [
-    { value: 'bids', label: t('loads.view.bids', { number: activeBids.length }) },
+    { value: 'bids', label: t('loads.view.bids', { number: bidCount }) },
     isListed(load) &&
       load.legs[0].mode === 'road' && {
         value: 'matches',
@@ -78,6 +86,7 @@ export function PosterView({ load, onRefresh }) {
             bids={bids}
             selectedBid={selectedBid}
             matches={matches.items}
+            onShowMatches={() => navigation.setParams({ view: 'matches' })}
             onSelect={(id) => navigation.setParams({ bidId: id })}
           />
         )}

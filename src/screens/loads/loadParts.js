@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LoadOverview } from '../../components/LoadCard';
 import { TripCard } from '../../components/TripCard';
 import { StatusTag } from '../../components/labels';
@@ -12,16 +12,21 @@ import { spacing } from '../../theme';
 
 /** @typedef {import('../../api/generated/client').Load} Load */
 
+const MAX_MAP_HEIGHT = 200;
+/** Of the window's height, so that the first bid shows on a small phone. */
+const MAP_SHARE = 0.23;
+
 /** @param {{ load: Load }} props */
 export function LoadHeader({ load }) {
   const { t } = useTranslation();
+  const height = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * MAP_SHARE);
   return (
     <>
-      <RouteMap key={`${load.id}-${load.version}`} record={load} style={styles.map} />
+      <RouteMap key={`${load.id}-${load.version}`} record={load} style={[styles.map, { height }]} />
       <LoadOverview
         load={load}
         caption={<StatusTag type="load" status={load.status} />}
-        extraFacts={[t('loads.advanceShare', { percent: load.advancePercent })]}
+        factForDate={t('loads.advanceShare', { percent: load.advancePercent })}
       />
       {load.legs.length > 1 && (
         <RowGroup>
@@ -49,5 +54,5 @@ export function LoadTrips({ load }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 180, marginHorizontal: -spacing.lg },
+  map: { marginHorizontal: -spacing.lg },
 });

@@ -6,7 +6,7 @@ import { PagedList } from '../../components/PagedList';
 import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
-import { Card } from '../../components/layout';
+import { Card, Divider } from '../../components/layout';
 import { Section } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { usePostedLoads } from '../../hooks/loads';
@@ -20,11 +20,12 @@ import { MatchReasons, MatchTag } from './matchParts';
 
 /** @typedef {import('../../api/generated/client').FleetPost} FleetPost */
 
-function PostHeader({ post, listTitle, children }) {
+function PostHeader({ post, listTitle, hasOrg }) {
   return (
     <>
       <Card>
-        {children}
+        {hasOrg && <OrgLink org={post.org} />}
+        {hasOrg && <Divider />}
         <FleetPostOverview post={post} />
         {post.lanes.length > 0 && <Text variant="caption">{post.lanes.map(formatLane).join('\n')}</Text>}
       </Card>
@@ -88,11 +89,7 @@ function InvitableLoads({ post, navigation }) {
     <PagedList
       query={usePostedLoads({ isListed: true })}
       renderItem={renderLoad}
-      header={
-        <PostHeader post={post} listTitle={t('fleetPosts.inviteTitle')}>
-          <OrgLink org={post.org} />
-        </PostHeader>
-      }
+      header={<PostHeader post={post} listTitle={t('fleetPosts.inviteTitle')} hasOrg />}
       empty={{
         icon: 'cube-outline',
         title: t('fleetPosts.noLoadTitle'),
@@ -125,9 +122,7 @@ export function FleetPostScreen({ navigation, route }) {
     if (canPostLoads(user)) return <InvitableLoads post={post} navigation={navigation} />;
     return (
       <Body onRefresh={query.refetch}>
-        <PostHeader post={post}>
-          <OrgLink org={post.org} />
-        </PostHeader>
+        <PostHeader post={post} hasOrg />
       </Body>
     );
   }
@@ -142,7 +137,7 @@ export function FleetPostScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={query} hasStaleNotice={false}>
+      <QueryView query={query} hasStaleNotice={!isOwn && !canPostLoads(user)}>
         {renderPost}
       </QueryView>
     </Screen>

@@ -18,7 +18,12 @@ function ReturnLoadList({ trip }) {
       load={load}
       trailing={<Tag tone="success" label={t('returnLoads.saves', { distance: savedKm })} />}
     >
-      <Text variant="caption">{t('returnLoads.approach', { distance: approachKm, city })}</Text>
+      <Text variant="caption">
+        {t(approachKm > 0 ? 'returnLoads.approach' : 'returnLoads.pickupInCity', {
+          distance: approachKm,
+          city,
+        })}
+      </Text>
     </LoadCard>
   );
   return (
@@ -48,6 +53,7 @@ function TripPicker({ navigation }) {
           icon: 'return-down-back',
           title: t('trips.emptyTitle.active'),
           message: t('returnLoads.noTripMessage'),
+          action: { label: t('market.title.loads'), onPress: () => navigation.goBack() },
         }}
       />
     </Screen>

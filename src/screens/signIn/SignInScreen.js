@@ -76,11 +76,12 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ink },
   content: { flexGrow: 1 },
-  hero: { gap: spacing.lg, padding: spacing.xl },
+  hero: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
   sheet: {
     flexGrow: 1,
     gap: spacing.md,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
