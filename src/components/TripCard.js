@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../hooks/time';
 import { formatDay, formatMoment } from '../lib/dates';
@@ -42,8 +43,11 @@ function describeProgress(t, trip) {
   ];
 }
 
-/** @param {{ trip: TripSummary }} props */
-export function TripCard({ trip, onPress }) {
+/**
+ * Memoized, so that one truck's position renders one card.
+ * @param {{ trip: TripSummary }} props
+ */
+export const TripCard = memo(function TripCard({ trip, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leftText, rightText] = describeProgress(t, trip);
@@ -66,4 +70,4 @@ export function TripCard({ trip, onPress }) {
       </Row>
     </Card>
   );
-}
+});

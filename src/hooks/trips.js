@@ -14,12 +14,24 @@ export function useTrips(filter, options) {
   );
 }
 
-/** A trip, including what this phone has recorded on it and not yet sent. */
-export function useTrip(id) {
+function useTripView(id, toView) {
   const items = useOutboxStore((state) => state.items);
-  const select = useCallback((trip) => applyWaitingItems(trip, items), [items]);
+  const select = useCallback((trip) => toView(applyWaitingItems(trip, items)), [items, toView]);
   const { queryKey, queryFn } = buildTripQuery(id);
   return useApiQuery(queryKey, queryFn, { select });
+}
+
+const keepTrip = (trip) => trip;
+const omitProgress = ({ lastPos, etaAt, remainingKm, nearestTown, trackingStatus, ...records }) => records;
+
+/** A trip, including what this phone has recorded on it and not yet sent. */
+export function useTrip(id) {
+  return useTripView(id, keepTrip);
+}
+
+/** Like `useTrip`, without the fields that a position event changes, so that one does not render the caller. */
+export function useTripRecords(id) {
+  return useTripView(id, omitProgress).data;
 }
 
 export function useAssignLeg(tripId, seq) {

@@ -5,10 +5,11 @@ import { subscribeToEvent } from './realtime';
 /** A longer gap means that a backlog arrived with the event, so the trail is fetched again. */
 const MAX_APPEND_GAP_MS = 5 * 60_000;
 
-/** Patches cached data, and leaves its age and staleness as they were. */
-function patchQueries(queryKey, patch) {
+/** Patches the cached data that `isAffected` selects, and leaves its age and staleness as they were. */
+function patchQueries(queryKey, patch, isAffected = () => true) {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    if (query.state.data) query.setState({ data: patch(query.state.data) });
+    const { data } = query.state;
+    if (data && isAffected(data)) query.setState({ data: patch(data) });
   }
 }
 
@@ -21,10 +22,14 @@ function applyPosition({ tripId, ...progress }) {
       trackingStatus: trip.trackingStatus === 'not_tracking' ? 'not_tracking' : 'live',
     };
   };
-  const patchPage = (page) =>
-    page.items.some(({ id }) => id === tripId) ? { ...page, items: page.items.map(patchTrip) } : page;
+  const hasTrip = (page) => page.items.some(({ id }) => id === tripId);
+  const patchPage = (page) => ({ ...page, items: page.items.map(patchTrip) });
   patchQueries(buildTripQuery(tripId).queryKey, patchTrip);
-  patchQueries(['trips', 'list'], (list) => ({ ...list, pages: list.pages.map(patchPage) }));
+  patchQueries(
+    ['trips', 'list'],
+    (list) => ({ ...list, pages: list.pages.map(patchPage) }),
+    (list) => list.pages.some(hasTrip),
+  );
 
   const { queryKey } = buildTrailQuery(tripId);
   const previous = queryClient.getQueryData(queryKey)?.positions.at(-1);

@@ -1,7 +1,7 @@
 import { API_URL } from './support/addresses';
 import { callApi, createDeal, createOrg, SEEDED, signInByApi, takeSteps } from './support/api';
 import { expect, test } from './support/fixtures';
-import { drawPaperPhoto, pickFromGallery } from './support/paperPhoto';
+import { drawPaperPhoto, measurePhoto, pickFromGallery } from './support/paperPhoto';
 import { capturePod, takeDriverSteps } from './support/steps';
 
 const NEAR_PANVEL = {
@@ -137,10 +137,7 @@ test('with the camera refused, a 12-megapixel photo from the gallery is shrunk b
   await pickFromGallery(driver, photo);
   await expect(driver.getControl('Remove photo')).toBeVisible();
 
-  const byteCount = await driver
-    .getControl('Photo 1', 'img')
-    .evaluate(async ({ src }) => (await (await fetch(src)).blob()).size);
-  expect(byteCount).toBeLessThanOrEqual(400_000);
+  expect(await measurePhoto(driver)).toBeLessThanOrEqual(400_000);
   await driver.tap('Photo 1');
   await driver.capture('shrunk-photo');
   await driver.tap('Close');

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SharePapersRow } from '../../components/SharePapersRow';
 import { StatusTag } from '../../components/labels';
@@ -6,8 +7,9 @@ import { formatDayAndTime } from '../../lib/dates';
 import { describeDocuments } from '../../lib/trips';
 
 /** @param {{ trip: import('../../api/generated/client').Trip }} props */
-export function TripPapers({ trip, navigation }) {
+export function TripPapers({ trip }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openScreen = (name) => () => navigation.navigate(name, { tripId: trip.id });
   const [pod] = trip.pods;
   return (

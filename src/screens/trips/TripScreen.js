@@ -3,22 +3,15 @@ import { EwayBillNotice } from '../../components/EwayBillNotice';
 import { MapSheetLayout } from '../../components/MapSheetLayout';
 import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, Screen } from '../../components/Screen';
-import { TripExpenses } from '../../components/TripExpenses';
-import { TripTimeline } from '../../components/TripTimeline';
-import { Divider } from '../../components/layout';
 import { QueryView } from '../../components/states';
 import { useTrip } from '../../hooks/trips';
 import { DriverTripScreen } from '../driver/DriverTripScreen';
 import { ShareButton } from './ShareButton';
 import { TripActionBar } from './TripActionBar';
-import { TripContacts } from './TripContacts';
-import { TripFollowUps } from './TripFollowUps';
-import { TripLegs } from './TripLegs';
+import { TripHeadline } from './TripHeadline';
 import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
-import { TripMoney } from './TripMoney';
-import { TripHeadline, TruckRow } from './TripOverview';
-import { TripPapers } from './TripPapers';
+import { TripRecords } from './TripRecords';
 
 export function TripScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -49,16 +42,7 @@ export function TripScreen({ navigation, route }) {
               <TripHeadline trip={trip} />
               <OutboxNotice />
               <EwayBillNotice trip={trip} />
-              <Divider />
-              <TruckRow trip={trip} />
-              <Divider />
-              <TripLegs trip={trip} />
-              <TripTimeline trip={trip} />
-              <TripFollowUps trip={trip} />
-              <TripPapers trip={trip} navigation={navigation} />
-              <TripMoney trip={trip} />
-              {trip.viewer.isProvider && <TripExpenses trip={trip} />}
-              <TripContacts trip={trip} />
+              <TripRecords tripId={trip.id} />
             </Body>
             <TripActionBar trip={trip} navigation={navigation} />
           </>

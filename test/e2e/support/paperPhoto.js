@@ -21,3 +21,10 @@ export async function pickFromGallery(phone, file) {
   await phone.tap('From gallery');
   await (await chooser).setFiles(file);
 }
+
+/** The size in bytes of a form's first photo. */
+export function measurePhoto(phone) {
+  return phone
+    .getControl('Photo 1', 'img')
+    .evaluate(async ({ src }) => (await (await fetch(src)).blob()).size);
+}

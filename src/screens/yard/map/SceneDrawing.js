@@ -7,20 +7,27 @@ import { colors } from '../../../theme';
 /** In a large block, labels and dashes shrink with the stacks and do not overlap them. */
 const MAX_MARK_UNIT = 1.4;
 
-function StackDrawing({ stack: { fills, light, shade, lines, isCovering } }) {
-  return (
-    <G opacity={isCovering ? 0.15 : 1}>
-      {fills.map(([color, path]) => (
-        <Path key={color} d={path} fill={color} />
-      ))}
-      <Path d={light} fill={colors.surface} fillOpacity={0.28} />
-      <Path d={shade} fill={colors.ink} fillOpacity={0.3} />
-      {lines ? (
-        <Path d={lines} fill="none" stroke={colors.ink} strokeOpacity={0.28} strokeWidth={0.7} />
-      ) : null}
-    </G>
-  );
-}
+const serializeDrawing = ({ stack: { fills, lines, isCovering } }) =>
+  [fills, lines, Boolean(isCovering)].join();
+
+/** Memoized by its paths, so that a new highlight draws only the stacks that it changes. */
+const StackDrawing = memo(
+  function StackDrawing({ stack: { fills, light, shade, lines, isCovering } }) {
+    return (
+      <G opacity={isCovering ? 0.15 : 1}>
+        {fills.map(([color, path]) => (
+          <Path key={color} d={path} fill={color} />
+        ))}
+        <Path d={light} fill={colors.surface} fillOpacity={0.28} />
+        <Path d={shade} fill={colors.ink} fillOpacity={0.3} />
+        {lines ? (
+          <Path d={lines} fill="none" stroke={colors.ink} strokeOpacity={0.28} strokeWidth={0.7} />
+        ) : null}
+      </G>
+    );
+  },
+  (previous, next) => serializeDrawing(previous) === serializeDrawing(next),
+);
 
 /** `unit` is the scene length of one point on screen before any zoom. Gestures move it without drawing it again. */
 export const SceneDrawing = memo(function SceneDrawing({ scene, width, height, unit }) {
