@@ -5,6 +5,7 @@ import { formatEquipment } from '../lib/labels';
 import { Text } from './Text';
 import { ContainerLabel, Facts, Tag } from './labels';
 import { Card, Row } from './layout';
+import { Section } from './rows';
 
 const MAX_RELEASE_COUNT = 3;
 
@@ -39,9 +40,17 @@ export function LineOrderCard({ order }) {
 
 /** The lines' orders for a truck at the gate: its container's, or, if it names none, the open releases of any empty. */
 export function MatchingLineOrders({ yardId, containerNo }) {
+  const { t } = useTranslation();
   const { items } = useLineOrders(yardId, { search: containerNo ?? undefined });
   const isOpenRelease = (order) =>
     order.action === 'release' && !order.containerNo && order.doneCount < order.quantity;
   const orders = containerNo ? items : items.filter(isOpenRelease).slice(0, MAX_RELEASE_COUNT);
-  return orders.map((order) => <LineOrderCard key={order.id} order={order} />);
+  if (orders.length === 0) return null;
+  return (
+    <Section title={t('shortcuts.LineOrders')}>
+      {orders.map((order) => (
+        <LineOrderCard key={order.id} order={order} />
+      ))}
+    </Section>
+  );
 }

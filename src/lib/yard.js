@@ -32,6 +32,12 @@ export function countDwellDays({ gateInAt, gateOutAt }) {
   return dayjs(gateOutAt ?? undefined).diff(gateInAt, 'day');
 }
 
+/** `6 days`, for a container's time in the yard. */
+export function formatStay(container) {
+  const count = countDwellDays(container);
+  return count === 0 ? i18next.t('container.underADay') : i18next.t('dates.days', { count });
+}
+
 export function formatDwell(days) {
   return i18next.t('yard.dwellDays', { days: days.toFixed(1) });
 }

@@ -121,7 +121,7 @@ test('unreadable photos fall back to typing, and an unchecked face to an overrid
   await gate.capture('gate-list');
   await takePhotos(gate, 'Number plate');
   await gate.expectText('Couldn’t read the plate');
-  await gate.fill('Plate, container or pass number', 'kf 1187');
+  await gate.fill('Plate, container or pass', 'kf 1187');
   await gate.tap(/^MH 04 KF 1187/);
 
   const typeReading = async (label, text) => {

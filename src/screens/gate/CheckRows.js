@@ -42,7 +42,13 @@ function CheckRow({ kind, trailing, footer, children }) {
   );
 }
 
-function Reading({ check: { kind, reading }, faceMatch }) {
+/** The booked plate or container number, as people read it. Null for a face, and for a pickup of any empty. */
+function formatBooked({ plate, containerNo }, kind) {
+  if (kind === 'plate') return formatPlate(plate);
+  return kind === 'container' && containerNo ? formatContainerNumber(containerNo) : null;
+}
+
+function Reading({ check: { kind, reading }, faceMatch, appointment }) {
   const { t } = useTranslation();
   if (reading)
     return kind === 'plate' ? (
@@ -53,7 +59,7 @@ function Reading({ check: { kind, reading }, faceMatch }) {
   // Rounded down, so that a failing 79.6 never shows as the passing 80.
   if (kind === 'face' && faceMatch !== null)
     return <Text weight="bold">{t('check.faceMatch', { percent: Math.floor(faceMatch * 100 + 1e-9) })}</Text>;
-  return <Text color="secondary">—</Text>;
+  return <Text color="secondary">{formatBooked(appointment, kind) ?? '—'}</Text>;
 }
 
 function describeProblem(t, { kind, outcome }, entry, appointment) {
@@ -61,10 +67,8 @@ function describeProblem(t, { kind, outcome }, entry, appointment) {
   if (entry?.issue) return t(`scan.issue.${entry.issue}`);
   if (kind === 'face') return appointment.isFaceEnrolled ? null : t('scan.issue.not_enrolled');
   if (outcome !== 'mismatch') return null;
-  if (kind === 'plate') return t('check.expected', { value: formatPlate(appointment.plate) });
-  return appointment.containerNo
-    ? t('check.expected', { value: formatContainerNumber(appointment.containerNo) })
-    : t('check.expectedEmpty');
+  const value = formatBooked(appointment, kind);
+  return value ? t('check.expected', { value }) : t('check.expectedEmpty');
 }
 
 function ScanRow({ check, faceMatch, appointment, readings, onType }) {
@@ -86,10 +90,10 @@ function ScanRow({ check, faceMatch, appointment, readings, onType }) {
           {problem}
         </Text>
       )}
-      {canScan && (
-        <Row gap="xl">
+      {canScan && outcome !== 'passed' && (
+        <Row gap="xl" isWrapping>
           <LinkButton
-            label={t(entry?.scanId ? 'scan.retake' : 'scan.photo')}
+            label={t(entry?.scanId ? 'scan.retake' : 'camera.takePhoto')}
             onPress={() => readings.setCameraType(kind)}
           />
           {kind in TYPED_FIELDS && (
@@ -102,7 +106,7 @@ function ScanRow({ check, faceMatch, appointment, readings, onType }) {
   const spinner = <ActivityIndicator color={colors.secondary} aria-label={t('scan.reading')} />;
   return (
     <CheckRow kind={kind} trailing={readings.pendingType === kind ? spinner : tag} footer={footer}>
-      <Reading check={check} faceMatch={faceMatch} />
+      <Reading appointment={appointment} check={check} faceMatch={faceMatch} />
     </CheckRow>
   );
 }
@@ -126,10 +130,13 @@ function ArrivalRow({ check, appointment }) {
 
 /** @param {{ result: import('../../api/generated/client').GateChecks }} props */
 export function CheckRows({ result: { checks, faceMatch }, appointment, readings, onType }) {
+  // A walk-in's slot is the moment that it was recorded, so being on time says nothing.
+  const isShown = ({ kind, outcome }) =>
+    kind in ICONS && !(kind === 'arrival' && outcome === 'passed' && !appointment.orgId);
   return (
     <RowGroup>
       {checks
-        .filter(({ kind }) => kind in ICONS)
+        .filter(isShown)
         .map((check) =>
           check.kind === 'arrival' ? (
             <ArrivalRow key={check.kind} check={check} appointment={appointment} />

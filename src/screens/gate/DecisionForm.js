@@ -55,10 +55,10 @@ export function DecisionForm({ appointment, result, readings, isChecking, onDeci
   const decide = useDecideGate(appointment.id);
   const [isDenying, setIsDenying] = useState(false);
   const [hasSkippedPhotos, setHasSkippedPhotos] = useState(false);
-  const failedKinds = result.checks.filter(({ outcome }) => outcome !== 'passed').map(({ kind }) => kind);
+  const failedChecks = result.checks.filter(({ outcome }) => outcome !== 'passed');
   const nextType = hasSkippedPhotos ? undefined : readings.nextType;
   const isBusy = isChecking || Boolean(readings.pendingType);
-  const needsOverride = failedKinds.length > 0 && !nextType && !isBusy;
+  const needsOverride = failedChecks.length > 0 && !nextType && !isBusy;
   const form = useApiForm({
     defaultValues: { overrideReason: null, otherReason: '', sealNo: '', damageNote: '', photoUrls: [] },
     onSubmit: ({ sealNo, damageNote, photoUrls, ...override }) =>
@@ -84,16 +84,7 @@ export function DecisionForm({ appointment, result, readings, isChecking, onDeci
       secondaryAction={{ label: t('gate.deny'), variant: 'danger', onPress: () => setIsDenying(true) }}
     >
       {children}
-      {needsOverride && (
-        <OverrideFields
-          form={form}
-          appointment={appointment}
-          failedKinds={failedKinds}
-          isOtherContainer={result.checks.some(
-            ({ kind, outcome }) => kind === 'container' && outcome === 'mismatch',
-          )}
-        />
-      )}
+      {needsOverride && <OverrideFields form={form} appointment={appointment} failedChecks={failedChecks} />}
       {readings.scanTypes.includes('container') && <ConditionFields form={form} />}
       {nextType && (
         <CardRow

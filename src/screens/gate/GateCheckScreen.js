@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
-import { Button } from '../../components/Button';
 import { MatchingLineOrders } from '../../components/LineOrderCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -29,7 +28,7 @@ function AppointmentHeader({ appointment, navigation }) {
   const { t } = useTranslation();
   return (
     <Card gap="xs" onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}>
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping>
         <Text variant="label">{`${t('appointment.title')} ${appointment.reference}`}</Text>
         <AppointmentTag appointment={appointment} />
       </Row>
@@ -91,11 +90,8 @@ function GateCheck({ appointment, direction, plateScanId, onDecided, navigation 
           scanType={cameraType}
           onCapture={readings.scanPhoto}
           onClose={() => readings.setCameraType(undefined)}
-        >
-          {cameraType in TYPED_FIELDS && (
-            <Button variant="secondary" label={t('scan.type')} onPress={() => startTyping(cameraType)} />
-          )}
-        </ScanSheet>
+          onType={cameraType in TYPED_FIELDS && (() => startTyping(cameraType))}
+        />
       )}
       {typingType && (
         <TypingSheet

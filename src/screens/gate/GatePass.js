@@ -39,7 +39,9 @@ export function GatePass({ appointment }) {
           </Column>
         </ValueRow>
         <ValueRow label={t('container.title')} note={describePurpose(appointment)}>
-          {appointment.containerNo && <ContainerLabel number={appointment.containerNo} variant="body" />}
+          <Column>
+            {appointment.containerNo && <ContainerLabel number={appointment.containerNo} variant="body" />}
+          </Column>
         </ValueRow>
         <ValueRow label={t('fleet.driver')} value={appointment.driverName} />
       </RowGroup>

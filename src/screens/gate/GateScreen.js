@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
@@ -10,11 +10,12 @@ import { Column } from '../../components/layout';
 import { useGateList } from '../../hooks/gate';
 import { useDebouncedValue } from '../../hooks/time';
 import { useYards } from '../../hooks/yards';
+import { useUser } from '../../session/sessionStore';
 import { AppointmentCard } from './AppointmentCard';
 import { PlateScanner } from './PlateScanner';
 import { openNextStep } from './openNextStep';
 
-function GateList({ yardId, navigation }) {
+function GateList({ yardId, searchRef, navigation }) {
   const { t } = useTranslation();
   const [view, setView] = useState('expected');
   const [text, setText] = useState('');
@@ -24,6 +25,7 @@ function GateList({ yardId, navigation }) {
     <>
       <Toolbar>
         <SearchInput
+          ref={searchRef}
           label={t('gate.search')}
           autoCapitalize="characters"
           value={text}
@@ -55,6 +57,8 @@ function GateList({ yardId, navigation }) {
 export function GateScreen({ navigation }) {
   const { t } = useTranslation();
   const { current } = useYards();
+  const { org } = useUser();
+  const searchInput = useRef(null);
   const logButton = (
     <IconButton
       icon="reader-outline"
@@ -63,14 +67,18 @@ export function GateScreen({ navigation }) {
     />
   );
   return (
-    <TabScreen eyebrow={current?.name} title={t('tabs.Gate')} actions={current && logButton}>
+    <TabScreen eyebrow={current?.name ?? org?.name} title={t('tabs.Gate')} actions={current && logButton}>
       <WithYard>
         {(yard) => (
           <>
             <Column isFlexible>
-              <GateList yardId={yard.id} navigation={navigation} />
+              <GateList yardId={yard.id} searchRef={searchInput} navigation={navigation} />
             </Column>
-            <PlateScanner yardId={yard.id} navigation={navigation} />
+            <PlateScanner
+              yardId={yard.id}
+              onType={() => searchInput.current.focus()}
+              navigation={navigation}
+            />
           </>
         )}
       </WithYard>

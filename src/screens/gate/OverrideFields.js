@@ -3,6 +3,7 @@ import { Notice } from '../../components/Notice';
 import { ChoiceField } from '../../components/form/choiceFields';
 import { TextField } from '../../components/form/textFields';
 import { formatArrivalWindow } from '../../lib/gate';
+import { TYPED_FIELDS } from './useGateReadings';
 
 const OTHER_REASON = 'other';
 const REASONS_BY_CHECK = {
@@ -13,17 +14,26 @@ const REASONS_BY_CHECK = {
   appointment: ['customerConfirmed'],
 };
 
+/** @param {import('../../api/generated/client').GateCheck} check */
+function listReasonKeys({ kind, outcome }) {
+  return kind in TYPED_FIELDS && outcome === 'not_checked' ? ['numbersSeen'] : REASONS_BY_CHECK[kind];
+}
+
 /** Holds `overrideReason` and `otherReason`. Send them through `toOverrideReason`. */
-export function OverrideFields({ form, appointment, failedKinds, isOtherContainer }) {
+export function OverrideFields({ form, appointment, failedChecks }) {
   const { t } = useTranslation();
+  const failedKinds = failedChecks.map(({ kind }) => kind);
+  const isOtherContainer = failedChecks.some(
+    ({ kind, outcome }) => kind === 'container' && outcome === 'mismatch',
+  );
   const describeCause = () => {
     if (failedKinds.includes('arrival')) return t('override.window', formatArrivalWindow(appointment));
     if (!failedKinds.includes('appointment')) return t('override.checks');
     return t(appointment.orgId ? 'override.lapsed' : 'override.walkIn');
   };
-  const reasons = failedKinds
-    .flatMap((kind) => REASONS_BY_CHECK[kind])
-    .map((key) => t(`override.reasons.${key}`));
+  const reasons = [...new Set(failedChecks.flatMap(listReasonKeys))].map((key) =>
+    t(`override.reasons.${key}`),
+  );
   const options = [
     ...reasons.map((label) => ({ value: label, label })),
     { value: OTHER_REASON, label: t('override.other') },

@@ -12,7 +12,7 @@ import { ScanSheet } from './ScanSheet';
 import { openNextStep } from './openNextStep';
 
 /** The Gate tab's footer: reads a plate and opens its appointment, or a walk-in when it has none. */
-export function PlateScanner({ yardId, navigation }) {
+export function PlateScanner({ yardId, onType, navigation }) {
   const { t } = useTranslation();
   const scan = useScanPhoto();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -29,6 +29,11 @@ export function PlateScanner({ yardId, navigation }) {
   function scanPlate(uri) {
     setIsCameraOpen(false);
     scan.mutate({ scanType: 'plate', uri }, { onSuccess: followScan });
+  }
+
+  function startTyping() {
+    setIsCameraOpen(false);
+    onType();
   }
 
   function selectMatch(appointment) {
@@ -64,7 +69,12 @@ export function PlateScanner({ yardId, navigation }) {
         />
       </Row>
       {isCameraOpen && (
-        <ScanSheet scanType="plate" onCapture={scanPlate} onClose={() => setIsCameraOpen(false)} />
+        <ScanSheet
+          scanType="plate"
+          onCapture={scanPlate}
+          onType={startTyping}
+          onClose={() => setIsCameraOpen(false)}
+        />
       )}
       {listMatches(scan.data).length > 1 && (
         <Sheet title={t('gate.whichAppointment')} onClose={scan.reset}>

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { CameraSheet } from '../../components/CameraSheet';
 import { colors, radii } from '../../theme';
 
-/** A `CameraSheet` for a plate, container or face, with an outline that shows how large the subject should be. */
-export function ScanSheet({ scanType, ...sheetProps }) {
+/**
+ * A `CameraSheet` for a plate, container or face, with an outline that shows how large the subject should be.
+ * `onType` offers the keyboard instead.
+ */
+export function ScanSheet({ scanType, onType, ...sheetProps }) {
   const { t } = useTranslation();
   return (
     <CameraSheet
@@ -12,7 +16,9 @@ export function ScanSheet({ scanType, ...sheetProps }) {
       hint={t(`scan.hint.${scanType}`)}
       guide={<View aria-hidden style={[styles.outline, styles[scanType]]} />}
       {...sheetProps}
-    />
+    >
+      {onType && <Button variant="secondary" label={t('scan.type')} onPress={onType} />}
+    </CameraSheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { CardRow } from '../../components/rows';
 import { useBlockMap } from '../../hooks/yards';
 import { formatContainerNumber } from '../../lib/identifiers';
-import { countDwellDays, formatSlot } from '../../lib/yard';
+import { formatSlot, formatStay } from '../../lib/yard';
 
 /** What the block's drawing shows, as a list in slot order for screen readers. */
 export function BlockListScreen({ navigation, route }) {
@@ -15,7 +15,7 @@ export function BlockListScreen({ navigation, route }) {
     [
       formatContainerNumber(container.number),
       container.shippingLine,
-      t('dates.days', { count: countDwellDays(container) }),
+      formatStay(container),
       container.isHeld && t('container.onHold'),
       container.examination !== 'none' && t(`examination.${container.examination}`),
     ]

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { ContainerLabel, Tag } from '../../components/labels';
 import { Card, Row } from '../../components/layout';
-import { countDwellDays, formatContainerKind, formatSlot } from '../../lib/yard';
+import { formatContainerKind, formatSlot, formatStay } from '../../lib/yard';
 
 /** @typedef {import('../../api/generated/client').Container} Container */
 
@@ -21,7 +21,6 @@ export function ContainerTag({ container: { gateOutAt, holdReason, examination, 
 
 /** @param {{ container: Container }} props */
 export function ContainerCard({ container }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card gap="xs" onPress={() => navigation.navigate('Container', { containerId: container.id })}>
@@ -35,7 +34,7 @@ export function ContainerCard({ container }) {
           formatContainerKind(container),
           container.shippingLine,
           container.customer,
-          t('dates.days', { count: countDwellDays(container) }),
+          formatStay(container),
         ].join(' · ')}
       </Text>
     </Card>

@@ -33,8 +33,12 @@ export function ContainerHistory({ container }) {
       id: event.id,
       state: event.kind === 'hold_set' ? 'warning' : 'done',
       title: t(`history.${event.kind}`),
-      note: [describeEvent(t, event), event.actorName].filter(Boolean).join('\n'),
-      time: formatMoment(event.occurredAt),
+      note: [
+        describeEvent(t, event),
+        [formatMoment(event.occurredAt), event.actorName].filter(Boolean).join(' · '),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     }));
     return (
       <Card>

@@ -16,11 +16,11 @@ import { formatDayAndTime } from '../../lib/dates';
 import { formatContainerNumber } from '../../lib/identifiers';
 import {
   canPlanYard,
-  countDwellDays,
   EXAMINATIONS,
   findReleaseObstacle,
   formatContainerKind,
   formatSlot,
+  formatStay,
 } from '../../lib/yard';
 import { useUser } from '../../session/sessionStore';
 import { ContainerTag } from './ContainerCard';
@@ -43,7 +43,7 @@ function Summary({ container }) {
         items={[
           formatContainerKind(container),
           t(container.isLaden ? 'container.isLaden' : 'container.empty'),
-          t('dates.days', { count: countDwellDays(container) }),
+          formatStay(container),
           container.examination === 'done' && t('examination.done'),
         ]}
       />
@@ -130,7 +130,6 @@ function Actions({ container, navigation }) {
         <Button
           flex={1}
           label={t(container.slot ? 'placement.move' : 'placement.title')}
-          isDisabled={container.blockerCount > 0}
           onPress={() => navigation.navigate('PlaceContainer', { containerId: container.id })}
         />
       </Row>
@@ -171,7 +170,9 @@ export function ContainerScreen({ navigation, route }) {
               {canEdit && <Clearance container={container} />}
               <ContainerHistory container={container} />
             </Body>
-            {canEdit && <Actions container={container} navigation={navigation} />}
+            {canEdit && container.blockerCount === 0 && (
+              <Actions container={container} navigation={navigation} />
+            )}
           </>
         )}
       </QueryView>

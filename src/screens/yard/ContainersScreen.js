@@ -23,7 +23,7 @@ function describeFilter(t, filter) {
   return filter.customer ?? filter.shippingLine ?? filter.cargoType;
 }
 
-function ContainerList({ yardId, filter }) {
+function ContainerList({ yardId, filter, addAction }) {
   const { t } = useTranslation();
   const state = filter.search ? 'noMatch' : 'none';
   return (
@@ -34,19 +34,21 @@ function ContainerList({ yardId, filter }) {
         icon: 'cube-outline',
         title: t(`container.${state}Title`),
         message: t(`container.${state}Message`),
+        action: addAction,
       }}
     />
   );
 }
 
 /** The route's params are the filters of the server's container list. */
-export function ContainersScreen({ route: { params = {} } }) {
+export function ContainersScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const isPlanner = canPlanYard(useUser());
   const { current } = useYards();
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
   const subtitle = describeFilter(t, params);
+  const addAction = { label: t('container.add'), onPress: () => navigation.navigate('ContainerForm') };
   const filter = {
     ...params,
     ...(search && { search, leftWithinDays: subtitle ? undefined : SEARCH_HISTORY_DAYS }),
@@ -65,7 +67,11 @@ export function ContainersScreen({ route: { params = {} } }) {
           onChangeText={setText}
         />
       </Toolbar>
-      <WithYard>{(yard) => <ContainerList yardId={yard.id} filter={filter} />}</WithYard>
+      <WithYard>
+        {(yard) => (
+          <ContainerList yardId={yard.id} filter={filter} addAction={isPlanner && !subtitle && addAction} />
+        )}
+      </WithYard>
     </Screen>
   );
 }

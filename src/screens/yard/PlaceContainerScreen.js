@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../api/errors';
+import { describeError, isRefusal } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -69,7 +69,8 @@ function Placement({ container, navigation }) {
   const yard = useYards().data?.find(({ id }) => id === container.yardId);
   const blocks = yard?.blocks.filter(({ containerSize }) => containerSize === container.size) ?? [];
   const suggestions = useSlotSuggestions(container.id);
-  const items = suggestions.isError ? [] : (suggestions.data?.items ?? []);
+  const isRefused = suggestions.isError && isRefusal(suggestions.error);
+  const items = isRefused ? [] : (suggestions.data?.items ?? []);
   const place = usePlaceContainer();
   // Either `{ strategy }`, or `{ blockId }` with the `row` and `bay` once a stack is chosen.
   const [choice, setChoice] = useState({ strategy: 'lowest_tier' });
@@ -93,7 +94,13 @@ function Placement({ container, navigation }) {
   return (
     <>
       <Body>
-        {suggestions.isError && <Notice tone="error" message={describeError(suggestions.error)} />}
+        {isRefused && (
+          <Notice
+            tone="error"
+            message={describeError(suggestions.error)}
+            action={{ label: t('block.add'), onPress: () => navigation.navigate('Block') }}
+          />
+        )}
         {suggestions.isPending && <Skeleton cardCount={2} />}
         {items.map((item) => (
           <SuggestionCard
@@ -124,7 +131,7 @@ function Placement({ container, navigation }) {
           <Button
             flex={2}
             variant="secondary"
-            label={t('placement.otherSlot')}
+            label={t('placement.byNumber')}
             isDisabled={!map.data}
             onPress={() => setIsTyping(true)}
           />

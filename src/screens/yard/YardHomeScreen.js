@@ -49,6 +49,8 @@ function Figures({ yard: { counts }, navigation }) {
 }
 
 export function YardHomeScreen({ navigation }) {
+  // The greeting follows the language.
+  useTranslation();
   const user = useUser();
   const yards = useYards();
   const actions = (
@@ -65,7 +67,7 @@ export function YardHomeScreen({ navigation }) {
             <Figures yard={yard} navigation={navigation} />
             <GateFigures yardId={yard.id} />
             <Shortcuts shortcuts={SHORTCUTS.filter((shortcut) => shortcut.isShown(user))} />
-            <YardTasks yard={yard} navigation={navigation} />
+            {canPlanYard(user) && <YardTasks yard={yard} navigation={navigation} />}
             <NextTrucks yardId={yard.id} />
           </Body>
         )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Section } from '../../components/rows';
 import { hasAnyRole } from '../../lib/roles';
-import { canPlanYard } from '../../lib/yard';
 import { useUser } from '../../session/sessionStore';
 
 /**
@@ -10,9 +9,8 @@ import { useUser } from '../../session/sessionStore';
  * @param {import('../../api/generated/client').User} user
  */
 function listTasks({ blocks, counts }, user) {
-  const isPlanner = canPlanYard(user);
   const isOwner = hasAnyRole(user, 'org_owner');
-  const isNew = isPlanner && counts.teu === 0;
+  const isNew = counts.teu === 0;
   return [
     isOwner &&
       user.org.verifyStatus === 'rejected' && {
@@ -20,14 +18,14 @@ function listTasks({ blocks, counts }, user) {
         icon: 'shield-outline',
         route: ['Company'],
       },
-    isPlanner && blocks.length === 0 && { key: 'block.emptyTitle', icon: 'grid-outline', route: ['Block'] },
+    blocks.length === 0 && { key: 'block.emptyTitle', icon: 'grid-outline', route: ['Block'] },
     isNew && { key: 'yard.importTask', icon: 'document-attach-outline', route: ['ImportStock'] },
     isNew && isOwner && { key: 'yard.staffTask', icon: 'people-outline', route: ['Team'] },
     {
       key: 'yard.waitingCount',
       count: counts.unplacedCount,
       icon: 'cube-outline',
-      route: isPlanner ? ['Yard'] : ['Containers', { isPlaced: 'false' }],
+      route: ['Yard'],
     },
     {
       key: 'yard.examinationCount',

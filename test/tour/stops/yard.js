@@ -72,7 +72,7 @@ export const yardStops = [
     variant: 'stack',
     login: 'yard',
     prepare: withWaitingContainer,
-    act: tapInTurn('Other slot'),
+    act: tapInTurn('Row and bay'),
   },
   { screen: 'ImportLoads', login: 'shipper' },
   { screen: 'ImportVehicles', login: 'fleet' },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { Text, useTextStyle } from '../../../components/Text';
 import { Card, Row } from '../../../components/layout';
-import { formatDay } from '../../../lib/dates';
+import { toIndiaTime } from '../../../lib/dates';
 import { toPercent } from '../../../lib/yard';
 import { colors, tones } from '../../../theme';
 
@@ -74,7 +74,7 @@ export function OccupancyChart({ insights: { occupancy, forecast, capacityTeu } 
                 textAnchor={index === 0 ? 'start' : 'middle'}
                 {...label}
               >
-                {formatDay(days[index].date)}
+                {index === todayIndex ? t('dates.today') : toIndiaTime(days[index].date).format('D MMM')}
               </SvgText>
             ))}
           </Svg>

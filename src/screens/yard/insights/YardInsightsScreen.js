@@ -22,6 +22,7 @@ const DIMENSIONS = ['customer', 'shippingLine', 'cargoType', 'examination'];
 /** A group is marked when it stays this many times longer than the yard's average. */
 const LONG_STAY_FACTOR = 1.4;
 const LONG_STAY_DAYS = 15;
+const SKELETON = <Skeleton hasTiles cardCount={2} />;
 
 /** @typedef {{ insights: import('../../../api/generated/client').YardInsights }} Props */
 
@@ -129,7 +130,7 @@ function Insights({ yardId, navigation }) {
   const openContainers = (filter) => navigation.navigate('Containers', filter);
   const importAction = { label: t('imports.stock.title'), onPress: () => navigation.navigate('ImportStock') };
   return (
-    <QueryView query={query} skeleton={<Skeleton hasTiles cardCount={2} />}>
+    <QueryView query={query} skeleton={SKELETON}>
       {(insights) =>
         insights.dwellDays === null ? (
           <EmptyState
@@ -161,7 +162,9 @@ export function YardInsightsScreen({ navigation }) {
       subtitle={t('insights.period', { days: PERIOD_DAYS })}
       actions={current && <ExportButton yardId={current.id} filter={{ leftWithinDays: PERIOD_DAYS }} />}
     >
-      <WithYard>{(yard) => <Insights yardId={yard.id} navigation={navigation} />}</WithYard>
+      <WithYard skeleton={SKELETON}>
+        {(yard) => <Insights yardId={yard.id} navigation={navigation} />}
+      </WithYard>
     </Screen>
   );
 }
