@@ -65,11 +65,9 @@ async function admitDrop(gate) {
   await takePhotos(gate, 'Number plate', 'Container', 'Driver’s face');
   await gate.expectText('93% match');
   await gate.capture('gate-check');
-  await gate.tap(/^Seal and damage/);
-  await gate.fill('Seal number', 'IN448120');
-  await gate.takePhoto();
   await gate.tap('Allow');
   await gate.expectText('Suggested slot');
+  expect(gate.tapCount, 'three photos and 2 taps').toBe(3 + 2);
   await gate.capture('gate-admitted');
   await gate.tap('Place here');
   await gate.expectText('Placed at A · Row 1 · Bay 1 · Tier 1');
@@ -107,6 +105,9 @@ test('a truck goes from its appointment through gate-in to a slot, and the conta
   await gate.tap('Next truck');
   await takePhotos(gate, 'Number plate', 'Container');
   await gate.expectText('Free to leave');
+  await gate.tap(/^Seal and damage/);
+  await gate.fill('Seal number', 'IN448120');
+  await gate.takePhoto();
   await gate.tap('Allow');
   await expect(gate.getControl('Interchange receipt (PDF)')).toBeVisible();
   expect((await operator.call('GET', `/yards/${yard.id}`)).counts.teu).toBe(0);

@@ -40,5 +40,3 @@ export function ConversationScreen({ route }) {
     </Screen>
   );
 }
-
-export { InboxScreen } from './InboxScreen';

@@ -1,1 +1,0 @@
-export { RestoreScreen, SuspendedScreen } from './holdScreens';

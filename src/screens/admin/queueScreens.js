@@ -1,2 +1,0 @@
-export { AdminMoneyScreen } from './AdminMoneyScreen';
-export { ReviewScreen } from './ReviewScreen';

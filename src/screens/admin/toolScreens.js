@@ -1,1 +1,0 @@
-export { ReinstateBar } from './ReinstateBar';
