@@ -71,7 +71,7 @@ test('an admin cancels a loaded trip and reinstates it', async ({ openPhone }) =
   const deal = await createDeal();
   await takeSteps(deal, 'at_pickup', 'loaded');
   const admin = await openAdminPhone(openPhone, '/find-trip');
-  await admin.fill('Trip reference or container number', deal.trip.reference);
+  await admin.fill('Trip or container number', deal.trip.reference);
   await admin.tap(new RegExp(deal.trip.reference));
   await admin.tap('More actions');
   await admin.tap('Cancel trip');

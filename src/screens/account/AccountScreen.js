@@ -26,7 +26,7 @@ function ProfileCard() {
         <Avatar name={org?.name ?? name} size={48} />
         <Column isFlexible>
           <Text variant="heading">{org?.name ?? name}</Text>
-          <Text variant="caption">{[org && name, formatPhone(phone)].filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{[org && name, formatPhone(phone)].filter(Boolean).join('\n')}</Text>
         </Column>
       </Row>
       {org && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
@@ -28,8 +28,10 @@ export function DevicesScreen() {
           isCurrent ? (
             <Tag tone="success" label={t('settings.thisDevice')} />
           ) : (
-            <Button
-              variant="danger"
+            <IconButton
+              icon="log-out-outline"
+              isPlain
+              color="error"
               label={t('account.signOut')}
               onPress={() => runMutation(endSession, { input: id, question })}
             />

@@ -1,6 +1,7 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/Button';
-import { Screen, TabScreen } from '../../components/Screen';
+import { Body, Screen, TabScreen } from '../../components/Screen';
 import { showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { Field } from '../../components/form/Input';
@@ -9,7 +10,7 @@ import { TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
 import { ListRow, RowGroup } from '../../components/rows';
-import { signOut, useCreateOrg } from '../../hooks/account';
+import { signOut, useCreateOrg, useInvitations } from '../../hooks/account';
 import { formatPhone } from '../../lib/identifiers';
 import { useUser } from '../../session/sessionStore';
 import { CompanyFields } from './CompanyFields';
@@ -39,7 +40,7 @@ function OrgTypeField({ form }) {
   );
 }
 
-function ProfileForm({ onCreated, footer, children }) {
+function ProfileForm({ onEdited, onCreated, children }) {
   const { t } = useTranslation();
   const user = useUser();
   const createOrg = useCreateOrg();
@@ -51,9 +52,12 @@ function ProfileForm({ onCreated, footer, children }) {
       onCreated?.();
     },
   });
+  const { isDirty } = form;
+  useEffect(() => {
+    if (isDirty) onEdited?.(true);
+  }, [isDirty, onEdited]);
   return (
     <FormBody form={form} submitLabel={t('profile.submit')}>
-      {children}
       <OrgTypeField form={form} />
       <TextField
         form={form}
@@ -63,7 +67,7 @@ function ProfileForm({ onCreated, footer, children }) {
         autoCapitalize="words"
       />
       <CompanyFields form={form} />
-      {footer}
+      {children}
     </FormBody>
   );
 }
@@ -72,22 +76,36 @@ function ProfileForm({ onCreated, footer, children }) {
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
+  const isInvited = useInvitations().data?.items.length > 0;
+  // Set by typing too, so that an invitation that arrives meanwhile does not replace the form.
+  const [prefersOwnOrg, setPrefersOwnOrg] = useState(false);
+  const showsInvitations = isInvited && !prefersOwnOrg;
+  const links = (
+    <RowGroup>
+      {isInvited && (
+        <ListRow
+          title={t(prefersOwnOrg ? 'invitations.title' : 'accountLinks.ProfileSetup')}
+          onPress={() => setPrefersOwnOrg(!prefersOwnOrg)}
+        />
+      )}
+      <ListRow title={t('support.chat')} onPress={() => navigation.navigate('SupportChat')} />
+      <ListRow title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+    </RowGroup>
+  );
   return (
     <TabScreen
       eyebrow={formatPhone(user.phone)}
-      title={t('profile.title')}
+      title={t(showsInvitations ? 'invitations.title' : 'profile.title')}
       actions={<LinkButton label={t('account.signOut')} onPress={signOut} />}
     >
-      <ProfileForm
-        footer={
-          <RowGroup>
-            <ListRow title={t('support.chat')} onPress={() => navigation.navigate('SupportChat')} />
-            <ListRow title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
-          </RowGroup>
-        }
-      >
-        <Invitations />
-      </ProfileForm>
+      {showsInvitations ? (
+        <Body>
+          <Invitations />
+          {links}
+        </Body>
+      ) : (
+        <ProfileForm onEdited={setPrefersOwnOrg}>{links}</ProfileForm>
+      )}
     </TabScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button, LinkButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Thumbnail } from '../../components/Photo';
 import { ReasonSheet } from '../../components/ReasonSheet';
@@ -9,11 +9,12 @@ import { Text } from '../../components/Text';
 import { runMutation, showSuccess } from '../../components/feedback';
 import { StatusTag } from '../../components/labels';
 import { Row } from '../../components/layout';
-import { CardRow, RowGroup, Section, ValueRow } from '../../components/rows';
+import { CardRow, ListRow, RowGroup, Section, ValueRow } from '../../components/rows';
 import { QueryView } from '../../components/states';
 import { useApproveOrg, useLiftSuspension, useOrgFile, useRejectOrg, useSuspendOrg } from '../../hooks/admin';
 import { formatDay } from '../../lib/dates';
 import { formatPhone } from '../../lib/identifiers';
+import { callNumber } from '../../lib/links';
 import { OrgFileTag } from './OrgFileTag';
 
 /** @typedef {{ org: import('../../api/generated/client').OrgFile }} Props */
@@ -111,7 +112,7 @@ export function OrgFileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useOrgFile(route.params?.orgId);
   return (
-    <Screen title={query.data?.name ?? t('company.title')}>
+    <Screen title={t('company.title')}>
       <QueryView query={query}>
         {(org) => (
           <>
@@ -120,26 +121,24 @@ export function OrgFileScreen({ navigation, route }) {
                 <Notice key={reason} tone="error" message={reason} />
               ))}
               {org.duplicates.length > 0 && <Notice tone="warning" message={t('admin.duplicateNote')} />}
-              {org.duplicates.map((other) => (
-                <CardRow
-                  key={other.id}
-                  title={other.name}
-                  subtitle={t(`orgType.${other.type}`)}
-                  trailing={<StatusTag type="verification" status={other.verifyStatus} />}
-                  onPress={() => navigation.push('OrgFile', { orgId: other.id })}
-                />
-              ))}
               <RowGroup>
-                <ValueRow label={t(`orgType.${org.type}`)}>
-                  <OrgFileTag org={org} />
-                </ValueRow>
+                <ListRow
+                  title={org.name}
+                  subtitle={t(`orgType.${org.type}`)}
+                  trailing={<OrgFileTag org={org} />}
+                />
                 <ValueRow label={t('profile.taxId')}>
                   <Text isMono selectable>
                     {org.taxId}
                   </Text>
                 </ValueRow>
                 {org.ownerPhone && (
-                  <ValueRow label={t('role.org_owner')} value={formatPhone(org.ownerPhone)} />
+                  <ValueRow label={t('role.org_owner')}>
+                    <LinkButton
+                      label={formatPhone(org.ownerPhone)}
+                      onPress={() => callNumber(org.ownerPhone)}
+                    />
+                  </ValueRow>
                 )}
                 <ValueRow label={t('admin.joined')} value={formatDay(org.createdAt)} />
               </RowGroup>
@@ -156,6 +155,19 @@ export function OrgFileScreen({ navigation, route }) {
                   {org.docUrls.length === 0 && <Text color="secondary">{t('common.none')}</Text>}
                 </Row>
               </Section>
+              {org.duplicates.length > 0 && (
+                <Section title={t('admin.duplicate')}>
+                  {org.duplicates.map((other) => (
+                    <CardRow
+                      key={other.id}
+                      title={other.name}
+                      subtitle={t(`orgType.${other.type}`)}
+                      trailing={<StatusTag type="verification" status={other.verifyStatus} />}
+                      onPress={() => navigation.push('OrgFile', { orgId: other.id })}
+                    />
+                  ))}
+                </Section>
+              )}
               <SuspensionButton org={org} />
             </Body>
             {org.verifyStatus === 'pending' && <VerificationActions org={org} navigation={navigation} />}

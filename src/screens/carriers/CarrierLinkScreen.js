@@ -59,8 +59,11 @@ function DcsaLink({ link, onRefresh }) {
   return (
     <Body onRefresh={onRefresh}>
       <LinkHealth link={link} />
+      <RowGroup>
+        <CopyRow label={t('linkForm.eventsUrl')} value={link.settings.url} />
+      </RowGroup>
       <Section title={t('carrierLinks.test')}>
-        <IdentifierField form={form} name="reference" label={t('track.reference')} hint={link.settings.url} />
+        <IdentifierField form={form} name="reference" label={t('track.reference')} />
         {result && (
           <Notice
             tone={result.isWorking ? 'success' : 'error'}
@@ -88,11 +91,7 @@ function EdiLink({ link }) {
 
   async function uploadFile() {
     const file = await pickFile();
-    if (file)
-      await runMutation(uploadEdi, {
-        input: file,
-        successMessage: t('carrierLinks.uploaded', { name: file.name }),
-      });
+    if (file) await runMutation(uploadEdi, { input: file });
   }
 
   const header = (
@@ -120,6 +119,15 @@ function EdiLink({ link }) {
           onPress={uploadFile}
         />
       </Row>
+      {uploadEdi.data && (
+        <Notice
+          tone={uploadEdi.data.status === 'failed' ? 'error' : 'success'}
+          message={t(
+            uploadEdi.data.status === 'failed' ? 'carrierLinks.uploadFailed' : 'carrierLinks.uploaded',
+            { name: uploadEdi.variables.name },
+          )}
+        />
+      )}
       <Segments
         options={[
           { value: false, label: t('carrierLinks.messages') },

@@ -50,12 +50,18 @@ export function GateActions({ appointment, isAfterDecision, navigation }) {
     message: t('gate.leftEmptyMessage'),
     confirmLabel: t('common.yes'),
   };
+
+  async function recordDeparture() {
+    if (await runMutation(depart, { question, successMessage: t('gate.departureRecorded') }))
+      navigation.popToTop();
+  }
+
   const buttons = [
     isInside(appointment) && {
       variant: direction || isAfterDecision ? 'secondary' : 'primary',
       label: t(direction ? 'gate.leftEmpty' : 'gate.truckLeft'),
       isPending: depart.isPending,
-      onPress: () => runMutation(depart, { question, successMessage: t('gate.departureRecorded') }),
+      onPress: recordDeparture,
     },
     isAfterDecision && { label: t('gate.nextTruck'), onPress: navigation.popToTop },
     !isAfterDecision &&

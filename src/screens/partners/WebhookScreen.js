@@ -34,8 +34,8 @@ export function WebhookScreen({ navigation, route }) {
         : [];
     return (
       <CardRow
-        title={eventType}
-        subtitle={[formatMoment(createdAt), ...attempts].join(' · ')}
+        title={`${eventType} · ${formatMoment(createdAt)}`}
+        subtitle={attempts.join(' · ')}
         trailing={<StatusTag type="delivery" status={status} />}
       />
     );

@@ -4,8 +4,7 @@ import { Button, IconButton } from '../../components/Button';
 import { CarrierSheet } from '../../components/CarrierSheet';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen, Toolbar } from '../../components/Screen';
-import { Timeline } from '../../components/Timeline';
-import { Card, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { CardRow, ListRow, RowGroup, Section, ValueRow } from '../../components/rows';
 import { EmptyState, QueryView } from '../../components/states';
 import { getDevice } from '../../device/currentDevice';
@@ -14,12 +13,12 @@ import { formatAge, formatDay, formatDayAndTime } from '../../lib/dates';
 import { formatContainerNumber } from '../../lib/identifiers';
 import { formatEquipment } from '../../lib/labels';
 import { canPostLoads } from '../../lib/roles';
-import { buildTimeline } from '../../lib/shipments';
 import { useUser } from '../../session/sessionStore';
 import { AlertsSheet } from './AlertsSheet';
 import { EtaCard } from './EtaCard';
 import { ReferenceSearch } from './ReferenceSearch';
 import { ShipmentCard } from './ShipmentCard';
+import { VoyageTimeline } from './VoyageTimeline';
 import { describeArrival } from './arrival';
 
 const MAX_ETA_CHANGE_COUNT = 6;
@@ -93,7 +92,6 @@ function TrackingView({ tracking, onRefresh, navigation }) {
   const chooseLine = () => setOpenSheet('line');
   const { reference, containers, feedStatus, updatedAt } = tracking;
   const hasEvents = tracking.events.length > 0;
-  const timeline = buildTimeline(tracking);
   const isWatched = containers.some(({ id }) => id);
   const tripEvent = tracking.landEvents.findLast(({ tripId }) => tripId);
   const canBook = canPostLoads(useUser()) && hasEvents && !tripEvent && containers[0].stage !== 'returned';
@@ -108,11 +106,7 @@ function TrackingView({ tracking, onRefresh, navigation }) {
         ) : (
           <NoEvents tracking={tracking} onChooseLine={chooseLine} onRetry={onRefresh} />
         )}
-        {timeline.length > 0 && (
-          <Card>
-            <Timeline entries={timeline} />
-          </Card>
-        )}
+        <VoyageTimeline key={reference} tracking={tracking} />
         {tripEvent && (
           <CardRow
             icon="navigate-outline"

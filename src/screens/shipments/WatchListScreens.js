@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { InboxButton } from '../../components/InboxButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen, TabScreen, Toolbar } from '../../components/Screen';
 import { Section } from '../../components/rows';
@@ -39,7 +40,7 @@ export function WatchListScreen() {
 export function TrackTabScreen() {
   const { t } = useTranslation();
   return (
-    <TabScreen eyebrow={useUser().org?.name} title={t('track.title')}>
+    <TabScreen eyebrow={useUser().org?.name} title={t('track.title')} actions={<InboxButton />}>
       <WatchList />
     </TabScreen>
   );

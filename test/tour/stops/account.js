@@ -1,10 +1,14 @@
-// Profile setup, the account, its settings, partner access and support.
+import { API_URL } from '../../e2e/support/addresses';
 import { createOrg, generatePhone, signInByApi } from '../../e2e/support/api';
 import { LONG_ORG_NAME } from '../accounts';
 import { findRecord } from './findRecord';
 import { tapInTurn } from './operationSteps';
 
+// Profile setup, the account, its settings, partner access and support.
+
 const states = ['content', 'empty'];
+/** The dev server itself, which answers 404. */
+const WEBHOOK_URL = `${API_URL}/haulyard/events`;
 
 async function inviteColleague() {
   const account = await createOrg('yard_operator', LONG_ORG_NAME);
@@ -16,7 +20,7 @@ async function inviteColleague() {
 async function createPartner() {
   const account = await createOrg('shipper', 'Tapti Textiles');
   await account.call('POST', '/api-keys', { name: 'SAP connector', scopes: ['loads:write', 'trips:read'] });
-  await account.call('POST', '/webhooks', { url: 'http://127.0.0.1:8179/haulyard/events/shipments' });
+  await account.call('POST', '/webhooks', { url: WEBHOOK_URL });
   return { account, webhookId: (await findRecord(account, '/webhooks')).id };
 }
 
@@ -92,7 +96,7 @@ export const accountStops = [
     async act(phone) {
       await phone.tap('Webhooks', 'tab');
       await phone.tap('New webhook');
-      await phone.fill('Address', 'http://127.0.0.1:8179/events');
+      await phone.fill('Address', `${WEBHOOK_URL}/trips`);
       await phone.tap('Add');
       await phone.expectText('whsec_');
     },

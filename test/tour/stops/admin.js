@@ -63,7 +63,7 @@ export const adminStops = [
     login: 'admin',
     async act(phone) {
       const { reference } = await findRecord(await signInByApi(SEEDED.fleet), '/trips');
-      await phone.fill('Trip reference or container number', reference);
+      await phone.fill('Trip or container number', reference);
       await phone.expectText(reference);
     },
   },

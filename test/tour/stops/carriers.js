@@ -8,9 +8,14 @@ const withReference = (reference) => async () => ({ reference });
 const withLink = (kind) => withRecordId('linkId', '/admin/carrier-links', (link) => link.kind === kind);
 const withLateContainer = withReference('CSQU3054383');
 
+async function watchBillOfLading(account) {
+  await account.call('POST', '/track/subscriptions', { containerNo: 'MAEU260455120' });
+}
+
 /** @type {import('../tour.spec').Stop[]} */
 export const carrierStops = [
-  { screen: 'Track', login: 'yard' },
+  { screen: 'Track', login: 'yard', states: ['empty'] },
+  { screen: 'Track', login: 'yard', prepare: watchBillOfLading },
   { screen: 'WatchList', login: 'shipper', states },
   { screen: 'TrackContainer', login: 'shipper', prepare: withLateContainer },
   ...Object.entries({

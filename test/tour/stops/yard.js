@@ -29,7 +29,7 @@ async function createNewYard() {
 
 function previewStock(rows, expectedText) {
   return async (phone) => {
-    await chooseFile(phone, 'Choose a file', 'stock.csv', [STOCK_HEADER, ...rows].join('\n'));
+    await chooseFile(phone, 'Choose a file', 'Opening stock.csv', [STOCK_HEADER, ...rows].join('\n'));
     await phone.expectText(expectedText);
   };
 }
