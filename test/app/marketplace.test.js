@@ -89,6 +89,25 @@ test('a price filter typed in reverse order searches the same range', async () =
   });
 });
 
+test('posting a trailer starts with a truck that is not on the market', async () => {
+  const vehicles = ['MH12QW0001', 'MH12QW0002'].map((plate) => ({
+    id: plate,
+    plate,
+    kind: 'trailer_40',
+    capacityT: 32,
+  }));
+  await renderApp({
+    user: FLEET,
+    routes: {
+      'GET /vehicles': buildPage(vehicles),
+      'GET /me/fleets': buildPage([{ vehicleId: 'MH12QW0001', status: 'available' }]),
+    },
+    route: ['PostFleet'],
+  });
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Truck: MH 12 QW 0002' })).toBeOnTheScreen();
+});
+
 test('every state and country of the city list has a Hindi name', () => {
   const [header, ...rows] = readFileSync('server/data/cities.csv', 'utf8').trim().split('\n');
   const stateIndex = header.split(',').indexOf('state');

@@ -130,7 +130,6 @@ test('a two-container load goes from a new number’s sign-in to two closed trip
 
   await fleet.page.goto('/home');
   await fleet.tap(/^Assign a truck and driver/);
-  await fleet.tap('Assign truck and driver');
   await fleet.capture('assign-truck');
   await fleet.tap('Assign');
   await deliverContainer({ shipper, driver });

@@ -4,7 +4,7 @@ import { useVehicles } from '../../hooks/fleet';
 import { formatPlate } from '../../lib/identifiers';
 import { findFitError } from '../../lib/loads';
 import { Notice } from '../Notice';
-import { EmptyState, FormSkeleton, QueryView } from '../states';
+import { EmptyState, QueryView } from '../states';
 import { SelectField } from './choiceFields';
 
 /** Renders `children(vehicles)` once the org has a vehicle, and offers to add the first until then. */
@@ -13,7 +13,7 @@ export function WithVehicles({ isRequired = true, children }) {
   const navigation = useNavigation();
   const action = { label: t('fleet.addVehicle'), onPress: () => navigation.navigate('Vehicle') };
   return (
-    <QueryView query={useVehicles()} hasStaleNotice={false} skeleton={<FormSkeleton />}>
+    <QueryView query={useVehicles()} hasStaleNotice={false} isFreshRequired>
       {(vehicles) =>
         vehicles.length === 0 && isRequired ? (
           <EmptyState
@@ -47,6 +47,7 @@ export function VehicleField({ form, vehicles, cargo, currentVehicleId, onSelect
       : describeVehicle(vehicle) + (vehicle.isBusy ? ` · ${t('fleet.busy')}` : '');
     return { value: vehicle.id, label: formatPlate(vehicle.plate), note, isDisabled: Boolean(fitError) };
   });
+  const hasNoFit = options.every((option) => option.isDisabled);
   const selected = vehicles.find((vehicle) => vehicle.id === form.watch('vehicleId'));
   return (
     <>
@@ -54,7 +55,7 @@ export function VehicleField({ form, vehicles, cargo, currentVehicleId, onSelect
         form={form}
         name="vehicleId"
         label={t('fleet.vehicle')}
-        hint={selected && describeVehicle(selected)}
+        hint={selected ? describeVehicle(selected) : hasNoFit && t('fleet.noVehicleFits')}
         options={options}
         addAction={{ label: t('fleet.addVehicle'), onPress: () => navigation.navigate('Vehicle') }}
         onSelect={onSelect}

@@ -18,6 +18,11 @@ import { HOME_SHORTCUTS } from './homeShortcuts';
 
 const TRIP_COUNT = 3;
 
+function openTask(navigation, task) {
+  if (task.kind === 'assign_truck') navigation.navigate('AssignTruck', { tripId: task.recordId });
+  else openRecord(navigation, task);
+}
+
 /** @param {{ home: import('../../api/generated/client').Home }} props */
 function Tasks({ home: { tasks, counts }, navigation }) {
   const { t } = useTranslation();
@@ -42,7 +47,7 @@ function Tasks({ home: { tasks, counts }, navigation }) {
             tone="warning"
             title={t(`tasks.${task.kind}`, { amount: task.amount })}
             subtitle={`${task.reference} · ${formatLane(task)}`}
-            onPress={() => openRecord(navigation, task)}
+            onPress={() => openTask(navigation, task)}
           />
         ))}
       </RowGroup>

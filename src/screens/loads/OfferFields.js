@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { VehicleField, WithVehicles } from '../../components/form/VehicleField';
 import { StepperField } from '../../components/form/choiceFields';
-import { FormSkeleton, QueryView } from '../../components/states';
+import { QueryView } from '../../components/states';
 import { useLoad } from '../../hooks/loads';
 import { countRemaining, suggestVehicle } from '../../lib/loads';
 import { BrokerageFields, toBrokerageValues } from '../brokers/BrokerageFields';
@@ -11,7 +11,7 @@ const startsByRoad = (load) => load.legs[0].mode === 'road';
 /** Renders `children({ load, vehicles })` with what a bid or a Book now needs. */
 export function WithOfferData({ loadId, children }) {
   return (
-    <QueryView query={useLoad(loadId)} skeleton={<FormSkeleton />}>
+    <QueryView query={useLoad(loadId)} isFreshRequired>
       {(load) => (
         <WithVehicles isRequired={startsByRoad(load)}>
           {(vehicles) => children({ load, vehicles })}

@@ -12,7 +12,8 @@ import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
 import { useField } from '../../components/form/useField';
 import { Row } from '../../components/layout';
-import { useCreateFleetPost } from '../../hooks/matches';
+import { QueryView } from '../../components/states';
+import { useCreateFleetPost, useOwnFleetPosts } from '../../hooks/matches';
 import { toIndiaDate } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
 import { parseAmount } from '../../lib/money';
@@ -51,12 +52,19 @@ function LanesField({ form }) {
   );
 }
 
-function FleetPostForm({ vehicles, navigation }) {
+/** The vehicle to post first: one that is not on the market, and preferably free. */
+function suggestVehicleToPost(vehicles, posts) {
+  const isPosted = ({ id }) => posts.some((post) => post.vehicleId === id && post.status === 'available');
+  const unposted = vehicles.filter((vehicle) => !isPosted(vehicle));
+  return unposted.find((vehicle) => !vehicle.isBusy) ?? unposted[0];
+}
+
+function FleetPostForm({ vehicles, posts, navigation }) {
   const { t } = useTranslation();
   const createPost = useCreateFleetPost();
   const form = useApiForm({
     defaultValues: {
-      vehicleId: (vehicles.find((vehicle) => !vehicle.isBusy) ?? vehicles[0]).id,
+      vehicleId: suggestVehicleToPost(vehicles, posts)?.id ?? null,
       city: null,
       availableFrom: toIndiaDate(),
       lanes: [],
@@ -103,11 +111,16 @@ function FleetPostForm({ vehicles, navigation }) {
 
 export function PostFleetScreen({ navigation }) {
   const { t } = useTranslation();
+  const posts = useOwnFleetPosts();
   return (
     <Screen title={t('fleetPosts.postTitle')}>
-      <WithVehicles>
-        {(vehicles) => <FleetPostForm vehicles={vehicles} navigation={navigation} />}
-      </WithVehicles>
+      <QueryView query={posts} isFreshRequired>
+        {() => (
+          <WithVehicles>
+            {(vehicles) => <FleetPostForm vehicles={vehicles} posts={posts.items} navigation={navigation} />}
+          </WithVehicles>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -22,9 +22,11 @@ export function MatchTag({ score }) {
  */
 export function MatchReasons({ match, org }) {
   const { t } = useTranslation();
+  // Without a bid or an asking rate, the amount is the load's target price.
+  const isOwnRate = match.load && match.amount !== match.load.targetPrice;
   const parts = [
     [
-      t(match.hasBid ? 'matches.bid' : match.load ? 'matches.ownPrice' : 'matches.price'),
+      t(match.hasBid ? 'matches.bid' : isOwnRate ? 'matches.ownPrice' : 'matches.price'),
       formatMoney(match.amount),
       match.priceFit,
     ],
