@@ -28,7 +28,7 @@ export function ExpenseSheet({ expense, onSave, onRemove, onClose }) {
     label,
   }));
   return (
-    <Sheet title={t(expense ? 'expenses.edit' : 'expenses.add')} onClose={onClose}>
+    <Sheet title={t(expense ? 'expenses.edit' : 'expenses.add')} isDirty={form.isDirty} onClose={onClose}>
       <ChipGroup
         label={t('expenses.commonKinds')}
         options={options}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharePaper } from '../hooks/money';
-import { hasReached } from '../lib/trips';
+import { hasReached, hasSentPod } from '../lib/trips';
 import { ActionSheet } from './Sheet';
 import { runMutation } from './feedback';
 import { ListRow } from './rows';
@@ -17,7 +17,7 @@ export function SharePapersRow({ trip }) {
   const papers = [
     trip.account && 'booking-confirmation',
     hasReached(trip, 'loaded') && 'lorry-receipt',
-    trip.pods.some((pod) => !pod.isPending) && 'pod',
+    hasSentPod(trip) && 'pod',
     trip.invoiceStatus && 'invoice',
   ].filter(Boolean);
   const actions = papers.map((paper) => ({

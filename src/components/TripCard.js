@@ -3,15 +3,23 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../hooks/time';
 import { formatDay, formatMoment } from '../lib/dates';
-import { formatDistance, formatLane } from '../lib/labels';
+import { formatDistance, formatEquipment, formatLane } from '../lib/labels';
 import { formatMoney } from '../lib/money';
-import { computeProgress, deriveTrackingStatus, getCounterparty, isActive } from '../lib/trips';
+import { computeProgress, deriveTrackingStatus, getCounterparty, isActive, isParty } from '../lib/trips';
 import { Text } from './Text';
 import { ProgressBar } from './figures';
 import { PlateLabel, StatusTag, Tag } from './labels';
 import { Card, Row } from './layout';
 
 /** @typedef {import('../api/generated/client').TripSummary} TripSummary */
+
+const INVOICE_TONES = {
+  draft: 'neutral',
+  submitted: 'warning',
+  disputed: 'error',
+  approved: 'info',
+  paid: 'success',
+};
 
 /**
  * The trip's status, or what is wrong with its tracking.
@@ -35,12 +43,21 @@ function describeProgress(t, trip) {
   }
   const counterparty = getCounterparty(trip);
   if (isActive(trip)) return [counterparty.name, t('trips.pickupOn', { day: formatDay(trip.pickupDate) })];
-  const invoiceStatus =
-    trip.status === 'delivered' && trip.invoiceStatus && t(`status.invoice.${trip.invoiceStatus}`);
   return [
     counterparty.name,
-    [invoiceStatus, trip.agreedPrice && formatMoney(trip.agreedPrice)].filter(Boolean).join(' · '),
+    trip.agreedPrice ? formatMoney(trip.agreedPrice) : formatDay(trip.deliveredAt ?? trip.pickupDate),
   ];
+}
+
+/**
+ * Once a trip is delivered, what its parties follow is its invoice.
+ * @param {{ trip: TripSummary }} props
+ */
+function CardTag({ trip }) {
+  const { t } = useTranslation();
+  if (trip.status !== 'delivered' || !isParty(trip)) return <TripTag trip={trip} />;
+  const status = trip.invoiceStatus ?? 'draft';
+  return <Tag tone={INVOICE_TONES[status]} label={t(`trips.invoiceTag.${status}`)} />;
 }
 
 /**
@@ -53,18 +70,19 @@ export const TripCard = memo(function TripCard({ trip, onPress }) {
   const [leftText, rightText] = describeProgress(t, trip);
   return (
     <Card gap="sm" onPress={onPress ?? (() => navigation.navigate('Trip', { tripId: trip.id }))}>
-      <Row isWrapping>
-        {trip.vehiclePlate && <PlateLabel plate={trip.vehiclePlate} />}
-        <Text variant="caption" isFlexible numberOfLines={1}>
-          {trip.reference}
-        </Text>
-        <TripTag trip={trip} />
+      <Row justify="space-between" isWrapping>
+        {trip.vehiclePlate ? (
+          <PlateLabel plate={trip.vehiclePlate} />
+        ) : (
+          <Text variant="caption">{formatEquipment(trip)}</Text>
+        )}
+        <CardTag trip={trip} />
       </Row>
       <Text variant="heading">{formatLane(trip)}</Text>
       {trip.status === 'in_transit' && <ProgressBar fraction={computeProgress(trip)} />}
       <Row>
         <Text variant="caption" numberOfLines={1} isFlexible>
-          {leftText}
+          {trip.reference} · {leftText}
         </Text>
         <Text variant="caption">{rightText}</Text>
       </Row>

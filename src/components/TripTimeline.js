@@ -6,10 +6,17 @@ import { Timeline } from './Timeline';
 
 /** @typedef {import('../api/generated/client').Trip} Trip */
 
+/** @param {Trip} trip A driver's has no `account`. */
+function isAdvancePaid({ account }) {
+  return account?.advanceAmount > 0 && account.paidAmount >= account.advanceAmount;
+}
+
 /** @param {Trip} trip */
 function describeNote(t, trip, event) {
   if (event.isPending) return t('outbox.notSent');
   if (event.kind === 'reassigned') return formatPlate(event.note);
+  if (event.status === 'assigned' && isAdvancePaid(trip))
+    return t('timeline.advancePaid', { amount: trip.account.advanceAmount });
   if (event.status === 'loaded' && trip.loadingConfirmedAt) return t('timeline.loadingConfirmed');
   if (event.status === 'delivered' && trip.pods[0])
     return t('pod.receivedBy', { name: trip.pods[0].receiverName });

@@ -38,8 +38,9 @@ export function formatGreeting() {
   return i18next.t(hour < 12 ? 'greeting.morning' : hour < 17 ? 'greeting.afternoon' : 'greeting.evening');
 }
 
+/** `6:40 pm`, with a no-break space. */
 export function formatTime(instant) {
-  return toIndiaTime(instant).format('h:mm a');
+  return toIndiaTime(instant).format('h:mm\u00a0a');
 }
 
 export function formatDayAndTime(instant) {

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { formatEquipment } from './labels';
 
 /** @typedef {import('../api/generated/client').TripSummary} TripSummary */
 
@@ -14,6 +15,14 @@ export function hasReached(trip, status) {
 /** @param {TripSummary} trip */
 export function isActive(trip) {
   return trip.status !== 'cancelled' && !hasReached(trip, 'delivered');
+}
+
+/**
+ * Whether the viewer is the trip's shipper or provider, as opposed to its driver or an admin.
+ * @param {TripSummary} trip
+ */
+export function isParty({ viewer }) {
+  return viewer.isShipper || viewer.isProvider;
 }
 
 /**
@@ -66,6 +75,14 @@ export function isEwayBillAtRisk({ etaAt, ewayBillExpiresAt }) {
   return Date.parse(etaAt) > Date.parse(ewayBillExpiresAt);
 }
 
+/**
+ * Whether the server has a POD, as opposed to one that waits on this phone.
+ * @param {import('../api/generated/client').Trip} trip
+ */
+export function hasSentPod({ pods }) {
+  return pods.some((pod) => !pod.isPending);
+}
+
 /** `position`, then the points of `route` after the segment that it is closest to. */
 export function listRouteAhead(route, position) {
   const measure = (from, to) => Math.hypot(to.lat - from.lat, to.lng - from.lng);
@@ -81,6 +98,14 @@ export function listRouteAhead(route, position) {
 export function isDrivenBy(trip, user) {
   const leg = getCurrentLeg(trip);
   return leg.driverUserId === user.id && (leg.seq === 1 || Boolean(leg.startedAt));
+}
+
+/**
+ * `40 ft dry · 24 t`.
+ * @param {TripSummary} trip
+ */
+export function describeCargo(trip) {
+  return `${formatEquipment(trip)} · ${i18next.t('units.tonnes', { weight: trip.weightT })}`;
 }
 
 export const DOCUMENT_NAMES = ['containerNo', 'sealNo', 'lorryReceiptNo', 'ewayBillNo'];

@@ -18,5 +18,5 @@ test('money needs no Intl', () => {
 });
 
 test('India’s time needs no Intl', () => {
-  expect(formatDayAndTime('2020-03-31T19:00:00.123456Z')).toBe('1 Apr 2020, 12:30 am');
+  expect(formatDayAndTime('2020-03-31T19:00:00.123456Z')).toBe('1 Apr 2020, 12:30\u00a0am');
 });

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { queryClient } from '../../src/query/queryClient';
 import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeSocketServer } from '../support/fakeSocketServer';
 import { buildPage, buildTrip, buildUser, PITHAMPUR } from '../support/records';
@@ -54,6 +55,24 @@ test('a position event moves the trip without fetching it again', async () => {
   await advanceTime(5000);
   expect(screen.getByText('12 km left')).toBeOnTheScreen();
   expect(requests.filter(({ route }) => route === 'GET /trips/trip')).toHaveLength(1);
+});
+
+test('the position of another trip leaves a cached list as it is', async () => {
+  const data = { tripId: 'other', lastPos: { lat: 22, lng: 75, at: new Date().toISOString() } };
+  const { openSocket } = createFakeSocketServer([
+    { open: true },
+    { afterMs: 5000, event: { type: 'trip.position', data } },
+  ]);
+  await renderApp({
+    user: SHIPPER,
+    routes: { 'GET /trips': buildPage([buildMovingTrip(600)]) },
+    route: ['Tabs', { screen: 'Trips' }],
+    device: { openSocket },
+  });
+  const readList = () => queryClient.getQueryData(['trips', 'list', { phase: 'active' }]);
+  const list = readList();
+  await advanceTime(5000);
+  expect([list.pages.length, readList() === list]).toEqual([1, true]);
 });
 
 test('on returning to the app, a dead socket is replaced and the screen is current', async () => {

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { createDeal, SEEDED, signInByApi } from './support/api';
-import { deliverTrip, setPaymentOutcome } from './support/deals';
+import { addTruck, createDeal, createOrg, postLoad, SEEDED, signInByApi } from './support/api';
+import { deliverTrip, setPaymentOutcome, submitInvoice } from './support/deals';
 import { expect, test } from './support/fixtures';
+import { readLatestCode } from './support/steps';
 
 test.afterEach(() => setPaymentOutcome('captured'));
 
@@ -103,4 +104,73 @@ test('a fleet reads its report and shares a statement', async ({ openPhone }) =>
   await fleet.page.goto('/billing');
   await fleet.expectText('Forward charge, GST 18%');
   await fleet.capture('billing');
+});
+
+test('a new fleet adds its bank account from the wallet', async ({ openPhone }) => {
+  const account = await createOrg('fleet_owner', 'Vindhya Carriers');
+  const fleet = await openPhone({ account, path: '/wallet' });
+  await fleet.tap('Add');
+  await fleet.tap('Add bank account');
+  await fleet.fill('Account number', '5010 0123 456789');
+  await fleet.fill('IFSC', 'hdfc0001234');
+  await fleet.fill('6-digit code', await readLatestCode(account.phone));
+  await fleet.tap('Save account');
+  await fleet.expectText('HDFC0001234');
+  await fleet.tap('Back');
+  await fleet.expectText('Nothing is due');
+  await expect(fleet.getText('Add a bank account so that')).toHaveCount(0);
+});
+
+test('a shipper pays again after a failed payment', async ({ openPhone }) => {
+  const deal = await createDeal();
+  await submitInvoice(deal);
+  const shipper = await openPhone({ account: deal.shipper, path: '/trips' });
+  await shipper.tap('Delivered', 'tab');
+  await shipper.tap(/Invoice sent/i);
+  await shipper.tap('Open the invoice');
+  await shipper.tap('Approve invoice');
+  await shipper.confirm('Approve');
+  await setPaymentOutcome('failed');
+  await shipper.tap('Pay ₹40,000');
+  await shipper.expectText('You can pay part now');
+  await shipper.tap('Pay ₹40,000');
+  await shipper.expectText('no money was taken');
+  await setPaymentOutcome('captured');
+  await shipper.tap('Try paying again');
+  await shipper.tap('Pay ₹40,000');
+  await shipper.tap('Done');
+  await shipper.expectText('Paid in full');
+});
+
+test('a broker bills a trip that it carried, and collects its commission in the wallet', async ({
+  openPhone,
+}) => {
+  const [account, payer] = [
+    await createOrg('agent_broker', 'Sagar Freight'),
+    await createOrg('shipper', 'Tapti Textiles'),
+  ];
+  const { vehicleId, driver } = await addTruck(account, 'RJ 14 GH 5566', 'Gopal Meena');
+  const client = await account.call('POST', '/clients', { name: 'Meena Transport' });
+  const booking = { expectedVersion: 1, vehicleId, brokerage: { clientId: client.id, percent: 2.5 } };
+  const [trip] = (await account.call('POST', `/loads/${(await postLoad(payer)).id}/bookings`, booking)).trips;
+  await deliverTrip({ driver, trip });
+
+  const broker = await openPhone({ account });
+  await broker.tap(/^Send the invoice/);
+  await broker.tap('Send for payment');
+  await broker.confirm('Send');
+  await broker.expectText('Waiting for Tapti Textiles');
+  const invoice = await payer.call('GET', `/trips/${trip.id}/invoice`);
+  await payer.call('POST', `/invoices/${invoice.id}/approve`);
+  await payer.call('POST', `/invoices/${invoice.id}/payments`);
+  await broker.expectText('Paid in full');
+
+  await broker.tap('Back');
+  await broker.openTab('Wallet');
+  await broker.tap(/^Commissions ₹1,000 due/);
+  await broker.tap('Mark as received');
+  await broker.confirm('Yes');
+  await broker.expectText('₹0');
+  await broker.tap('Back');
+  await broker.expectText('₹0 due from your clients');
 });

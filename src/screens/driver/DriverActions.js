@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ExpenseSheet } from '../../components/ExpenseSheet';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { SharePapersRow } from '../../components/SharePapersRow';
-import { showError, showSuccess } from '../../components/feedback';
+import { showSuccess } from '../../components/feedback';
 import { ListRow, RowGroup } from '../../components/rows';
 import { recordExpense, recordReport } from '../../hooks/driving';
-import { getNextLegStep } from '../../lib/legs';
 import { callNumber } from '../../lib/links';
 import { describeDocuments, hasReached, isActive } from '../../lib/trips';
 
@@ -19,26 +18,10 @@ export function DriverActions({ trip }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const canReportArrival =
-    getNextLegStep(trip) === 'delivered' &&
-    !trip.events.some((event) => event.kind === 'reached_destination');
   const expenseTotal = trip.expenses.reduce((sum, expense) => sum + expense.amount, 0);
-  const reportArrival = () =>
-    recordReport(trip, 'reached_destination').then(
-      () => showSuccess(t('timeline.reached_destination')),
-      showError,
-    );
   return (
     <>
       <RowGroup>
-        {canReportArrival && (
-          <ListRow
-            icon="flag-outline"
-            title={t('driver.reachedDestination')}
-            subtitle={t('driver.reachedDestinationNote')}
-            onPress={reportArrival}
-          />
-        )}
         {isActive(trip) && (
           <ListRow
             icon="time-outline"

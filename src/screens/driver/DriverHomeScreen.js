@@ -64,7 +64,7 @@ export function DriverHomeScreen() {
     <TabScreen
       eyebrow={trip ? t('driver.eyebrow', { reference: trip.reference }) : user.name}
       title={trip ? formatLane(trip) : formatGreeting()}
-      actions={<InboxButton />}
+      actions={!trip && <InboxButton />}
     >
       <QueryView query={query} hasStaleNotice={!hasUnsentItems}>
         {trip ? renderTrip : renderEmpty}

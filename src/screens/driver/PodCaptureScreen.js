@@ -5,6 +5,7 @@ import { FormBody } from '../../components/form/FormBody';
 import { PhotosField } from '../../components/form/PhotosField';
 import { TextField } from '../../components/form/textFields';
 import { omitBlank, useApiForm } from '../../components/form/useApiForm';
+import { FormSkeleton } from '../../components/states';
 import { recordPod } from '../../hooks/driving';
 import { SignatureField } from './SignatureField';
 
@@ -51,7 +52,7 @@ function PodForm({ trip, navigation }) {
 export function PodCaptureScreen({ navigation }) {
   const { t } = useTranslation();
   return (
-    <TripScreenFrame title={t('pod.title')} hasStaleNotice={false}>
+    <TripScreenFrame title={t('pod.title')} hasStaleNotice={false} skeleton={<FormSkeleton />}>
       {(trip) => <PodForm trip={trip} navigation={navigation} />}
     </TripScreenFrame>
   );

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { ControlFrame, Field } from '../../components/form/Input';
 import { useField } from '../../components/form/useField';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { getDevice } from '../../device/currentDevice';
 import { colors, radii } from '../../theme';
 
@@ -23,12 +23,15 @@ function SignatureSheet({ title, onDone, onClose }) {
     setAttemptCount(attemptCount + 1);
   }
   const pad = (
-    <View role="img" aria-label={t('pod.signaturePad')} style={styles.pad}>
-      <SignaturePad key={attemptCount} onChange={setUri} />
-    </View>
+    <Column gap="sm">
+      <Text color="secondary">{t('pod.signatureHint')}</Text>
+      <View role="img" aria-label={t('pod.signaturePad')} style={styles.pad}>
+        <SignaturePad key={attemptCount} onChange={setUri} />
+      </View>
+    </Column>
   );
   return (
-    <Sheet title={title} header={pad} onClose={onClose}>
+    <Sheet title={title} header={pad} isDirty={uri !== null} onClose={onClose}>
       <Row>
         <Button flex={2} variant="secondary" label={t('common.clear')} onPress={clearPad} />
         <Button flex={3} label={t('common.done')} isDisabled={!uri} onPress={() => onDone(uri)} />

@@ -5,10 +5,12 @@ import { showError } from '../../components/feedback';
 import { ContainerLabel, PlateLabel } from '../../components/labels';
 import { Card, Column, Divider, Row } from '../../components/layout';
 import { formatDay } from '../../lib/dates';
-import { formatDistance, formatEquipment, getCityName } from '../../lib/labels';
+import { formatDistance, getCityName } from '../../lib/labels';
 import { findNextStop } from '../../lib/legs';
 import { callNumber, openDirections } from '../../lib/links';
+import { describeCargo } from '../../lib/trips';
 import { useUser } from '../../session/sessionStore';
+import { ArrivalButton } from './ArrivalButton';
 
 /**
  * Where the driver goes next: the pickup until the container is loaded, then the delivery.
@@ -19,21 +21,20 @@ export function StopCard({ trip }) {
   const { isLoaded, stop, city } = findNextStop(trip, useUser().id);
   const phone = stop.contactPhone ?? trip.shipperPhone;
   const details = [
-    stop.address && getCityName(city),
+    stop.address && !stop.address.includes(city.name) && getCityName(city),
     stop.contactName,
     stop === trip.delivery && formatDistance(trip.remainingKm ?? trip.distanceKm),
     stop === trip.pickup && formatDay(trip.pickupDate),
   ];
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
-        {trip.vehiclePlate && <PlateLabel plate={trip.vehiclePlate} />}
-        {trip.containerNo ? (
-          <ContainerLabel number={trip.containerNo} />
-        ) : (
-          <Text variant="caption">{formatEquipment(trip)}</Text>
-        )}
-      </Row>
+      <Column gap="sm">
+        <Row justify="space-between" isWrapping>
+          {trip.vehiclePlate && <PlateLabel plate={trip.vehiclePlate} />}
+          {trip.containerNo && <ContainerLabel number={trip.containerNo} />}
+        </Row>
+        <Text variant="caption">{`${trip.cargoType} · ${describeCargo(trip)}`}</Text>
+      </Column>
       <Divider />
       <Column>
         <Text variant="caption">{t(isLoaded ? 'driver.deliverTo' : 'driver.pickUpFrom')}</Text>
@@ -60,6 +61,7 @@ export function StopCard({ trip }) {
           />
         )}
       </Row>
+      <ArrivalButton trip={trip} />
     </Card>
   );
 }

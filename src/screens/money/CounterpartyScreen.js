@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Footer, Screen } from '../../components/Screen';
 import { showError } from '../../components/feedback';
+import { HeadlineCard } from '../../components/figures';
 import { Tappable } from '../../components/layout';
+import { Skeleton } from '../../components/states';
 import { useDues, usePayInvoices } from '../../hooks/money';
+import { formatMoney } from '../../lib/money';
 import { DueRow } from './DueRow';
 
 const computeUnpaidAmount = (due) => -due.amount - due.pendingAmount;
@@ -48,11 +50,20 @@ export function CounterpartyScreen({ navigation, route }) {
     );
   }
 
+  const netAmount = query.items.reduce((sum, due) => sum + due.amount, 0);
+  const header = (
+    <HeadlineCard
+      label={t(netAmount > 0 ? 'wallet.toReceive' : 'wallet.toPay')}
+      value={formatMoney(Math.abs(netAmount))}
+      note={payable.length > 1 ? t('pay.severalHint') : t('wallet.tripCount', { count: query.items.length })}
+    />
+  );
   return (
     <Screen title={query.items[0]?.counterparty.name ?? t('wallet.view.dues')}>
       <PagedList
         query={query}
-        header={payable.length > 1 && <Notice message={t('pay.severalHint')} />}
+        header={query.items.length > 0 && header}
+        skeleton={<Skeleton hasBanner />}
         renderItem={renderDue}
         getKey={(due) => due.tripId}
         empty={{ icon: 'checkmark-done', tone: 'success', title: t('wallet.noDuesTitle') }}

@@ -8,6 +8,7 @@ import { Row } from '../../components/layout';
 import { useApproveInvoice, useSendReminder } from '../../hooks/money';
 import { computePayableAmount } from '../../lib/invoices';
 import { applyPercent } from '../../lib/money';
+import { isParty } from '../../lib/trips';
 import { DisputeSheet } from './disputeParts';
 
 /** @param {{ trip: import('../../api/generated/client').Trip, invoice: import('../../api/generated/client').Invoice }} props */
@@ -61,7 +62,7 @@ export function InvoiceActions({ trip, invoice, tdsPercent, onCorrect }) {
 
   const mainAction = findMainAction();
   const canDispute = status === 'submitted' || status === 'disputed';
-  if (!(isShipper || isProvider) || !(mainAction || canDispute)) return null;
+  if (!isParty(trip) || !(mainAction || canDispute)) return null;
   return (
     <Footer>
       <Row align="stretch">

@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
+import { SharePaperButton } from '../../components/SharePaperButton';
 import { TripScreenFrame } from '../../components/TripScreenFrame';
-import { runMutation } from '../../components/feedback';
-import { EmptyState, QueryView } from '../../components/states';
-import { useInvoice, useSharePaper } from '../../hooks/money';
-import { useTrip } from '../../hooks/trips';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
+import { useInvoice } from '../../hooks/money';
 import { InvoiceEditor } from './InvoiceEditor';
 import { InvoiceView } from './InvoiceView';
 
 export function InvoiceScreen({ route }) {
   const { t } = useTranslation();
   const query = useInvoice(route.params?.tripId);
-  const sharePaper = useSharePaper(useTrip(route.params?.tripId).data);
   const [isCorrecting, setIsCorrecting] = useState(false);
 
   function renderInvoice(trip, invoice) {
@@ -37,18 +34,18 @@ export function InvoiceScreen({ route }) {
     );
   }
 
-  const shareButton = query.data && (
-    <IconButton
-      icon={sharePaper.isPending ? 'hourglass-outline' : 'download-outline'}
-      label={t('invoice.sharePdf')}
-      isPlain
-      onPress={() => sharePaper.isPending || runMutation(sharePaper, { input: 'invoice' })}
-    />
-  );
+  const renderActions = (trip) => query.data && <SharePaperButton trip={trip} paper="invoice" />;
+  const skeleton = <Skeleton hasBanner />;
   return (
-    <TripScreenFrame title={t('invoice.title')} actions={shareButton} hasStaleNotice={false} isFreshRequired>
+    <TripScreenFrame
+      title={t('invoice.title')}
+      renderActions={renderActions}
+      skeleton={skeleton}
+      hasStaleNotice={false}
+      isFreshRequired
+    >
       {(trip) => (
-        <QueryView query={query} isFreshRequired>
+        <QueryView query={query} skeleton={skeleton} isFreshRequired>
           {(invoice) => renderInvoice(trip, invoice)}
         </QueryView>
       )}

@@ -8,6 +8,7 @@ import { Field } from '../../components/form/Input';
 import { Section } from '../../components/rows';
 import { useBillingProfile, useHaltingSuggestion, usePayments } from '../../hooks/money';
 import { applyPercent } from '../../lib/money';
+import { isParty } from '../../lib/trips';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceLines } from './InvoiceLines';
 import { DisputeHistory } from './disputeParts';
@@ -37,7 +38,7 @@ function TdsChoice({ value, onChange }) {
 export function InvoiceView({ trip, invoice, onRefresh, onCorrect }) {
   const { t } = useTranslation();
   const { isShipper, isProvider } = trip.viewer;
-  const payments = usePayments({ tripId: trip.id }, { enabled: isShipper || isProvider }).items;
+  const payments = usePayments({ tripId: trip.id }, { enabled: isParty(trip) }).items;
   const isHaltingOpen = invoice.haltingDays > 0 && !invoice.number;
   const suggestion = useHaltingSuggestion(trip.id, { enabled: isHaltingOpen }).data;
   const [tdsPercent, setTdsPercent] = useState(0);
@@ -52,12 +53,19 @@ export function InvoiceView({ trip, invoice, onRefresh, onCorrect }) {
           <Notice message={t('invoice.awaitingApproval', { name: trip.shipper.name })} />
         )}
         {isDisputed && (
-          <Notice tone="warning" message={t('dispute.nextStep', { name: trip.provider.name })} />
+          <Notice
+            tone="warning"
+            message={t(isProvider ? 'dispute.ownNextStep' : 'dispute.nextStep', { name: trip.provider.name })}
+          />
         )}
         {isDisputed && <DisputeHistory invoice={invoice} />}
         <InvoiceLines trip={trip} invoice={invoice} />
         {isHaltingOpen && suggestion && (
-          <Notice tone="neutral" icon="time-outline" message={describeWaits(t, suggestion)} />
+          <Notice
+            tone={invoice.haltingDays > suggestion.haltingDays ? 'warning' : 'neutral'}
+            icon="time-outline"
+            message={describeWaits(t, suggestion)}
+          />
         )}
         {isApproving && <TdsChoice value={tdsPercent} onChange={setTdsPercent} />}
         <PodSection trip={trip} />

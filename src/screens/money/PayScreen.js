@@ -1,15 +1,41 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { TripScreenFrame } from '../../components/TripScreenFrame';
 import { HeadlineCard } from '../../components/figures';
 import { FormBody } from '../../components/form/FormBody';
 import { AmountField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { EmptyState, QueryView } from '../../components/states';
+import { RowGroup, ValueRow } from '../../components/rows';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { useInvoice, useStartPayment } from '../../hooks/money';
 import { computePayableAmount } from '../../lib/invoices';
 import { formatAmount, formatMoney, parseAmount } from '../../lib/money';
 import { getCounterparty } from '../../lib/trips';
+
+/** How the payable amount comes about. */
+function PayableRows({ trip: { account, agreedPrice }, invoice }) {
+  const { t } = useTranslation();
+  const rows = [
+    ...(invoice?.number
+      ? [[t('pay.invoiceAmount', { number: invoice.number }), invoice.netAmount]]
+      : [
+          [t('booking.agreedPrice'), agreedPrice],
+          [t('loads.advance'), account.advanceAmount],
+        ]),
+    [t('trips.paid'), -account.paidAmount],
+    [t('wallet.awaitingConfirmation'), -account.pendingAmount],
+  ];
+  return (
+    <RowGroup>
+      {rows
+        .filter(([, amount]) => amount !== 0)
+        .map(([label, amount]) => (
+          <ValueRow key={label} label={label} value={formatMoney(amount)} />
+        ))}
+    </RowGroup>
+  );
+}
 
 function PayForm({ trip, invoice, navigation }) {
   const { t } = useTranslation();
@@ -55,6 +81,8 @@ function PayForm({ trip, invoice, navigation }) {
         isPositive
         selectTextOnFocus
       />
+      {!isRefund && <PayableRows trip={trip} invoice={invoice} />}
+      <Notice tone="neutral" icon="business-outline" message={t('pay.directNote')} />
     </FormBody>
   );
 }
@@ -63,10 +91,11 @@ function PayForm({ trip, invoice, navigation }) {
 export function PayScreen({ navigation, route }) {
   const { t } = useTranslation();
   const invoiceQuery = useInvoice(route.params?.tripId);
+  const skeleton = <Skeleton hasBanner cardCount={1} />;
   return (
-    <TripScreenFrame title={t('pay.title')} hasStaleNotice={false} isFreshRequired>
+    <TripScreenFrame title={t('pay.title')} hasStaleNotice={false} skeleton={skeleton} isFreshRequired>
       {(trip) => (
-        <QueryView query={invoiceQuery} isFreshRequired>
+        <QueryView query={invoiceQuery} skeleton={skeleton} isFreshRequired>
           {(invoice) => <PayForm trip={trip} invoice={invoice} navigation={navigation} />}
         </QueryView>
       )}

@@ -6,7 +6,7 @@ import { TransferDecision } from '../../components/TransferDecision';
 import { HeadlineCard } from '../../components/figures';
 import { StatusTag } from '../../components/labels';
 import { CardRow, RowGroup, ValueRow } from '../../components/rows';
-import { QueryView } from '../../components/states';
+import { QueryView, Skeleton } from '../../components/states';
 import { usePayment } from '../../hooks/money';
 import { formatDayAndTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
@@ -20,7 +20,7 @@ function describeState(t, { status, direction, failureCode, bankReference, instr
   if (status === 'failed')
     return { tone: 'error', message: t([`paymentFailure.${failureCode}`, 'paymentFailure.declined'], names) };
   if (status === 'refunded') return { tone: 'neutral', message: t('payment.refunded', names) };
-  if (status !== 'created') return { tone: 'success', message: t('payment.captured', names) };
+  if (status !== 'created') return { tone: 'success', message: t(`payment.captured.${direction}`, names) };
   if (bankReference)
     return { tone: 'warning', message: t(`payment.awaitingConfirmation.${direction}`, names) };
   return {
@@ -113,7 +113,7 @@ export function PaymentScreen({ navigation, route }) {
   const query = usePayment(route.params?.paymentId);
   return (
     <Screen title={t('payment.title')} subtitle={query.data?.tripReference}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<Skeleton hasBanner cardCount={1} />}>
         {(payment) => <PaymentDetails payment={payment} onRefresh={query.refetch} navigation={navigation} />}
       </QueryView>
     </Screen>

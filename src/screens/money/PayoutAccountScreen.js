@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Body, Screen } from '../../components/Screen';
+import { Body, Footer, Screen } from '../../components/Screen';
 import { runMutation, showSuccess } from '../../components/feedback';
 import { FormBody } from '../../components/form/FormBody';
 import { CodeField, IdentifierField, TextField } from '../../components/form/textFields';
@@ -77,33 +77,37 @@ export function PayoutAccountScreen() {
   };
 
   const renderAccount = ({ account }) => (
-    <Body onRefresh={query.refetch}>
-      {account ? (
-        <RowGroup>
-          {ACCOUNT_FIELDS.filter((name) => account[name]).map((name) => (
-            <ValueRow key={name} label={t(`payout.${name}`)} value={account[name]} />
-          ))}
-        </RowGroup>
-      ) : (
-        <EmptyState
-          icon="business-outline"
-          title={t('payout.emptyTitle')}
-          message={t('payout.emptyMessage')}
+    <>
+      <Body onRefresh={query.refetch}>
+        {account ? (
+          <RowGroup>
+            {ACCOUNT_FIELDS.filter((name) => account[name]).map((name) => (
+              <ValueRow key={name} label={t(`payout.${name}`)} value={account[name]} />
+            ))}
+          </RowGroup>
+        ) : (
+          <EmptyState
+            icon="business-outline"
+            title={t('payout.emptyTitle')}
+            message={t('payout.emptyMessage')}
+          />
+        )}
+        <Notice
+          tone="neutral"
+          icon="lock-closed-outline"
+          message={t(isOwner ? 'payout.codeNote' : 'payout.ownerOnly')}
         />
-      )}
+      </Body>
       {isOwner && (
-        <Button
-          variant={account ? 'secondary' : 'primary'}
-          label={t(account ? 'payout.change' : 'payout.add')}
-          {...editAction}
-        />
+        <Footer>
+          <Button
+            variant={account ? 'secondary' : 'primary'}
+            label={t(account ? 'payout.change' : 'payout.add')}
+            {...editAction}
+          />
+        </Footer>
       )}
-      <Notice
-        tone="neutral"
-        icon="lock-closed-outline"
-        message={t(isOwner ? 'payout.codeNote' : 'payout.ownerOnly')}
-      />
-    </Body>
+    </>
   );
   return (
     <Screen title={t('payout.title')}>

@@ -36,7 +36,7 @@ export function DisputeSheet({ invoice, onClose }) {
   });
   const reasons = COMMON_REASONS.map((reason) => t(`disputeReason.${reason}`));
   return (
-    <Sheet title={t(isReply ? 'dispute.reply' : 'dispute.title')} onClose={onClose}>
+    <Sheet title={t(isReply ? 'dispute.reply' : 'dispute.title')} isDirty={form.isDirty} onClose={onClose}>
       {!isReply && (
         <ChipGroup
           label={t('common.commonReasons')}

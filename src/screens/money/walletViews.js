@@ -5,10 +5,11 @@ import { PagedList } from '../../components/PagedList';
 import { PaymentRow } from '../../components/PaymentRow';
 import { Body } from '../../components/Screen';
 import { CardRow, Section } from '../../components/rows';
-import { EmptyState, QueryView } from '../../components/states';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { useDues, usePayments, useWalletInsights } from '../../hooks/money';
+import { AgeSection } from './AgeSection';
 import { DueAmount, DueRow } from './DueRow';
-import { AgeSection, MonthlyChart } from './WalletInsights';
+import { MonthlyChart } from './MonthlyChart';
 import { WalletSummary } from './WalletSummary';
 
 function describeNoDues(t) {
@@ -42,6 +43,7 @@ function DueList() {
     <PagedList
       query={useDues({})}
       header={header}
+      skeleton={<Skeleton hasBanner />}
       renderItem={(due) => <DueRow due={due} />}
       getKey={(due) => due.tripId}
       empty={describeNoDues(t)}

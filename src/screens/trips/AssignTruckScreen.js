@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TripScreenFrame } from '../../components/TripScreenFrame';
 import { showSuccess } from '../../components/feedback';
+import { DriverField } from '../../components/form/DriverField';
 import { FormBody } from '../../components/form/FormBody';
 import { VehicleField, WithVehicles } from '../../components/form/VehicleField';
-import { SelectField } from '../../components/form/choiceFields';
 import { useApiForm } from '../../components/form/useApiForm';
+import { CardRow } from '../../components/rows';
 import { useDrivers } from '../../hooks/fleet';
 import { useAssignLeg } from '../../hooks/trips';
-import { formatPhone } from '../../lib/identifiers';
+import { formatDay } from '../../lib/dates';
 import { suggestVehicle } from '../../lib/loads';
+import { describeCargo } from '../../lib/trips';
 
 function AssignmentForm({ trip, leg, vehicles, navigation }) {
   const { t } = useTranslation();
@@ -35,13 +36,13 @@ function AssignmentForm({ trip, leg, vehicles, navigation }) {
   }
 
   const driver = drivers.find(({ id }) => id === form.watch('driverId'));
-  const driverOptions = drivers.map(({ id, name, phone, isBusy }) => ({
-    value: id,
-    label: name,
-    note: formatPhone(phone) + (isBusy ? ` · ${t('fleet.busy')}` : ''),
-  }));
   return (
     <FormBody form={form} submitLabel={t('trips.assign')}>
+      <CardRow
+        icon="cube-outline"
+        title={describeCargo(trip)}
+        subtitle={`${trip.cargoType} · ${t('trips.pickupOn', { day: formatDay(trip.pickupDate) })}`}
+      />
       <VehicleField
         form={form}
         vehicles={vehicles}
@@ -49,17 +50,11 @@ function AssignmentForm({ trip, leg, vehicles, navigation }) {
         currentVehicleId={leg.vehicleId}
         onSelect={selectUsualDriver}
       />
-      <SelectField form={form} name="driverId" label={t('fleet.driver')} options={driverOptions} />
+      <DriverField form={form} label={t('fleet.driver')} />
       {driver?.isBusy && driver.id !== leg.driverId && (
         <Notice tone="warning" message={t('fleet.driverBusyWarning')} />
       )}
       {driver?.isLinked === false && <Notice message={t('fleet.seesTripOnAccepting')} />}
-      <Button
-        variant="secondary"
-        icon="person-add-outline"
-        label={t('fleet.addDriver')}
-        onPress={() => navigation.navigate('Driver')}
-      />
     </FormBody>
   );
 }

@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Photo, Thumbnail } from '../../components/Photo';
 import { Body } from '../../components/Screen';
+import { SharePaperButton } from '../../components/SharePaperButton';
 import { TripScreenFrame } from '../../components/TripScreenFrame';
 import { Column, Row } from '../../components/layout';
 import { RowGroup, Section, ValueRow } from '../../components/rows';
 import { EmptyState } from '../../components/states';
 import { formatDayAndTime } from '../../lib/dates';
+import { hasSentPod } from '../../lib/trips';
 import { colors } from '../../theme';
 
 /** @param {{ pod: import('../../api/generated/client').Pod }} props */
@@ -53,7 +55,10 @@ function PodDetails({ pod }) {
 export function PodScreen() {
   const { t } = useTranslation();
   return (
-    <TripScreenFrame title={t('pod.title')}>
+    <TripScreenFrame
+      title={t('pod.title')}
+      renderActions={(trip) => hasSentPod(trip) && <SharePaperButton trip={trip} paper="pod" />}
+    >
       {({ pods }) => (
         <Body>
           {pods.length === 0 && (

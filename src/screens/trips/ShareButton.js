@@ -8,6 +8,7 @@ import { CardRow } from '../../components/rows';
 import { QueryView, Skeleton } from '../../components/states';
 import { useRevokeShareLink, useShareLink, useShareTrip } from '../../hooks/tracking';
 import { formatLane } from '../../lib/labels';
+import { isParty } from '../../lib/trips';
 
 function ShareSheet({ trip, onClose }) {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ function ShareSheet({ trip, onClose }) {
 export function ShareButton({ trip }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  if (!trip.viewer.isShipper && !trip.viewer.isProvider) return null;
+  if (trip.status === 'cancelled' || !isParty(trip)) return null;
   return (
     <>
       <IconButton icon="share-social-outline" label={t('share.title')} onPress={() => setIsOpen(true)} />

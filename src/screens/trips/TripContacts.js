@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { ListRow, RowGroup, Section } from '../../components/rows';
-import { formatEquipment, getCityName } from '../../lib/labels';
+import { getCityName } from '../../lib/labels';
 import { callNumber } from '../../lib/links';
+import { describeCargo } from '../../lib/trips';
 
 function ContactRow({ phone, name, ...row }) {
   const { t } = useTranslation();
@@ -58,9 +59,7 @@ export function TripContacts({ trip }) {
         <ListRow
           icon="cube-outline"
           title={trip.cargoType}
-          subtitle={[formatEquipment(trip), t('units.tonnes', { weight: trip.weightT }), trip.shippingLine]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={[describeCargo(trip), trip.shippingLine].filter(Boolean).join(' · ')}
         />
       </RowGroup>
     </Section>

@@ -4,7 +4,7 @@ import { CardRow } from '../../components/rows';
 import { useCommissions, useIsBroker } from '../../hooks/brokers';
 import { useReturnLoads } from '../../hooks/matches';
 import { getCityName } from '../../lib/labels';
-import { hasReached, isActive } from '../../lib/trips';
+import { hasReached, isActive, isParty } from '../../lib/trips';
 import { CommissionCard } from '../brokers/CommissionCard';
 import { TripReviews } from '../community/TripReviews';
 
@@ -29,13 +29,12 @@ function ReturnLoadsRow({ trip }) {
  * @param {{ trip: import('../../api/generated/client').Trip }} props
  */
 export function TripFollowUps({ trip }) {
-  const isParty = trip.viewer.isShipper || trip.viewer.isProvider;
-  const [commission] = useCommissions({ tripId: trip.id }, { enabled: useIsBroker() && isParty }).items;
+  const [commission] = useCommissions({ tripId: trip.id }, { enabled: useIsBroker() && isParty(trip) }).items;
   return (
     <>
       {trip.viewer.isProvider && isActive(trip) && <ReturnLoadsRow trip={trip} />}
       {commission && <CommissionCard commission={commission} />}
-      {isParty && hasReached(trip, 'delivered') && <TripReviews trip={trip} />}
+      {isParty(trip) && hasReached(trip, 'delivered') && <TripReviews trip={trip} />}
     </>
   );
 }

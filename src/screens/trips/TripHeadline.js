@@ -12,6 +12,9 @@ import { computeProgress, estimateRestedArrival } from '../../lib/trips';
 
 /** @param {Trip} trip */
 function describeHeadline(t, trip) {
+  const cancellation =
+    trip.status === 'cancelled' && trip.events.findLast(({ status }) => status === 'cancelled');
+  if (cancellation) return [t('timeline.cancelled'), formatDayAndTime(cancellation.occurredAt)];
   if (trip.etaAt) return [t('trips.arrivesOn', { day: formatDay(trip.etaAt) }), formatTime(trip.etaAt)];
   if (trip.deliveredAt) return [t('timeline.delivered'), formatDayAndTime(trip.deliveredAt)];
   return [t('loads.pickupDate'), formatDay(trip.pickupDate)];

@@ -22,7 +22,11 @@ function ReferenceSheet({ trip, leg, onClose }) {
     onSuccess: onClose,
   });
   return (
-    <Sheet title={formatLane({ origin: leg.from, destination: leg.to })} onClose={onClose}>
+    <Sheet
+      title={formatLane({ origin: leg.from, destination: leg.to })}
+      isDirty={form.isDirty}
+      onClose={onClose}
+    >
       <IdentifierField form={form} name="reference" label={t(`legs.reference.${leg.mode}`)} isOptional />
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>

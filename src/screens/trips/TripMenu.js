@@ -5,7 +5,7 @@ import { ReasonSheet } from '../../components/ReasonSheet';
 import { ActionSheet } from '../../components/Sheet';
 import { showSuccess } from '../../components/feedback';
 import { useCancelTrip } from '../../hooks/trips';
-import { getCounterparty, getCurrentLeg, hasReached, isActive } from '../../lib/trips';
+import { getCounterparty, getCurrentLeg, hasReached, isActive, isParty } from '../../lib/trips';
 
 const CANCELLATION_REASONS = ['cargoNotReady', 'vesselDelayed', 'breakdown', 'noTruck'];
 
@@ -57,12 +57,12 @@ export function TripMenu({ trip, navigation }) {
         title: t('pod.upload'),
         onPress: openScreen('PodCapture'),
       },
-    (isShipper || isProvider) && {
+    isParty(trip) && {
       icon: 'cube-outline',
       title: t('trips.viewLoad'),
       onPress: () => navigation.navigate('Load', { loadId: trip.loadId }),
     },
-    (isShipper || isProvider) && {
+    isParty(trip) && {
       icon: 'business-outline',
       title: t('trips.viewProfile', { name: counterparty.name }),
       onPress: () => navigation.navigate('Profile', { orgId: counterparty.id }),
@@ -72,7 +72,7 @@ export function TripMenu({ trip, navigation }) {
       title: t('loads.repost'),
       onPress: () => navigation.navigate('PostLoad', { repostId: trip.loadId }),
     },
-    (isShipper || isProvider) && {
+    isParty(trip) && {
       icon: 'help-buoy-outline',
       title: t('support.aboutTrip'),
       onPress: () => navigation.navigate('SupportChat', { tripId: trip.id, reference: trip.reference }),

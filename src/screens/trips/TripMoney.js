@@ -3,15 +3,15 @@ import { PaymentRow } from '../../components/PaymentRow';
 import { RowGroup, Section, ValueRow } from '../../components/rows';
 import { usePayments } from '../../hooks/money';
 import { formatMoney } from '../../lib/money';
+import { isParty } from '../../lib/trips';
 
 /** @param {{ trip: import('../../api/generated/client').Trip }} props */
 export function TripMoney({ trip }) {
   const { t } = useTranslation();
   const { advanceAmount, paidAmount, pendingAmount, dueAmount } = trip.account;
-  const isParty = trip.viewer.isShipper || trip.viewer.isProvider;
   const payments = usePayments(
     { tripId: trip.id },
-    { enabled: isParty && paidAmount + pendingAmount > 0 },
+    { enabled: isParty(trip) && paidAmount + pendingAmount > 0 },
   ).items;
   return (
     <Section title={t('trips.money')}>

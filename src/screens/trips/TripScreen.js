@@ -3,7 +3,7 @@ import { EwayBillNotice } from '../../components/EwayBillNotice';
 import { MapSheetLayout } from '../../components/MapSheetLayout';
 import { OutboxNotice } from '../../components/OutboxNotice';
 import { Body, Screen } from '../../components/Screen';
-import { QueryView } from '../../components/states';
+import { QueryView, Skeleton } from '../../components/states';
 import { useTrip } from '../../hooks/trips';
 import { DriverTripScreen } from '../driver/DriverTripScreen';
 import { ShareButton } from './ShareButton';
@@ -20,7 +20,7 @@ export function TripScreen({ navigation, route }) {
   if (!trip) {
     return (
       <Screen title={t('trips.title')}>
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<Skeleton hasBanner />} />
       </Screen>
     );
   }

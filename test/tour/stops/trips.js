@@ -1,5 +1,5 @@
 // Trips, the driver's screens and money.
-import { createDeal, takeSteps } from '../../e2e/support/api';
+import { createDeal, findCityId, SEEDED, signInByApi, takeSteps } from '../../e2e/support/api';
 import { deliverTrip, payAdvance, submitInvoice } from '../../e2e/support/deals';
 import { capturePod, takeDriverSteps } from '../../e2e/support/steps';
 import { findRecord, withRecordId } from './findRecord';
@@ -20,6 +20,19 @@ function withDeal(party, advanceDeal) {
     const deal = await createDeal({ haltingRate: 150_000 });
     return { account: deal[party], tripId: deal.trip.id, ...(await advanceDeal?.(deal)) };
   };
+}
+
+async function withMultimodalDeal() {
+  const account = await signInByApi(SEEDED.shipper);
+  const [port, depot, plant] = await Promise.all(
+    ['Nhava Sheva', 'Vadodara', 'Pithampur'].map((name) => findCityId(account, name)),
+  );
+  const legs = [
+    { mode: 'road', fromCityId: port, toCityId: depot },
+    { mode: 'rail', fromCityId: depot, toCityId: plant },
+  ];
+  const { fleet, trip } = await createDeal({ mode: 'multimodal', legs });
+  return { account: fleet, tripId: trip.id };
 }
 
 const startTrip = (deal) => takeSteps(deal, 'at_pickup', 'loaded', 'in_transit');
@@ -88,17 +101,21 @@ export const tripStops = [
     screen: 'Trip',
     variant: 'records',
     prepare: withDeal('fleet', deliverTrip),
-    act: tapInOrder('Show details'),
+    act: tapInOrder('Show more details'),
   },
-  { screen: 'Trip', variant: 'menu', prepare: withDeal('fleet'), act: tapInOrder('More') },
-  { screen: 'Trip', variant: 'cancel', prepare: withDeal('shipper'), act: tapInOrder('More', 'Cancel trip') },
+  { screen: 'Trip', variant: 'menu', prepare: withDeal('fleet'), act: tapInOrder('More actions') },
+  {
+    screen: 'Trip',
+    variant: 'cancel',
+    prepare: withDeal('shipper'),
+    act: tapInOrder('More actions', 'Cancel trip'),
+  },
   { screen: 'Trip', variant: 'cancelled', prepare: withDeal('fleet', cancelPaidTrip), act: tapInOrder() },
   {
     screen: 'Trip',
     variant: 'legs',
-    login: 'transporter',
-    prepare: withTrip((trip) => trip.mode !== 'road'),
-    act: tapInOrder('Show details'),
+    prepare: withMultimodalDeal,
+    act: tapInOrder('Show more details'),
   },
   { screen: 'TripDocuments', login: 'fleet', prepare: withTripIn('at_pickup') },
   { screen: 'AssignTruck', login: 'fleet', prepare: withTripIn('at_pickup') },
