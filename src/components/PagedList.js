@@ -13,11 +13,11 @@ function Separator() {
  * The items of a `usePagedQuery`, in all their states. `empty` holds the props of an `EmptyState`, and
  * `header` scrolls with the items.
  */
-export function PagedList({ query, renderItem, getKey = (item) => item.id, header, empty }) {
+export function PagedList({ query, renderItem, getKey = (item) => item.id, header, empty, skeleton }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={skeleton}>
       {() => (
         <FlashList
           data={query.items}

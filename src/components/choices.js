@@ -121,7 +121,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: 2,

@@ -13,8 +13,6 @@ import { Text } from './Text';
 import { Column, Row } from './layout';
 
 const TOAST_DURATION_MS = 3500;
-/** Clears a tab bar or a footer. */
-const TOAST_OFFSET = 76;
 
 const useFeedbackStore = create(() => ({ toast: null, question: null }));
 
@@ -29,6 +27,10 @@ export function showError(error) {
   useFeedbackStore.setState({
     toast: { message: describeError(error), color: 'error', icon: 'alert-circle' },
   });
+}
+
+export function dismissToast() {
+  useFeedbackStore.setState({ toast: null });
 }
 
 /**
@@ -108,8 +110,9 @@ export function FeedbackHost() {
             key={toast.message}
             visible
             duration={TOAST_DURATION_MS}
-            onDismiss={() => useFeedbackStore.setState({ toast: null })}
-            wrapperStyle={{ bottom: insets.bottom + TOAST_OFFSET, paddingBottom: 0 }}
+            onDismiss={dismissToast}
+            // At the top, clear of the footer that holds a screen's next action.
+            wrapperStyle={{ top: insets.top }}
             style={[styles.toast, { backgroundColor: colors[toast.color] }]}
           >
             <Row>

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { showSuccess } from '../../src/components/feedback';
 import hindi from '../../src/i18n/hi/common.json';
 import { buildLoad, buildOrg, buildPage, buildUser, NHAVA_SHEVA } from '../support/records';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -106,6 +107,13 @@ test('posting a trailer starts with a truck that is not on the market', async ()
   });
   await advanceTime();
   expect(screen.getByRole('button', { name: 'Truck: MH 12 QW 0002' })).toBeOnTheScreen();
+});
+
+test('a form’s error replaces an earlier success message', async () => {
+  await renderApp({ user: SHIPPER, route: ['PostLoad'] });
+  act(() => showSuccess('Load L-10001 is on the market'));
+  await pressButton('Post load');
+  expect(screen.queryByText('Load L-10001 is on the market')).not.toBeOnTheScreen();
 });
 
 test('every state and country of the city list has a Hindi name', () => {

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
+import { dismissToast } from '../feedback';
 
 /**
  * A form that submits to the server and keeps what was typed when that fails.
@@ -43,6 +44,8 @@ export function useApiForm({ defaultValues, onSubmit, onSuccess, fieldNames = {}
   async function submit(argument) {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
+    // An earlier success message would contradict this form's error.
+    dismissToast();
     await form.handleSubmit((values) => sendValues(values, argument))();
     isSubmitting.current = false;
   }

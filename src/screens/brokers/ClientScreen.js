@@ -4,6 +4,7 @@ import { PagedList } from '../../components/PagedList';
 import { RemoveButton } from '../../components/RemoveButton';
 import { Screen } from '../../components/Screen';
 import { HeadlineCard } from '../../components/figures';
+import { Skeleton } from '../../components/states';
 import { useClients, useCommissions, useRemoveClient } from '../../hooks/brokers';
 import { formatMoney } from '../../lib/money';
 import { CommissionCard } from './CommissionCard';
@@ -29,6 +30,7 @@ export function ClientScreen({ navigation, route }) {
     <Screen title={client?.name ?? t('clients.client')} actions={actions}>
       <PagedList
         query={useCommissions({ clientId })}
+        skeleton={<Skeleton hasBanner cardCount={2} />}
         getKey={(commission) => commission.tripId}
         header={
           client && (

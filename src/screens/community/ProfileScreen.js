@@ -14,7 +14,8 @@ import { toIndiaTime } from '../../lib/dates';
 import { formatLane } from '../../lib/labels';
 import { canCarryLoads, canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { ReportButton, ReviewCard } from './communityParts';
+import { ReportButton } from './ReportButton';
+import { ReviewCard } from './ReviewCard';
 import { ORG_TYPES_BY_SIDE } from './orgTypes';
 
 /** @typedef {import('../../api/generated/client').Profile} Profile */

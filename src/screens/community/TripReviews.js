@@ -12,7 +12,7 @@ import { Row, Tappable } from '../../components/layout';
 import { CardRow } from '../../components/rows';
 import { useCreateReview, useTripReviews } from '../../hooks/community';
 import { spacing } from '../../theme';
-import { ReviewCard, STAR_VALUES } from './communityParts';
+import { ReviewCard, STAR_VALUES } from './ReviewCard';
 
 function StarsField({ form }) {
   const { t } = useTranslation();

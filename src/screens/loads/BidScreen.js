@@ -15,6 +15,7 @@ import { formatAmount, parseAmount } from '../../lib/money';
 import { toBrokerageInput } from '../brokers/BrokerageFields';
 import { LaneRateCard } from './LaneRateCard';
 import { buildOfferValues, OfferFields, WithOfferData } from './OfferFields';
+import { useBidWithdrawal } from './useBidWithdrawal';
 
 const VALIDITY_HOURS = [3, 12, 24, 48];
 
@@ -47,12 +48,17 @@ function BidForm({ load, vehicles, activeBid, navigation }) {
       navigation.goBack();
     },
   });
+  const withdrawal = useBidWithdrawal(activeBid, () => navigation.goBack());
   const validityOptions = VALIDITY_HOURS.map((count) => ({
     value: count,
     label: t('dates.hours', { count }),
   }));
   return (
-    <FormBody form={form} submitLabel={t(activeBid ? 'bids.replace' : 'bids.submit')}>
+    <FormBody
+      form={form}
+      submitLabel={t(activeBid ? 'bids.replace' : 'bids.submit')}
+      secondaryAction={withdrawal && { ...withdrawal, variant: 'danger' }}
+    >
       <Card>
         <LoadOverview load={load} />
       </Card>

@@ -4,33 +4,22 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { OrgLink } from '../../components/OrgLink';
 import { Body, Footer } from '../../components/Screen';
-import { runMutation } from '../../components/feedback';
 import { Card, Row } from '../../components/layout';
 import { Section } from '../../components/rows';
-import { useLoadBids, useWithdrawBid } from '../../hooks/bids';
+import { useLoadBids } from '../../hooks/bids';
 import { getBookNowPrice, isListed } from '../../lib/loads';
 import { canCarryLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
 import { BidCard } from './BidCard';
 import { LoadCharges } from './LoadCharges';
 import { LoadHeader, LoadTrips } from './loadParts';
+import { useBidWithdrawal } from './useBidWithdrawal';
 
 function OwnBid({ bid, load }) {
   const { t } = useTranslation();
-  const withdrawBid = useWithdrawBid();
-  const question = {
-    title: t('bids.withdrawTitle', { amount: bid.amount }),
-    confirmLabel: t('bids.withdraw'),
-    isDestructive: true,
-  };
-  const action = {
-    label: t('bids.withdraw'),
-    color: 'error',
-    isDisabled: withdrawBid.isPending,
-    onPress: () => runMutation(withdrawBid, { input: bid.id, question, successMessage: t('bids.withdrawn') }),
-  };
+  const withdrawal = useBidWithdrawal(bid);
   return (
-    <Section title={t('bids.ownTitle')} action={bid.status === 'active' && action}>
+    <Section title={t('bids.title')} action={withdrawal && { ...withdrawal, color: 'error' }}>
       <BidCard bid={bid} load={load} />
     </Section>
   );
@@ -56,7 +45,7 @@ export function BidderView({ load, onRefresh }) {
         )}
         {canOffer && !load.broadcast && !load.viewerContract && <Notice message={t('loads.fixedPrice')} />}
         {ownBid && <OwnBid bid={ownBid} load={load} />}
-        <LoadTrips load={load} />
+        {load.bookedCount > 0 && <LoadTrips load={load} />}
         <Section title={t('loads.view.charges')}>
           <LoadCharges load={load} />
         </Section>

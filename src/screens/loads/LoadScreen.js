@@ -10,7 +10,7 @@ import { formatDay } from '../../lib/dates';
 import { isListed } from '../../lib/loads';
 import { canPostLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
-import { ReportButton } from '../community/communityParts';
+import { ReportButton } from '../community/ReportButton';
 import { BidderView } from './BidderView';
 import { PosterView } from './PosterView';
 

@@ -22,7 +22,7 @@ import { LaneField } from './LaneField';
 import { ModeFields } from './LegEditor';
 import { LoadDetailFields } from './LoadDetailFields';
 import { listFittingContracts, PriceFields } from './PriceFields';
-import { toFormValues, toLoadInput } from './loadFormValues';
+import { toContractValues, toFormValues, toLoadInput } from './loadFormValues';
 
 const MAX_CONTAINER_COUNT = 100;
 
@@ -99,39 +99,36 @@ function LoadForm({ defaultValues, editedId, navigation }) {
   );
 }
 
-/** @param {import('../../api/generated/client').Contract} contract */
-function toContractValues({ id, origin, destination, containerSize, validFrom, validTo }) {
-  const [, pickupDate] = [validFrom, toIndiaDate(new Date(), 1), validTo].sort();
-  return toFormValues({ contractId: id, origin, destination, containerSize, pickupDate });
+/** The `query` of the record that the route's params name, and `toValues`, which fills the form from it. */
+function useSource({ loadId, repostId, contractId, shipmentReference }) {
+  const load = useLoad(loadId ?? repostId, { enabled: Boolean(loadId ?? repostId) });
+  const contract = useContract(contractId, { enabled: Boolean(contractId) });
+  const tracking = useTracking(shipmentReference);
+  if (loadId) return { query: load, toValues: toFormValues };
+  if (repostId) return { query: load, toValues: (data) => toFormValues(data, { isRepost: true }) };
+  if (contractId) return { query: contract, toValues: toContractValues };
+  if (shipmentReference) return { query: tracking, toValues: (data) => toFormValues(toLoadDraft(data)) };
+  return null;
 }
 
-/** Posts a new load, a copy of `repostId` or one for the tracked `shipmentReference`; edits `loadId`; or books under `contractId`. */
-export function PostLoadScreen({ navigation, route }) {
+/**
+ * Posts a new load, a copy of `repostId` or one for the tracked `shipmentReference`; edits `loadId`; or books
+ * under `contractId`.
+ */
+export function PostLoadScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const { loadId, repostId, contractId, shipmentReference } = route.params ?? {};
-  const tracking = useTracking(shipmentReference);
-  const contract = useContract(contractId, { enabled: Boolean(contractId) });
-  const sourceId = loadId ?? repostId;
-  const load = useLoad(sourceId, { enabled: Boolean(sourceId) });
-  const renderForm = (source) => (
-    <LoadForm
-      defaultValues={
-        contractId
-          ? toContractValues(source)
-          : toFormValues(shipmentReference ? toLoadDraft(source) : source, { isRepost: Boolean(repostId) })
-      }
-      editedId={loadId}
-      navigation={navigation}
-    />
+  const source = useSource(params);
+  const renderForm = (values) => (
+    <LoadForm defaultValues={values} editedId={params.loadId} navigation={navigation} />
   );
   return (
-    <Screen title={t(loadId ? 'postLoad.editTitle' : 'postLoad.title')}>
-      {sourceId || contractId || shipmentReference ? (
-        <QueryView query={contractId ? contract : shipmentReference ? tracking : load} isFreshRequired>
-          {renderForm}
+    <Screen title={t(params.loadId ? 'postLoad.editTitle' : 'postLoad.title')}>
+      {source ? (
+        <QueryView query={source.query} isFreshRequired>
+          {(data) => renderForm(source.toValues(data))}
         </QueryView>
       ) : (
-        renderForm()
+        renderForm(toFormValues())
       )}
     </Screen>
   );

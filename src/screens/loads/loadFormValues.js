@@ -80,3 +80,12 @@ export function toLoadInput({ origin, destination, ...values }, contract) {
     delivery: toStopInput(values.delivery),
   };
 }
+
+/**
+ * The form's values for a booking under `contract`, picked up tomorrow or on the nearest date that it covers.
+ * @param {import('../../api/generated/client').Contract} contract
+ */
+export function toContractValues({ id, origin, destination, containerSize, validFrom, validTo }) {
+  const [, pickupDate] = [validFrom, toIndiaDate(new Date(), 1), validTo].sort();
+  return toFormValues({ contractId: id, origin, destination, containerSize, pickupDate });
+}

@@ -5,6 +5,7 @@ import { TripCard } from '../../components/TripCard';
 import { StatusTag } from '../../components/labels';
 import { RouteMap } from '../../components/map/RouteMap';
 import { ListRow, RowGroup } from '../../components/rows';
+import { QueryView, Skeleton } from '../../components/states';
 import { useTrips } from '../../hooks/trips';
 import { formatLane } from '../../lib/labels';
 import { MODE_ICONS } from '../../lib/legs';
@@ -49,8 +50,12 @@ export function LoadHeader({ load }) {
  * @param {{ load: Load }} props
  */
 export function LoadTrips({ load }) {
-  const { items } = useTrips({ loadId: load.id, limit: 100 }, { enabled: load.bookedCount > 0 });
-  return items.map((trip) => <TripCard key={trip.id} trip={trip} />);
+  const trips = useTrips({ loadId: load.id, limit: 100 });
+  return (
+    <QueryView query={trips} isInline skeleton={<Skeleton cardCount={1} />}>
+      {() => trips.items.map((trip) => <TripCard key={trip.id} trip={trip} />)}
+    </QueryView>
+  );
 }
 
 const styles = StyleSheet.create({

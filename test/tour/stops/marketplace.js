@@ -150,6 +150,16 @@ export const marketplaceStops = [
     login: 'shipper',
     prepare: withRecordId('loadId', '/me/loads', (load) => load.status === 'booked'),
   },
+  {
+    screen: 'Load',
+    variant: 'cancel',
+    login: 'shipper',
+    prepare: withBidLoad,
+    async act(phone) {
+      await phone.tap('More actions');
+      await phone.tap('Cancel load');
+    },
+  },
   { screen: 'Load', variant: 'bidder', login: 'fleet', prepare: withListedLoad('Waste paper') },
   { screen: 'Load', variant: 'legs', login: 'fleet', prepare: withListedLoad('Tractor parts') },
   {
@@ -168,6 +178,7 @@ export const marketplaceStops = [
     act: (phone) => phone.tap(/^Truck:/),
   },
   { screen: 'Bid', variant: 'broker', login: 'broker', prepare: withListedLoad('Waste paper') },
+  { screen: 'Bid', variant: 'change', login: 'fleet', prepare: withListedLoad('Waste paper') },
   { screen: 'BookNow', login: 'fleet', prepare: withListedLoad('Waste paper') },
   { screen: 'AcceptBid', prepare: createLongNamedBid },
 
