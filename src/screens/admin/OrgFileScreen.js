@@ -34,7 +34,9 @@ function SuspensionButton({ org }) {
         variant="secondary"
         label={t('admin.lift')}
         isPending={liftSuspension.isPending}
-        onPress={() => runMutation(liftSuspension, { question })}
+        onPress={() =>
+          runMutation(liftSuspension, { question, successMessage: t('admin.action.orgs_unsuspend') })
+        }
       />
     );
   }
@@ -52,7 +54,9 @@ function SuspensionButton({ org }) {
           message={t('admin.suspendMessage')}
           submitLabel={t('admin.suspend')}
           submitVariant="danger"
-          onSubmit={suspendOrg.mutateAsync}
+          onSubmit={(input) =>
+            suspendOrg.mutateAsync(input).then(() => showSuccess(t('company.suspended', { name: org.name })))
+          }
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -170,7 +174,9 @@ export function OrgFileScreen({ navigation, route }) {
               )}
               <SuspensionButton org={org} />
             </Body>
-            {org.verifyStatus === 'pending' && <VerificationActions org={org} navigation={navigation} />}
+            {org.verifyStatus === 'pending' && !org.suspensionReason && (
+              <VerificationActions org={org} navigation={navigation} />
+            )}
           </>
         )}
       </QueryView>

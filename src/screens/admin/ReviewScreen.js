@@ -18,18 +18,18 @@ import { describeEmptyQueue, QueueTab } from './QueueTab';
 function OrgQueue({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  function renderTag(org) {
+    if (org.verifyStatus === 'pending' && org.duplicates.length > 0)
+      return <Tag tone="error" label={t('admin.duplicate')} />;
+    // Every org in the queue is pending, so only a search result needs its status.
+    return search ? <OrgFileTag org={org} /> : undefined;
+  }
   const renderOrg = (org) => (
     <CardRow
       leading={<Avatar name={org.name} />}
       title={org.name}
       subtitle={`${t(`orgType.${org.type}`)} · ${formatAge(org.createdAt)}`}
-      trailing={
-        org.duplicates.length > 0 && org.verifyStatus === 'pending' ? (
-          <Tag tone="error" label={t('admin.duplicate')} />
-        ) : (
-          <OrgFileTag org={org} />
-        )
-      }
+      trailing={renderTag(org)}
       onPress={() => navigation.navigate('OrgFile', { orgId: org.id })}
     />
   );

@@ -1,46 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { ReasonSheet } from '../../components/ReasonSheet';
+import { ChipGroup } from '../../components/choices';
 import { FormBody } from '../../components/form/FormBody';
-import { PhotosField } from '../../components/form/PhotosField';
-import { IdentifierField, TextField } from '../../components/form/textFields';
+import { Field } from '../../components/form/Input';
 import { omitBlank, useApiForm } from '../../components/form/useApiForm';
 import { CardRow } from '../../components/rows';
 import { useDecideGate } from '../../hooks/gate';
-import { OverrideFields, toOverrideReason } from './OverrideFields';
+import { findReleaseObstacle } from '../../lib/yard';
+import { ConditionFields } from './ConditionFields';
+import { describeOverride, listOverrideReasons } from './overrides';
 
-const MAX_PHOTO_COUNT = 6;
+const DENY_REASONS = ['wrongTime', 'wrongTruck', 'papersMissing', 'damaged'];
 
-function ConditionFields({ form }) {
+function OverrideChoice({ message, reasons, value, onChange, onOther }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  if (!isOpen)
-    return (
-      <CardRow
-        icon="lock-closed-outline"
-        title={t('condition.title')}
-        subtitle={t('condition.hint')}
-        onPress={() => setIsOpen(true)}
-      />
-    );
+  const options = [
+    ...reasons.map((label) => ({ value: label, label })),
+    { value: null, label: t('override.other') },
+  ];
   return (
     <>
-      <IdentifierField form={form} name="sealNo" label={t('condition.sealNo')} isOptional />
-      <TextField
-        form={form}
-        name="damageNote"
-        label={t('condition.damage')}
-        multiline
-        maxLength={1000}
-        isOptional
-      />
-      <PhotosField
-        form={form}
-        name="photoUrls"
-        label={t('condition.photos')}
-        maxCount={MAX_PHOTO_COUNT}
-        isOptional
-      />
+      <Notice tone="error" message={message} />
+      <Field label={t('override.label')}>
+        <ChipGroup
+          label={t('override.label')}
+          options={options}
+          value={value}
+          onChange={(reason) => (reason ? onChange(reason) : onOther())}
+        />
+      </Field>
     </>
   );
 }
@@ -50,41 +40,66 @@ function ConditionFields({ form }) {
  * tried, the main button takes the next one.
  * @param {{ result: import('../../api/generated/client').GateChecks }} props
  */
-export function DecisionForm({ appointment, result, readings, isChecking, onDecided, children }) {
+export function DecisionForm({ appointment, result, readings, isChecking, onRecheck, onDecided, children }) {
   const { t } = useTranslation();
   const decide = useDecideGate(appointment.id);
-  const [isDenying, setIsDenying] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
   const [hasSkippedPhotos, setHasSkippedPhotos] = useState(false);
+  const [chosenReason, setChosenReason] = useState();
   const failedChecks = result.checks.filter(({ outcome }) => outcome !== 'passed');
   const nextType = hasSkippedPhotos ? undefined : readings.nextType;
   const isBusy = isChecking || Boolean(readings.pendingType);
-  const needsOverride = failedChecks.length > 0 && !nextType && !isBusy;
+  const isLeaving = readings.request.direction === 'exit';
+  const obstacle = isLeaving && result.pickupContainer && findReleaseObstacle(result.pickupContainer);
+  const needsOverride = failedChecks.length > 0 && !nextType && !isBusy && !obstacle;
+  const reasons = listOverrideReasons(failedChecks);
+  // A retaken photo can pass the check that the chosen reason was for.
+  const overrideReason = reasons.includes(chosenReason) ? chosenReason : undefined;
+
+  const allowTruck = ({ sealNo, damageNote, photoUrls }, reason) =>
+    decide.mutateAsync({
+      ...readings.request,
+      decision: 'allow',
+      overrideReason: reason,
+      sealNo: omitBlank(sealNo),
+      damageNote: omitBlank(damageNote),
+      photoUrls,
+    });
   const form = useApiForm({
-    defaultValues: { overrideReason: null, otherReason: '', sealNo: '', damageNote: '', photoUrls: [] },
-    onSubmit: ({ sealNo, damageNote, photoUrls, ...override }) =>
-      decide.mutateAsync({
-        ...readings.request,
-        decision: 'allow',
-        overrideReason: needsOverride ? toOverrideReason(override) : undefined,
-        sealNo: omitBlank(sealNo),
-        damageNote: omitBlank(damageNote),
-        photoUrls,
-      }),
+    defaultValues: { sealNo: '', damageNote: '', photoUrls: [] },
+    onSubmit: (condition) => allowTruck(condition, overrideReason),
     onSuccess: onDecided,
   });
-  const mainAction = {
-    ...form,
-    isPending: form.isPending || isBusy,
-    submit: nextType ? () => readings.setCameraType(nextType) : form.submit,
-  };
+
+  function getMainAction() {
+    if (obstacle)
+      return { label: t('gate.checkAgain'), submit: onRecheck, errorMessage: t(`errors.${obstacle}`) };
+    if (nextType)
+      return { label: t(`scan.next.${nextType}`), submit: () => readings.setCameraType(nextType) };
+    if (!needsOverride) return { label: t('gate.allow') };
+    return {
+      label: t('override.allow'),
+      submit: overrideReason ? form.submit : () => setOpenSheet('override'),
+    };
+  }
+
+  const { label, ...formOverrides } = getMainAction();
   return (
     <FormBody
-      form={mainAction}
-      submitLabel={nextType ? t(`scan.next.${nextType}`) : t(needsOverride ? 'override.allow' : 'gate.allow')}
-      secondaryAction={{ label: t('gate.deny'), variant: 'danger', onPress: () => setIsDenying(true) }}
+      form={{ ...form, ...formOverrides, isPending: form.isPending || isBusy }}
+      submitLabel={label}
+      secondaryAction={{ label: t('gate.deny'), variant: 'danger', onPress: () => setOpenSheet('deny') }}
     >
       {children}
-      {needsOverride && <OverrideFields form={form} appointment={appointment} failedChecks={failedChecks} />}
+      {needsOverride && (
+        <OverrideChoice
+          message={describeOverride(appointment, failedChecks)}
+          reasons={reasons}
+          value={overrideReason}
+          onChange={setChosenReason}
+          onOther={() => setOpenSheet('override')}
+        />
+      )}
       {readings.scanTypes.includes('container') && <ConditionFields form={form} />}
       {nextType && (
         <CardRow
@@ -94,18 +109,26 @@ export function DecisionForm({ appointment, result, readings, isChecking, onDeci
           onPress={() => setHasSkippedPhotos(true)}
         />
       )}
-      {isDenying && (
+      {openSheet === 'override' && (
+        <ReasonSheet
+          title={t('override.label')}
+          message={describeOverride(appointment, failedChecks)}
+          suggestions={reasons}
+          submitLabel={t('gate.allow')}
+          onSubmit={({ reason }) => allowTruck(form.getValues(), reason).then(onDecided)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'deny' && (
         <ReasonSheet
           title={t('gate.denyTitle')}
-          suggestions={['wrongTime', 'wrongTruck', 'papersMissing', 'damaged'].map((key) =>
-            t(`gate.denyReasons.${key}`),
-          )}
+          suggestions={DENY_REASONS.map((key) => t(`gate.denyReasons.${key}`))}
           submitLabel={t('gate.deny')}
           submitVariant="danger"
           onSubmit={({ reason }) =>
             decide.mutateAsync({ ...readings.request, decision: 'deny', denyReason: reason }).then(onDecided)
           }
-          onClose={() => setIsDenying(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </FormBody>

@@ -70,6 +70,7 @@ function GateCheck({ appointment, direction, plateScanId, onDecided, navigation 
       result={result}
       readings={readings}
       isChecking={checks.isPlaceholderData}
+      onRecheck={checks.refetch}
       onDecided={onDecided}
     >
       <AppointmentHeader appointment={appointment} navigation={navigation} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FigureTile } from '../../components/figures';
 import { Row } from '../../components/layout';
-import { Section } from '../../components/rows';
+import { CardRow, Section } from '../../components/rows';
 import { useGateList, useGateSummary } from '../../hooks/gate';
 import { canOperateGate } from '../../lib/yard';
 import { useUser } from '../../session/sessionStore';
@@ -31,16 +31,17 @@ export function GateFigures({ yardId }) {
   );
 }
 
-/** The next trucks due, on the yard's Home; nothing when there are none. */
+/** The next trucks due, on the yard's Home. */
 export function NextTrucks({ yardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isGateOperator = canOperateGate(useUser());
-  const { items } = useGateList(yardId, { isInside: false });
+  const { items, isSuccess } = useGateList(yardId, { isInside: false });
   const due = items.filter(({ status }) => ['booked', 'arrived'].includes(status)).slice(0, TRUCK_COUNT);
-  if (due.length === 0) return null;
+  if (!isSuccess) return null;
   return (
     <Section title={t('gate.nextTrucks')}>
+      {due.length === 0 && <CardRow icon="bus-outline" title={t('gate.empty.expected')} />}
       {due.map((appointment) => (
         <AppointmentCard
           key={appointment.id}

@@ -10,7 +10,12 @@ export function ReferenceSearch({ reference = '', isFound, onSearch }) {
   const { t } = useTranslation();
   const [text, setText] = useState(reference);
   const typed = compactReference(text);
-  const submitSearch = () => typed && onSearch(typed);
+  function submitSearch() {
+    if (!typed) return;
+    onSearch(typed);
+    // With no `reference` the result opens on another screen, and this box is ready for the next number.
+    if (!reference) setText('');
+  }
   const trailing =
     typed === reference ? (
       isFound && <Icon name="checkmark-circle" color="success" />

@@ -16,7 +16,7 @@ import { parseDecimal } from '../../lib/money';
 const TIER_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
 /** @param {{ block?: import('../../api/generated/client').Block }} props */
-function BlockForm({ yardId, block, navigation }) {
+function BlockForm({ yardId, block, size = 40, navigation }) {
   const { t } = useTranslation();
   const saveBlock = useSaveBlock(yardId, block?.id);
   const form = useApiForm({
@@ -25,7 +25,7 @@ function BlockForm({ yardId, block, navigation }) {
       rowCount: String(block?.rowCount ?? ''),
       bayCount: String(block?.bayCount ?? ''),
       maxTier: block?.maxTier ?? 4,
-      containerSize: block?.containerSize ?? 40,
+      containerSize: block?.containerSize ?? Number(size),
       shippingLine: block?.shippingLine ?? '',
       hasReeferPlugs: block?.hasReeferPlugs ?? false,
     },
@@ -63,6 +63,7 @@ function BlockForm({ yardId, block, navigation }) {
   );
 }
 
+/** Edits `blockId`, or adds a block, by default for containers of `size`. */
 export function BlockScreen({ navigation, route }) {
   const { t } = useTranslation();
   const blockId = route.params?.blockId;
@@ -91,7 +92,7 @@ export function BlockScreen({ navigation, route }) {
         </QueryView>
       ) : (
         <WithYard isFreshRequired>
-          {(yard) => <BlockForm yardId={yard.id} navigation={navigation} />}
+          {(yard) => <BlockForm yardId={yard.id} size={route.params?.size} navigation={navigation} />}
         </WithYard>
       )}
     </Screen>

@@ -5,15 +5,11 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
 import { SuggestionCard } from '../../components/SuggestionCard';
 import { Text } from '../../components/Text';
 import { runMutation } from '../../components/feedback';
-import { SubmitButton } from '../../components/form/FormBody';
-import { StepperField } from '../../components/form/choiceFields';
-import { useApiForm } from '../../components/form/useApiForm';
 import { Row } from '../../components/layout';
-import { QueryView, Skeleton } from '../../components/states';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import {
   useBlockMap,
   useContainer,
@@ -24,36 +20,8 @@ import {
 import { formatContainerNumber } from '../../lib/identifiers';
 import { formatSlot } from '../../lib/yard';
 import { BlockChips } from './BlockChips';
+import { StackSheet } from './StackSheet';
 import { BlockView } from './map/BlockView';
-
-/** Chooses a stack by its numbers, for those who cannot tap it on the drawing. */
-function StackSheet({ block, onSelect, onClose }) {
-  const { t } = useTranslation();
-  const form = useApiForm({ defaultValues: { row: 1, bay: 1 }, onSubmit: onSelect, onSuccess: onClose });
-  return (
-    <Sheet title={t('block.named', { name: block.name })} onClose={onClose}>
-      <Row>
-        <StepperField
-          form={form}
-          name="row"
-          label={t('placement.row')}
-          min={1}
-          max={block.rowCount}
-          isFlexible
-        />
-        <StepperField
-          form={form}
-          name="bay"
-          label={t('placement.bay')}
-          min={1}
-          max={block.bayCount}
-          isFlexible
-        />
-      </Row>
-      <SubmitButton form={form} label={t('common.done')} />
-    </Sheet>
-  );
-}
 
 /** The top of the stack that the user chose, or null if that stack is full. */
 function findFreeSlot({ block, containers }, { row, bay }, containerId) {
@@ -91,16 +59,23 @@ function Placement({ container, navigation }) {
     if (await runMutation(place, { input: { id: container.id, slot }, successMessage })) navigation.goBack();
   }
 
+  const addBlock = {
+    label: t('block.add'),
+    onPress: () => navigation.navigate('Block', { size: String(container.size) }),
+  };
+  if (yard && blocks.length === 0)
+    return (
+      <EmptyState
+        icon="grid-outline"
+        title={t('placement.noBlockTitle', { size: container.size })}
+        message={t('placement.noBlockMessage')}
+        action={addBlock}
+      />
+    );
   return (
     <>
       <Body>
-        {isRefused && (
-          <Notice
-            tone="error"
-            message={describeError(suggestions.error)}
-            action={{ label: t('block.add'), onPress: () => navigation.navigate('Block') }}
-          />
-        )}
+        {isRefused && <Notice tone="error" message={describeError(suggestions.error)} action={addBlock} />}
         {suggestions.isPending && <Skeleton cardCount={2} />}
         {items.map((item) => (
           <SuggestionCard

@@ -22,7 +22,6 @@ const SHORTCUTS = [
   { route: 'Containers', icon: 'search-outline', isShown: () => true },
   { route: 'ContainerForm', icon: 'add', isShown: canPlanYard },
   { route: 'YardInsights', icon: 'bar-chart-outline', isShown: canPlanYard },
-  { route: 'ImportStock', icon: 'document-attach-outline', isShown: canPlanYard },
   { route: 'LineOrders', icon: 'document-text-outline', isShown: () => true },
   { route: 'WalkIn', icon: 'walk-outline', isShown: isGateOnly },
 ];

@@ -20,6 +20,11 @@ export function YardMenu({ yards, navigation }) {
       title: t('yard.settings'),
       onPress: () => navigation.navigate('YardSetup', { yardId: yards.current.id }),
     },
+    isPlanner && {
+      icon: 'document-attach-outline',
+      title: t('imports.stock.title'),
+      onPress: () => navigation.navigate('ImportStock'),
+    },
     ...others.map(({ id, name, city }) => ({
       icon: 'swap-horizontal-outline',
       title: t('yard.switchTo', { name }),

@@ -59,6 +59,13 @@ export const gateStops = [
     act: tapInTurn(/^Seal and damage/, /^Skip the photos/),
   },
   { screen: 'GateCheck', variant: 'orders', login: 'gate', prepare: recordEmptyPickup },
+  {
+    screen: 'GateCheck',
+    variant: 'reason',
+    login: 'gate',
+    prepare: withEntry,
+    act: tapInTurn(/^Skip the photos/, 'Allow with reason'),
+  },
   { screen: 'GateLog', login: 'gate' },
   { screen: 'GateLog', variant: 'idle', prepare: createIdleGate, states: ['empty'] },
   { screen: 'WalkIn', login: 'gate' },

@@ -27,6 +27,20 @@ async function createNewYard() {
   return { account };
 }
 
+async function addContainerToNewYard() {
+  const { account } = await createNewYard();
+  const { id: yardId } = await findRecord(account, '/yards');
+  const container = {
+    number: 'ABCU1234560',
+    size: 20,
+    type: 'dry',
+    shippingLine: 'MSC',
+    customer: 'Tapti Textiles',
+    cargoType: 'Yarn',
+  };
+  return { account, containerId: (await account.call('POST', `/yards/${yardId}/containers`, container)).id };
+}
+
 function previewStock(rows, expectedText) {
   return async (phone) => {
     await chooseFile(phone, 'Choose a file', 'Opening stock.csv', [STOCK_HEADER, ...rows].join('\n'));
@@ -74,6 +88,7 @@ export const yardStops = [
     prepare: withWaitingContainer,
     act: tapInTurn('Row and bay'),
   },
+  { screen: 'PlaceContainer', variant: 'no-block', prepare: addContainerToNewYard, states: ['empty'] },
   { screen: 'ImportLoads', login: 'shipper' },
   { screen: 'ImportVehicles', login: 'fleet' },
   { screen: 'ImportStock', login: 'yard' },
