@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { api, buildFileRequest, shareDownload } from '../api/client';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../query/hooks';
 
@@ -30,8 +30,10 @@ export function useRenewInboundSecret(id) {
 
 /** @param {{ isFailed?: boolean }} filter */
 export function useLinkMessages(id, filter) {
-  return usePagedQuery(['carriers', 'messages', id, filter], (page) =>
-    api.edi.listLinkMessages(id, { ...filter, ...page }),
+  return usePagedQuery(
+    ['carriers', 'messages', id, filter],
+    (page) => api.edi.listLinkMessages(id, { ...filter, ...page }),
+    { placeholderData: keepPreviousData },
   );
 }
 

@@ -50,6 +50,13 @@ test('an invitation that arrives during profile setup keeps what was typed', asy
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Tapi Trailers');
 });
 
+test('leaving the support chat with an unsent message asks first', async () => {
+  await renderApp({ user: buildUser(['shipper']), route: ['SupportChat'] });
+  fireEvent.changeText(screen.getByLabelText('Message'), 'The gate will not let me in');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('Settings changes the language', async () => {
   await renderApp({ user: buildUser(['shipper']), route: ['Settings'] });
   await pressButton('हिन्दी', 'radio');

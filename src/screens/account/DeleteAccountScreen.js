@@ -7,7 +7,7 @@ import { TripCard } from '../../components/TripCard';
 import { runMutation } from '../../components/feedback';
 import { OptionList } from '../../components/form/choiceFields';
 import { ListRow, RowGroup, Section } from '../../components/rows';
-import { QueryView } from '../../components/states';
+import { QueryView, Skeleton } from '../../components/states';
 import { useDeletionPreview, useRequestDeletion } from '../../hooks/settings';
 import { useOutboxStore } from '../../outbox/outbox';
 import { formatPersonName } from './people';
@@ -82,7 +82,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('deletion.title')}>
-      <QueryView query={useDeletionPreview()} isFreshRequired>
+      <QueryView query={useDeletionPreview()} isFreshRequired skeleton={<Skeleton />}>
         {(preview) => <DeletionForm preview={preview} />}
       </QueryView>
     </Screen>

@@ -28,7 +28,7 @@ function NameSheet({ onClose }) {
     onSuccess: onClose,
   });
   return (
-    <Sheet title={t('profile.userName')} onClose={onClose}>
+    <Sheet title={t('profile.userName')} isDirty={form.isDirty} onClose={onClose}>
       <TextField
         form={form}
         name="name"

@@ -61,7 +61,7 @@ function InvitationSheet({ roles, onClose }) {
     },
   });
   return (
-    <Sheet title={t('team.invite')} onClose={onClose}>
+    <Sheet title={t('team.invite')} isDirty={form.isDirty} onClose={onClose}>
       <PhoneField
         form={form}
         name="phone"
@@ -98,7 +98,7 @@ function MemberSheet({ member, roles, onClose }) {
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={name} isDirty={form.isDirty} onClose={onClose}>
       <RolesField form={form} roles={[...roles, 'org_owner']} />
       <SubmitButton form={form} label={t('common.saveChanges')} />
       <Button

@@ -18,7 +18,7 @@ export function UnlockSheet({ onClose }) {
     },
   });
   return (
-    <Sheet title={t('admin.unlock')} onClose={onClose}>
+    <Sheet title={t('admin.unlock')} isDirty={form.isDirty} onClose={onClose}>
       <PhoneField form={form} name="phone" label={t('common.mobileNumber')} hint={t('admin.unlockHint')} />
       <TextField form={form} name="reason" label={t('admin.unlockReason')} multiline maxLength={1000} />
       <SubmitButton form={form} label={t('common.confirm')} />

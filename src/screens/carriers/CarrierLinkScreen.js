@@ -168,7 +168,8 @@ export function CarrierLinkScreen({ navigation, route }) {
         />
       }
     >
-      <QueryView query={query}>
+      {/* An EDI link's list of messages has its own notice. */}
+      <QueryView query={query} hasStaleNotice={query.data?.kind === 'dcsa'}>
         {(link) =>
           link.kind === 'edi' ? <EdiLink link={link} /> : <DcsaLink link={link} onRefresh={query.refetch} />
         }

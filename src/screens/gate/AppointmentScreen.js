@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { Body, Screen } from '../../components/Screen';
 import { runMutation } from '../../components/feedback';
 import { CardRow, Section } from '../../components/rows';
-import { QueryView } from '../../components/states';
+import { QueryView, Skeleton } from '../../components/states';
 import { useAppointment, useAppointmentEvents, useShareInterchangeReceipt } from '../../hooks/appointments';
 import { canCarryLoads } from '../../lib/roles';
 import { canOperateGate } from '../../lib/yard';
@@ -71,7 +71,7 @@ export function AppointmentScreen({ navigation, route }) {
   const query = useAppointment(route.params.appointmentId);
   return (
     <Screen title={t('appointment.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<Skeleton hasBanner cardCount={2} />}>
         {() => <AppointmentDetails query={query} navigation={navigation} />}
       </QueryView>
     </Screen>

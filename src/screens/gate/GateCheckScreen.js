@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showSuccess } from '../../components/feedback';
 import { Card, Row } from '../../components/layout';
-import { EmptyState, QueryView } from '../../components/states';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { useAppointment } from '../../hooks/appointments';
 import { useGateChecks } from '../../hooks/gate';
 import { formatDayAndTime } from '../../lib/dates';
@@ -118,7 +118,7 @@ export function GateCheckScreen({ navigation, route }) {
   }
   return (
     <Screen title={t('gate.check')} subtitle={t(`gate.direction.${direction}`)}>
-      <QueryView query={query} hasStaleNotice={false} isFreshRequired>
+      <QueryView query={query} hasStaleNotice={false} isFreshRequired skeleton={<Skeleton />}>
         {(appointment) =>
           isDecided || findNextDirection(appointment) !== direction ? (
             <AppointmentDetails query={query} navigation={navigation} isAfterDecision />

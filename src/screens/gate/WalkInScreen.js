@@ -6,6 +6,7 @@ import { toDetailValues } from '../../components/form/ContainerDetailFields';
 import { FormBody } from '../../components/form/FormBody';
 import { IdentifierField, TextField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
+import { FormSkeleton } from '../../components/states';
 import { useCreateWalkIn } from '../../hooks/gate';
 import { formatPlate } from '../../lib/identifiers';
 import { PurposeFields, toPurposeInput } from './bookingFields';
@@ -45,7 +46,7 @@ export function WalkInScreen({ navigation, route }) {
   const { t } = useTranslation();
   return (
     <Screen title={t('gate.walkIn')}>
-      <WithYard>
+      <WithYard skeleton={<FormSkeleton />}>
         {(yard) => <WalkInForm yardId={yard.id} {...route.params} navigation={navigation} />}
       </WithYard>
     </Screen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../api/errors';
+import { describeError, isRefusal } from '../../api/errors';
 import { Notice } from '../../components/Notice';
 import { PlacementOffer } from '../../components/SuggestionCard';
 import { CardRow } from '../../components/rows';
@@ -44,7 +44,8 @@ export function DropSlot({ containerId, navigation }) {
         onPress={openScreen('Container')}
       />
     );
-  if (suggestions.isError) return <Notice tone="warning" message={describeError(suggestions.error)} />;
+  if (suggestions.isError && isRefusal(suggestions.error))
+    return <Notice tone="warning" message={describeError(suggestions.error)} />;
   if (!suggestions.data) return null;
   return (
     <PlacementOffer

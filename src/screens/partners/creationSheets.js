@@ -76,7 +76,7 @@ export function ApiKeySheet({ onClose }) {
     onSuccess: (key) => setToken(key.token),
   });
   return (
-    <Sheet title={t('partners.addKey')} onClose={onClose}>
+    <Sheet title={t('partners.addKey')} isDirty={form.isDirty} onClose={onClose}>
       {token ? (
         <Secret label={t('partners.key')} value={token} />
       ) : (
@@ -100,7 +100,7 @@ export function WebhookSheet({ onClose }) {
     onSuccess: (webhook) => setSecret(webhook.secret),
   });
   return (
-    <Sheet title={t('partners.addWebhook')} onClose={onClose}>
+    <Sheet title={t('partners.addWebhook')} isDirty={form.isDirty} onClose={onClose}>
       {secret ? (
         <Secret label={t('partners.signingSecret')} value={secret} />
       ) : (

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Body, Footer, Screen, Toolbar } from '../../components/Screen';
 import { Row } from '../../components/layout';
 import { CardRow, ListRow, RowGroup, Section, ValueRow } from '../../components/rows';
-import { EmptyState, QueryView } from '../../components/states';
+import { EmptyState, QueryView, Skeleton } from '../../components/states';
 import { getDevice } from '../../device/currentDevice';
 import { useTracking } from '../../hooks/shipments';
 import { formatAge, formatDay, formatDayAndTime } from '../../lib/dates';
@@ -184,7 +184,7 @@ export function TrackContainerScreen({ navigation, route }) {
           message={t(`errors.${query.error?.code ?? 'tracking_reference_invalid'}`)}
         />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<Skeleton hasBanner cardCount={2} />}>
           {(tracking) => (
             <TrackingView tracking={tracking} onRefresh={query.refetch} navigation={navigation} />
           )}

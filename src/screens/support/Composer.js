@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Thumbnail } from '../../components/Photo';
 import { Footer } from '../../components/Screen';
 import { Chip } from '../../components/choices';
+import { confirmDiscard } from '../../components/feedback';
 import { Input } from '../../components/form/Input';
 import { omitBlank } from '../../components/form/useApiForm';
 import { Column, Row } from '../../components/layout';
@@ -22,6 +24,10 @@ export function Composer({ userId, initialTrip }) {
   const sendMessage = useSendSupportMessage(userId);
   const changeDraft = (changes) => setDraft({ ...draft, ...changes });
   const isEmpty = !draft.text.trim() && !draft.photoUri;
+  const navigation = useNavigation();
+  usePreventRemove(!isEmpty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
 
   function sendDraft() {
     if (isEmpty) return;

@@ -16,18 +16,20 @@ export function InboxScreen({ navigation }) {
       <Row gap="md">
         <Avatar name={conversation.name} />
         <Column isFlexible>
-          <Text weight="semibold" numberOfLines={1}>
-            {[formatPersonName(conversation), conversation.orgName].filter(Boolean).join(' · ')}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Row>
+            <Text weight="semibold" numberOfLines={1} isFlexible>
+              {formatPersonName(conversation)}
+            </Text>
+            {conversation.unreadCount > 0 && (
+              <Tag tone="info" label={t('support.unread', { count: conversation.unreadCount })} />
+            )}
+          </Row>
+          <Text variant="caption" color="ink" numberOfLines={2}>
             {conversation.lastText ?? t('support.photo')}
           </Text>
-        </Column>
-        <Column gap="xs" align="flex-end">
-          <Text variant="caption">{formatAge(conversation.lastMessageAt)}</Text>
-          {conversation.unreadCount > 0 && (
-            <Tag tone="info" label={t('support.unread', { count: conversation.unreadCount })} />
-          )}
+          <Text variant="caption" numberOfLines={1}>
+            {[formatAge(conversation.lastMessageAt), conversation.orgName].filter(Boolean).join(' · ')}
+          </Text>
         </Column>
       </Row>
     </Card>

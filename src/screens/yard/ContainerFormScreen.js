@@ -10,7 +10,7 @@ import {
 import { FormBody } from '../../components/form/FormBody';
 import { IdentifierField } from '../../components/form/textFields';
 import { useApiForm } from '../../components/form/useApiForm';
-import { QueryView } from '../../components/states';
+import { FormSkeleton, QueryView } from '../../components/states';
 import { useContainer, useSaveContainer } from '../../hooks/yards';
 import { formatContainerNumber } from '../../lib/identifiers';
 
@@ -49,7 +49,9 @@ export function ContainerFormScreen({ navigation, route }) {
           {(container) => <ContainerForm container={container} navigation={navigation} />}
         </QueryView>
       ) : (
-        <WithYard>{(yard) => <ContainerForm yardId={yard.id} navigation={navigation} />}</WithYard>
+        <WithYard skeleton={<FormSkeleton />}>
+          {(yard) => <ContainerForm yardId={yard.id} navigation={navigation} />}
+        </WithYard>
       )}
     </Screen>
   );

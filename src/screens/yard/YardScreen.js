@@ -16,6 +16,7 @@ import { YardOverview } from './YardOverview';
 import { BlockView } from './map/BlockView';
 
 const OVERVIEW = 'overview';
+const SKELETON = <Skeleton hasBanner cardCount={1} />;
 
 /** The tapped container, or else `suggestion`, the slot for the `waiting` one. It stays in view under the drawing. */
 function PinnedCard({ selectedId, waiting, suggestion, navigation }) {
@@ -54,7 +55,7 @@ function BlockPanel({ blockId, selectedId, suggestion, onSelect, navigation }) {
     </>
   );
   return (
-    <QueryView query={useBlockMap(blockId)} isInline skeleton={<Skeleton cardCount={2} />}>
+    <QueryView query={useBlockMap(blockId)} isInline skeleton={SKELETON}>
       {renderBlock}
     </QueryView>
   );
@@ -141,7 +142,7 @@ export function YardScreen({ navigation }) {
     : org?.name;
   return (
     <TabScreen eyebrow={eyebrow} title={t('tabs.Yard')} actions={actions}>
-      <WithYard hasStaleNotice>
+      <WithYard hasStaleNotice skeleton={SKELETON}>
         {(current) => (
           <YardPlan key={current.id} yard={current} onRefresh={refetch} navigation={navigation} />
         )}

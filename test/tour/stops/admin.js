@@ -12,6 +12,10 @@ const FAILED_JOB = {
   lastError: 'the SMS gateway returned 503 Service Unavailable',
 };
 
+async function findDispute(admin) {
+  return { tripId: (await findRecord(admin, '/admin/disputes')).tripId };
+}
+
 /** @type {import('../tour.spec').Stop[]} */
 export const adminStops = [
   { screen: 'AdminHome', login: 'admin' },
@@ -39,7 +43,14 @@ export const adminStops = [
   {
     screen: 'Dispute',
     login: 'admin',
-    prepare: async (admin) => ({ tripId: (await findRecord(admin, '/admin/disputes')).tripId }),
+    prepare: findDispute,
+  },
+  {
+    screen: 'Dispute',
+    variant: 'decision',
+    login: 'admin',
+    prepare: findDispute,
+    act: tapInTurn(/^Decide at/),
   },
   { screen: 'Inbox', login: 'admin' },
   { screen: 'Inbox', variant: 'none', login: 'admin', act: replaceList('/admin/conversations', []) },

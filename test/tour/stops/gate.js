@@ -1,8 +1,9 @@
-// Appointments, gate passes and the gate.
-import { createOrg, findCityId } from '../../e2e/support/api';
+import { callApi, createOrg, findCityId } from '../../e2e/support/api';
 import { LONG_ORG_NAME } from '../accounts';
 import { findRecord, withRecordId } from './findRecord';
 import { tapInTurn, withYardRecordId } from './operationSteps';
+
+// Appointments, gate passes and the gate.
 
 const states = ['content', 'empty'];
 const withBookedDrop = withYardRecordId(
@@ -27,6 +28,26 @@ async function recordEmptyPickup(account) {
   const walkIn = { plate: 'GJ06Y7317', driverName: 'Hari Om', appointmentType: 'pickup' };
   const { id } = await account.call('POST', `/yards/${yard.id}/walk-ins`, walkIn);
   return { appointmentId: id, direction: 'entry' };
+}
+
+/** A stop's `act` that scans a plate, and a container if `readings` has one, then waits for `expectedText`. */
+function scanTruck(readings, expectedText) {
+  return async (phone) => {
+    await callApi('PUT', '/dev/recognition', readings);
+    await phone.tap('Scan plate');
+    await phone.pressShutter();
+    if (readings.containerNumbers) {
+      await phone.getControl('Container', 'dialog').waitFor();
+      await phone.pressShutter();
+    }
+    await phone.expectText(expectedText);
+    await callApi('PUT', '/dev/recognition', {});
+  };
+}
+
+async function recordTwoWalkIns(account) {
+  await recordEmptyPickup(account);
+  await recordEmptyPickup(account);
 }
 
 /** @type {import('../tour.spec').Stop[]} */
@@ -65,6 +86,26 @@ export const gateStops = [
     login: 'gate',
     prepare: withEntry,
     act: tapInTurn(/^Skip the photos/, 'Allow with reason'),
+  },
+  {
+    screen: 'GateCheck',
+    variant: 'mismatch',
+    login: 'gate',
+    prepare: withEntry,
+    act: scanTruck({ plates: ['MH04KF1187'], containerNumbers: ['ABCU1234560'] }, 'Allow with reason'),
+  },
+  {
+    screen: 'Gate',
+    variant: 'unreadable',
+    login: 'gate',
+    act: scanTruck({ plates: [] }, 'Couldn’t read the plate'),
+  },
+  {
+    screen: 'Gate',
+    variant: 'matches',
+    login: 'gate',
+    prepare: recordTwoWalkIns,
+    act: scanTruck({ plates: ['GJ06Y7317'] }, 'Which appointment?'),
   },
   { screen: 'GateLog', login: 'gate' },
   { screen: 'GateLog', variant: 'idle', prepare: createIdleGate, states: ['empty'] },

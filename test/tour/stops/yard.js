@@ -57,6 +57,7 @@ export const yardStops = [
   { screen: 'Yard', login: 'yard', states },
   { screen: 'Yard', variant: 'new', prepare: createNewYard, states: ['empty'] },
   { screen: 'Yard', variant: 'overview', login: 'yard', act: tapInTurn(['All', 'radio']) },
+  { screen: 'Yard', variant: 'selected', login: 'yard', act: tapInTurn([/^Block B · 40 ft/, 'img']) },
   { screen: 'YardSetup', login: 'yard', prepare: withRecordId('yardId', '/yards') },
   { screen: 'YardInsights', login: 'yard' },
   { screen: 'YardInsights', variant: 'new', prepare: createNewYard, states: ['empty'] },
