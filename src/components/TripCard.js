@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../hooks/time';
 import { formatDay, formatMoment } from '../lib/dates';
 import { formatDistance, formatEquipment, formatLane } from '../lib/labels';
-import { formatMoney } from '../lib/money';
 import { computeProgress, deriveTrackingStatus, getCounterparty, isActive, isParty } from '../lib/trips';
 import { Text } from './Text';
 import { ProgressBar } from './figures';
@@ -45,7 +44,9 @@ function describeProgress(t, trip) {
   if (isActive(trip)) return [counterparty.name, t('trips.pickupOn', { day: formatDay(trip.pickupDate) })];
   return [
     counterparty.name,
-    trip.agreedPrice ? formatMoney(trip.agreedPrice) : formatDay(trip.deliveredAt ?? trip.pickupDate),
+    trip.agreedPrice
+      ? t('trips.agreed', { amount: trip.agreedPrice })
+      : formatDay(trip.deliveredAt ?? trip.pickupDate),
   ];
 }
 
@@ -80,8 +81,8 @@ export const TripCard = memo(function TripCard({ trip, onPress }) {
       </Row>
       <Text variant="heading">{formatLane(trip)}</Text>
       {trip.status === 'in_transit' && <ProgressBar fraction={computeProgress(trip)} />}
-      <Row>
-        <Text variant="caption" numberOfLines={1} isFlexible>
+      <Row align="flex-start">
+        <Text variant="caption" numberOfLines={2} isFlexible>
           {trip.reference} · {leftText}
         </Text>
         <Text variant="caption">{rightText}</Text>

@@ -43,9 +43,10 @@ test('a twist turns the block by a quarter, and the opposite twist turns it back
   await expect(drawing).toHaveAttribute('viewBox', bounds);
 });
 
-test('a tap on a zoomed block opens the container under the finger', async ({ openPhone }) => {
+test('a tap on a zoomed and moved block opens the container under the finger', async ({ openPhone }) => {
   const { phone, viewport } = await openBlock(openPhone);
   await pinchFingers(viewport, 40, 140);
+  await dragFinger(viewport, 40, 40);
   await viewport.tap();
   await expect(phone.getControl(/^[A-Z]{4} \d{6} \d/)).toBeVisible();
   await phone.capture('yard-tapped');

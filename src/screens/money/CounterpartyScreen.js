@@ -62,7 +62,7 @@ export function CounterpartyScreen({ navigation, route }) {
     <Screen title={query.items[0]?.counterparty.name ?? t('wallet.view.dues')}>
       <PagedList
         query={query}
-        header={query.items.length > 0 && header}
+        header={query.items.length > 0 && !query.hasNextPage && header}
         skeleton={<Skeleton hasBanner />}
         renderItem={renderDue}
         getKey={(due) => due.tripId}

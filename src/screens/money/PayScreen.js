@@ -18,7 +18,10 @@ function PayableRows({ trip: { account, agreedPrice }, invoice }) {
   const { t } = useTranslation();
   const rows = [
     ...(invoice?.number
-      ? [[t('pay.invoiceAmount', { number: invoice.number }), invoice.netAmount]]
+      ? [
+          [t('pay.invoiceAmount', { number: invoice.number }), invoice.netAmount + invoice.tdsAmount],
+          [t('invoice.tds', { percent: invoice.tdsPercent }), -invoice.tdsAmount],
+        ]
       : [
           [t('booking.agreedPrice'), agreedPrice],
           [t('loads.advance'), account.advanceAmount],

@@ -1,4 +1,4 @@
-// Trips, the driver's screens and money.
+// Trips, the driver's screens, money and the yard map.
 import { createDeal, findCityId, SEEDED, signInByApi, takeSteps } from '../../e2e/support/api';
 import { deliverTrip, payAdvance, submitInvoice } from '../../e2e/support/deals';
 import { capturePod, takeDriverSteps } from '../../e2e/support/steps';
@@ -81,6 +81,16 @@ async function takeRefusedStep(phone, { tripId }) {
   );
   await takeDriverSteps(phone, 'Arrived at pickup');
   await phone.tap('View');
+}
+
+async function colorByLine(phone) {
+  await phone.tap(/^Stack height/);
+  await phone.tap(/line/i, 'radio');
+}
+
+async function showSecondBay(phone) {
+  await phone.tap('All bays');
+  await phone.tap('Bay 2', 'radio');
 }
 
 const movingTrip = { screen: 'Trip', login: 'shipper', prepare: withTripIn('in_transit') };
@@ -187,4 +197,10 @@ export const tripStops = [
     act: tapInOrder('Add bank account'),
   },
   { screen: 'Statement', login: 'fleet' },
+
+  { screen: 'Yard', variant: 'color-modes', login: 'yard', act: tapInOrder(/^Stack height/) },
+  { screen: 'Yard', variant: 'by-line', login: 'yard', act: colorByLine },
+  { screen: 'Yard', variant: 'bays', login: 'yard', act: tapInOrder('All bays') },
+  { screen: 'Yard', variant: 'one-bay', login: 'yard', act: showSecondBay },
+  { screen: 'Yard', variant: 'zoomed', login: 'yard', act: tapInOrder(/^Zoom in/) },
 ];

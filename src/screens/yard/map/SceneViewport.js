@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/Button';
 import { SceneDrawing } from './SceneDrawing';
@@ -8,7 +8,9 @@ import { createAnimatedView } from './animatedView';
 import { findAtPoint } from './scene';
 import { computeSceneUnit, FITTED_VIEW, panView, toScenePoint, zoomView } from './viewTransform';
 
-const HEIGHT = 290;
+const MAX_HEIGHT = 290;
+/** Leaves room for the suggested slot under the block on a small phone. */
+const MAX_WINDOW_SHARE = 1 / 3;
 const BUTTON_ZOOM = 2.5;
 /** A pinch that ends below this zoom has returned to the whole block. */
 const MIN_PAN_ZOOM = 1.02;
@@ -25,7 +27,8 @@ export function SceneViewport({ scene, label, onTurn, onPress }) {
   const [{ transform, getView, setView, animateView, setTwist, releaseTwist }] = useState(() =>
     createAnimatedView(OVERSAMPLING),
   );
-  const size = { width, height: HEIGHT };
+  const height = Math.min(MAX_HEIGHT, Math.round(useWindowDimensions().height * MAX_WINDOW_SHARE));
+  const size = { width, height };
 
   function pressAt(position) {
     const found = findAtPoint(scene, toScenePoint(getView(), size, scene.bounds, position));
@@ -59,11 +62,11 @@ export function SceneViewport({ scene, label, onTurn, onPress }) {
     .maxDistance(10)
     .onEnd((event, isSuccess) => isSuccess && pressAt(event));
 
-  const drawingSize = { width: width * OVERSAMPLING, height: HEIGHT * OVERSAMPLING };
+  const drawingSize = { width: width * OVERSAMPLING, height: height * OVERSAMPLING };
   const canvas = {
     position: 'absolute',
     left: (width - drawingSize.width) / 2,
-    top: (HEIGHT - drawingSize.height) / 2,
+    top: (height - drawingSize.height) / 2,
     ...drawingSize,
     transform,
   };
@@ -79,7 +82,7 @@ export function SceneViewport({ scene, label, onTurn, onPress }) {
           aria-label={label}
           collapsable={false}
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-          style={styles.viewport}
+          style={[styles.viewport, { height }]}
         >
           {width > 0 && (
             <Animated.View style={canvas}>
@@ -103,7 +106,7 @@ export function SceneViewport({ scene, label, onTurn, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { height: HEIGHT, overflow: 'hidden' },
+  viewport: { overflow: 'hidden' },
   control: { position: 'absolute', top: 0 },
   left: { left: 0 },
   right: { right: 0 },
