@@ -40,38 +40,31 @@ function Rating({ org }) {
 export function OrgLabel({ org, isProminent, lineCount = isProminent ? 2 : 1, note }) {
   const { t } = useTranslation();
   const isVerified = org.verifyStatus === 'verified';
-  const details = [
-    !isVerified && <Tag key="unverified" label={t('status.verification.unverified')} />,
-    org.ratingCount > 0 && <Rating key="rating" org={org} />,
-    note && (
-      <Text key="note" variant="caption">
-        {note}
-      </Text>
-    ),
-  ].filter(Boolean);
+  const verifiedLabel = t('status.verification.verified');
+  // Alone under the name, the shield needs its word.
+  const caption = note ?? (isProminent && isVerified && org.ratingCount === 0 ? verifiedLabel : null);
   return (
     <View style={[styles.label, !isProminent && styles.line]}>
-      <Row style={styles.label}>
-        <Text
-          variant={isProminent ? 'body' : 'caption'}
-          weight={isProminent ? 'semibold' : 'medium'}
-          color="ink"
-          numberOfLines={lineCount}
-          style={styles.label}
-        >
-          {org.name}
-        </Text>
-        {isVerified && (
-          <View role="img" aria-label={t('status.verification.verified')}>
+      <Text
+        variant={isProminent ? 'body' : 'caption'}
+        weight={isProminent ? 'semibold' : 'medium'}
+        color="ink"
+        numberOfLines={lineCount}
+        style={styles.label}
+      >
+        {org.name}
+      </Text>
+      <Row isWrapping style={styles.label}>
+        {isVerified ? (
+          <View role="img" aria-label={verifiedLabel}>
             <Icon name="shield-checkmark" size={15} color="accent" />
           </View>
+        ) : (
+          <Tag label={t('status.verification.unverified')} />
         )}
+        {org.ratingCount > 0 && <Rating org={org} />}
+        {caption && <Text variant="caption">{caption}</Text>}
       </Row>
-      {details.length > 0 && (
-        <Row isWrapping style={styles.label}>
-          {details}
-        </Row>
-      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import {
   createDeal,
   createOrg,
   findCityId,
+  placeBid,
   postLoad,
   SEEDED,
   signInByApi,
@@ -47,6 +48,20 @@ test('a posted trailer is matched, invited and booked', async ({ openPhone }) =>
   await fleet.tap('Book now ₹40,000');
   await fleet.tap('Confirm booking');
   await shipper.expectText('Trips (1)');
+});
+
+test('a bidder who is looking at the load sees the bid accepted', async ({ openPhone }) => {
+  const [shipper, account] = [
+    await createOrg('shipper', 'Luni Salts'),
+    await createOrg('fleet_owner', 'Thar Trailers'),
+  ];
+  const { vehicleId } = await addTruck(account, 'RJ 19 GA 4455', 'Bhanwar Lal');
+  const load = await postLoad(shipper);
+  const bid = await placeBid(account, load, { amount: 3_900_000, vehicleId });
+  const fleet = await openPhone({ account, path: `/load?loadId=${load.id}` });
+  await fleet.expectText('Change bid');
+  await shipper.call('POST', `/bids/${bid.id}/accept`);
+  await fleet.expectText('Accepted');
 });
 
 test('a contract is proposed, accepted and booked with no bids', async ({ openPhone }) => {

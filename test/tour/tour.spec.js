@@ -3,9 +3,13 @@ import { expect, test } from '../e2e/support/fixtures';
 import { StopRecorder } from './StopRecorder';
 import { signInForState } from './accounts';
 import { captureNetworkStates } from './networkStates';
+import { accountStops } from './stops/account';
+import { adminStops } from './stops/admin';
+import { carrierStops } from './stops/carriers';
+import { gateStops } from './stops/gate';
 import { marketplaceStops } from './stops/marketplace';
-import { operationStops } from './stops/operations';
 import { tripStops } from './stops/trips';
+import { yardStops } from './stops/yard';
 
 /**
  * @typedef {object} Stop
@@ -18,11 +22,20 @@ import { tripStops } from './stops/trips';
  *   params. An `account` among them replaces the login.
  * @property {object} [storage] Entries for localStorage.
  * @property {(phone: import('../e2e/support/Phone').Phone, params: object) => Promise<void>} [act] Taps and types
- *   in English before the capture. A `content` stop without it is also captured loading, offline and failing.
+ *   in English before the capture; a dialog that it opens stays in English. A `content` stop without it is also
+ *   captured loading, offline and failing.
  */
 
 /** @type {Record<string, Stop[]>} */
-const STOPS_BY_AREA = { marketplace: marketplaceStops, operations: operationStops, trips: tripStops };
+const STOPS_BY_AREA = {
+  account: accountStops,
+  admin: adminStops,
+  carriers: carrierStops,
+  gate: gateStops,
+  marketplace: marketplaceStops,
+  trips: tripStops,
+  yard: yardStops,
+};
 const SHEET_ANIMATION_MS = 350;
 const NHAVA_SHEVA = { latitude: 18.95, longitude: 72.95 };
 
