@@ -9,7 +9,8 @@ use axum::http::{Method, StatusCode, Uri};
 use axum::middleware::from_fn_with_state;
 use axum::response::IntoResponse;
 use axum::routing::get;
-use tokio::net::TcpListener;
+use axum::serve::{ListenerExt, TapIo};
+use tokio::net::{TcpListener, TcpStream};
 use tokio_util::task::TaskTracker;
 use tower_http::catch_panic::CatchPanicLayer;
 
@@ -38,6 +39,11 @@ pub fn build_router(state: &AppState) -> Router {
         .with_state(state.clone())
 }
 
+/// Without this, a reply's last small packet can wait for the client's delayed acknowledgement.
+pub fn disable_nagle(listener: TcpListener) -> TapIo<TcpListener, impl FnMut(&mut TcpStream)> {
+    listener.tap_io(|stream: &mut TcpStream| drop(stream.set_nodelay(true)))
+}
+
 /// Serves `router` until SIGINT or SIGTERM, then finishes the requests and jobs in progress.
 pub async fn serve(state: AppState, router: Router, listener: TcpListener) -> anyhow::Result<()> {
     let registry = Arc::new(build_registry());
@@ -57,8 +63,7 @@ pub async fn serve(state: AppState, router: Router, listener: TcpListener) -> an
 
     tracing::info!(address = %listener.local_addr()?, "listening");
     let shutdown = state.shutdown.clone();
-    let listener = axum::serve::ListenerExt::tap_io(listener, |stream| drop(stream.set_nodelay(true)));
-    axum::serve(listener, router.into_make_service_with_connect_info::<SocketAddr>())
+    axum::serve(disable_nagle(listener), router.into_make_service_with_connect_info::<SocketAddr>())
         .with_graceful_shutdown(async move {
             wait_for_signal().await;
             shutdown.cancel();

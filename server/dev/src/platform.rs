@@ -1,7 +1,9 @@
+use std::collections::BTreeSet;
 use std::sync::Arc;
 
 use chrono::TimeDelta;
 use haulyard_server::features::build_registry;
+use haulyard_server::http::openapi::build_document;
 use haulyard_server::jobs::scheduler::run_sweep;
 use haulyard_server::jobs::worker::run_next_job;
 use haulyard_server::registry::Registry;
@@ -41,6 +43,17 @@ pub fn build_dev_settings(public_url: &str) -> Settings {
         support_phone: Some("+919820000900".to_owned()),
         support_messaging_url: "sms:+919820000900".parse().ok(),
     }
+}
+
+/// Every method and path of the OpenAPI document, such as `GET /loads/{id}`.
+pub fn list_routes() -> BTreeSet<String> {
+    let document = serde_json::json!(build_document(build_registry().router));
+    let mut routes = BTreeSet::new();
+    for (path, item) in document["paths"].as_object().into_iter().flatten() {
+        let methods = item.as_object().into_iter().flat_map(|item| item.keys());
+        routes.extend(methods.map(|method| format!("{} {path}", method.to_uppercase())));
+    }
+    routes
 }
 
 impl Platform {

@@ -14,8 +14,7 @@ mod yard;
 use std::collections::BTreeSet;
 
 use axum::http::Method;
-use haulyard_server::features::build_registry;
-use haulyard_server::http::openapi::build_document;
+use haulyard_dev::platform::list_routes;
 
 use crate::support::*;
 
@@ -123,14 +122,8 @@ async fn every_route_has_an_access_case() {
     let app = TestApp::start().await;
     let covered: BTreeSet<String> =
         build_walk(&app).await.cases.iter().map(|case| case.route.to_owned()).collect();
-    let document = serde_json::to_value(build_document(build_registry().router)).unwrap();
-    let mut routes = BTreeSet::new();
-    for (path, item) in document["paths"].as_object().unwrap() {
-        routes.extend(
-            item.as_object().unwrap().keys().map(|method| format!("{} {path}", method.to_uppercase())),
-        );
-    }
-    assert_eq!(routes.symmetric_difference(&covered).collect::<Vec<_>>(), [] as [&String; 0]);
+
+    assert_eq!(list_routes().symmetric_difference(&covered).collect::<Vec<_>>(), [] as [&String; 0]);
 }
 
 #[tokio::test]
