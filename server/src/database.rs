@@ -6,7 +6,7 @@ use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{PgConnection, PgPool, PgTransaction};
+use sqlx::{Executor, PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
 use crate::domain::calendar::to_india_date;
@@ -18,12 +18,18 @@ use crate::state::AppState;
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
+/// Compiling a statement, or starting workers for it, takes longer than running any of ours.
+const SESSION_SETTINGS: &str = "SET jit = off; SET max_parallel_workers_per_gather = 0";
+
 /// Opens a pool and applies the pending migrations.
 pub async fn connect_database(database_url: &str, connection_count: u32) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
         .max_connections(connection_count)
         .acquire_timeout(Duration::from_secs(5))
         .test_before_acquire(false)
+        .after_connect(|connection, _| {
+            Box::pin(async { connection.execute(SESSION_SETTINGS).await.map(drop) })
+        })
         .connect(database_url)
         .await
         .context("cannot connect to the PostgreSQL server at DATABASE_URL")?;
@@ -43,6 +49,8 @@ pub struct Tx {
     has_jobs: bool,
     pub now: DateTime<Utc>,
     pub idempotency_claim: Option<IdempotencyClaim>,
+    /// The audit log's entry for this write, if an admin makes it.
+    pub admin_action_id: Option<Uuid>,
 }
 
 impl Tx {
@@ -55,6 +63,7 @@ impl Tx {
             has_jobs: false,
             now: state.now(),
             idempotency_claim: None,
+            admin_action_id: None,
         })
     }
 
@@ -67,14 +76,19 @@ impl Tx {
     /// those orgs' webhooks if it is one of `WEBHOOK_EVENT_TYPES`.
     pub fn publish(&mut self, audience: &[Uuid], event_type: &str, data: impl Serialize) {
         if WEBHOOK_EVENT_TYPES.contains(&event_type) {
-            self.webhook_events.push(WebhookEvent {
-                audience: audience.to_vec(),
-                event_type: event_type.to_owned(),
-                data: serde_json::json!(data),
-            });
-            self.webhook_events.dedup();
+            self.publish_to_webhooks(audience, event_type, &data);
         }
         self.broadcasts.push(Broadcast::new_event(audience, event_type, data));
+    }
+
+    /// Sends `{ type, data }` to the webhooks of these orgs, and to no socket.
+    pub fn publish_to_webhooks(&mut self, org_ids: &[Uuid], event_type: &str, data: impl Serialize) {
+        self.webhook_events.push(WebhookEvent {
+            audience: org_ids.to_vec(),
+            event_type: event_type.to_owned(),
+            data: serde_json::json!(data),
+        });
+        self.webhook_events.dedup();
     }
 
     /// After the commit, makes every server reload the user's principal, on open sockets too.

@@ -11,6 +11,19 @@ use super::geo::Point;
 use super::value::InvalidValue;
 
 const MIN_TOWN_POPULATION: u32 = 20_000;
+/// The busiest container gateways, which an empty search lists first.
+const MAIN_GATEWAYS: [&str; 10] = [
+    "Nhava Sheva",
+    "Mundra Port",
+    "Chennai Port",
+    "Tughlakabad ICD",
+    "Hazira",
+    "Pipavav",
+    "Dadri ICD",
+    "Tuticorin Port",
+    "Cochin Port",
+    "Kolkata Port",
+];
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -198,7 +211,8 @@ pub fn search_cities(search: &str, limit: usize) -> Vec<City> {
     let later_word = format!(" {search}");
     let rank_entry = |entry: &CityEntry| {
         let keys = &entry.search_keys;
-        if search.chars().count() > 3 && keys.contains(&search) {
+        let is_main_gateway = search.is_empty() && MAIN_GATEWAYS.contains(&entry.city.name);
+        if is_main_gateway || (search.chars().count() > 3 && keys.contains(&search)) {
             Some(0)
         } else if keys[0].starts_with(&search) {
             Some(1)

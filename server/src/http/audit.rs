@@ -53,12 +53,21 @@ impl AdminAction {
 
     /// Keeps only the `reason` or `note` of `body`, since the rest may hold secrets.
     pub async fn record(self, tx: &mut Tx, body: &[u8]) -> sqlx::Result<()> {
+        let id = *tx.admin_action_id.insert(Uuid::now_v7());
         let body: Value = serde_json::from_slice(body).unwrap_or_default();
         sqlx::query!(
             "INSERT INTO admin_actions (id, actor_user_id, route, record_id, reason, created_at) VALUES ($1, $2, $3, $4, left($5, 1000), $6)",
-            Uuid::now_v7(), self.actor_user_id, self.route, self.record_id, body["reason"].as_str().or(body["note"].as_str()), tx.now,
+            id, self.actor_user_id, self.route, self.record_id, body["reason"].as_str().or(body["note"].as_str()), tx.now,
         )
         .execute(&mut **tx).await?;
         Ok(())
     }
+}
+
+/// Names the record of an admin's write whose path does not.
+pub async fn set_audited_record(tx: &mut Tx, record_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE admin_actions SET record_id = $2 WHERE id = $1", tx.admin_action_id, record_id)
+        .execute(&mut **tx)
+        .await?;
+    Ok(())
 }

@@ -1,7 +1,7 @@
 //! Writes that a client can retry safely with `Idempotency-Key`.
 
 use aws_lc_rs::digest;
-use axum::Json;
+use axum::body::Bytes;
 use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
@@ -13,6 +13,7 @@ use uuid::Uuid;
 use super::audit::AdminAction;
 use super::error::{ApiError, ApiResult, FieldExt};
 use super::extract::{parse_json, read_body};
+use super::json::Json;
 use super::principal::Principal;
 use crate::database::Tx;
 use crate::domain::text::normalize_text;
@@ -24,6 +25,15 @@ const MAX_KEY_LENGTH: usize = 255;
 /// A write's transaction and its parsed JSON body. The handler ends with `Tx::respond` or
 /// `Tx::respond_created`. A replayed request gets the stored response and never reaches the handler.
 pub struct Mutation<T = Empty>(pub Tx, pub T);
+
+/// A `Mutation` whose transaction opens at `begin`, for a handler that has slow work to do first.
+pub struct DeferredMutation<T> {
+    pub input: T,
+    claim: Option<IdempotencyClaim>,
+    admin_action: Option<AdminAction>,
+    request_line: String,
+    body: Bytes,
+}
 
 /// A request or response with no fields.
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -70,34 +80,39 @@ impl<T: DeserializeOwned + Send> FromRequest<AppState> for Mutation<T> {
     type Rejection = MutationRejection;
 
     async fn from_request(request: Request, state: &AppState) -> Result<Self, MutationRejection> {
-        let (tx, input) = begin_mutation(request, state).await?;
-        Ok(Self(tx, input))
+        DeferredMutation::from_request(request, state).await?.begin(state).await
     }
 }
 
-async fn begin_mutation<T: DeserializeOwned>(
-    request: Request,
-    state: &AppState,
-) -> Result<(Tx, T), MutationRejection> {
-    let (mut parts, body) = request.into_parts();
-    let principal = Principal::from_request_parts(&mut parts, state).await?;
-    let key = parts.headers.get(HEADER_NAME).map(|value| String::from_utf8_lossy(value.as_bytes()));
-    let key = key.map(|key| normalize_text(&key, MAX_KEY_LENGTH)).transpose().for_field(HEADER_NAME)?;
-    let request_line = format!("{} {}\n", parts.method, parts.uri);
-    let admin_action = AdminAction::from_request(&principal, &parts);
-    let body = read_body(Request::from_parts(parts, body)).await?;
-    let input = parse_json(&body)?;
+impl<T: DeserializeOwned> FromRequest<AppState> for DeferredMutation<T> {
+    type Rejection = ApiError;
 
-    let mut tx = state.begin().await?;
-    if let Some(key) = key {
-        let request_hash = digest::digest(&digest::SHA256, &[request_line.as_bytes(), &body].concat());
-        claim_key(&mut tx, IdempotencyClaim { actor_id: principal.user_id, key }, request_hash.as_ref())
-            .await?;
+    async fn from_request(request: Request, state: &AppState) -> ApiResult<Self> {
+        let (mut parts, body) = request.into_parts();
+        let principal = Principal::from_request_parts(&mut parts, state).await?;
+        let key = parts.headers.get(HEADER_NAME).map(|value| String::from_utf8_lossy(value.as_bytes()));
+        let key = key.map(|key| normalize_text(&key, MAX_KEY_LENGTH)).transpose().for_field(HEADER_NAME)?;
+        let claim = key.map(|key| IdempotencyClaim { actor_id: principal.user_id, key });
+        let request_line = format!("{} {}\n", parts.method, parts.uri);
+        let admin_action = AdminAction::from_request(&principal, &parts);
+        let body = read_body(Request::from_parts(parts, body)).await?;
+        Ok(Self { input: parse_json(&body)?, claim, admin_action, request_line, body })
     }
-    if let Some(action) = admin_action {
-        action.record(&mut tx, &body).await?;
+}
+
+impl<T> DeferredMutation<T> {
+    pub async fn begin(self, state: &AppState) -> Result<Mutation<T>, MutationRejection> {
+        let mut tx = state.begin().await?;
+        if let Some(claim) = self.claim {
+            let request_hash =
+                digest::digest(&digest::SHA256, &[self.request_line.as_bytes(), &self.body].concat());
+            claim_key(&mut tx, claim, request_hash.as_ref()).await?;
+        }
+        if let Some(action) = self.admin_action {
+            action.record(&mut tx, &self.body).await?;
+        }
+        Ok(Mutation(tx, self.input))
     }
-    Ok((tx, input))
 }
 
 /// The insert waits for a concurrent request with the same key to commit or roll back.

@@ -6,6 +6,7 @@ pub mod download;
 pub mod error;
 pub mod extract;
 pub mod idempotency;
+pub mod json;
 pub mod observe;
 pub mod openapi;
 pub mod page;
@@ -16,7 +17,6 @@ pub mod token;
 
 /// The names that nearly every handler uses.
 pub mod prelude {
-    pub use axum::Json;
     pub use axum::extract::State;
     pub use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
     pub use serde::{Deserialize, Serialize};
@@ -27,6 +27,7 @@ pub mod prelude {
     pub use super::error::{ApiError, ApiResult, ConstraintExt, FieldExt, FoundExt};
     pub use super::extract::{JsonBody, Path, Query};
     pub use super::idempotency::{Created, Empty, Mutation};
+    pub use super::json::Json;
     pub use super::page::{Page, PageQuery};
     pub use super::principal::Principal;
     pub use crate::database::Tx;

@@ -6,15 +6,8 @@ use uuid::Uuid;
 
 use crate::database::Tx;
 
-pub const WEBHOOK_EVENT_TYPES: [&str; 7] = [
-    "bid.created",
-    "bid.status",
-    "contract.status",
-    "load.status",
-    "track.eta",
-    "trip.status",
-    "yard.changed",
-];
+pub const WEBHOOK_EVENT_TYPES: [&str; 6] =
+    ["bid.created", "bid.status", "contract.status", "load.status", "trip.status", "yard.changed"];
 
 #[derive(PartialEq)]
 pub struct WebhookEvent {

@@ -162,3 +162,11 @@ async fn audit_log_holds_a_new_inbound_secret() {
     let entry = &admin.get("/admin/audit-log").await.expect_items()[0];
     assert_eq!(entry["route"], "POST /admin/carrier-links/{id}/inbound-secret");
 }
+
+#[tokio::test]
+async fn audit_entry_of_a_new_link_names_its_carrier() {
+    let app = TestApp::start().await;
+    let admin = app.create_admin(&app.generate_phone()).await;
+    admin.create_link("MSCU", "edi", json!({})).await.expect_ok();
+    assert_eq!(admin.get("/admin/audit-log").await.expect_items()[0]["subject"], "MSCU");
+}

@@ -113,3 +113,26 @@ async fn only_the_first_bid_goes_by_sms() {
     assert_eq!(messages.iter().filter(|sms| sms.text.contains("first bid")).count(), 1);
     assert!(messages[0].text.contains("Rs 39,000"));
 }
+
+#[tokio::test]
+async fn partial_booking_refreshes_the_winner_and_the_other_bidders() {
+    let app = TestApp::start().await;
+    let (winner, rival) = (app.create_deal().await, app.create_deal().await);
+    let load = winner.shipper.post_load(json!({ "count": 2 })).await;
+    let bid =
+        winner.fleet.send_bid(&load, &winner.truck, 39_000, json!({ "containerCount": 1 })).await.expect_ok();
+    rival.fleet.place_bid(&load, &rival.truck, 41_000).await;
+    let sockets = [app.open_socket(&winner.fleet).await, app.open_socket(&rival.fleet).await];
+    winner.shipper.accept_bid(&bid).await.expect_ok();
+    for mut socket in sockets {
+        assert_eq!(socket.drain_events("bid.status").await, [json!({ "loadId": load["id"] })]);
+    }
+}
+
+#[tokio::test]
+async fn bid_alert_names_its_bid() {
+    let app = TestApp::start().await;
+    let deal = app.create_deal().await;
+    let bid = deal.fleet.place_bid(&deal.shipper.post_load(json!({})).await, &deal.truck, 39_000).await;
+    assert_eq!(deal.shipper.get("/notifications").await.expect_items()[0]["params"]["bidId"], bid["id"]);
+}

@@ -24,6 +24,7 @@ mod legs;
 mod loads;
 mod match_ranking;
 mod matches;
+mod migrations;
 mod notifications;
 mod offline_work;
 mod operations;

@@ -39,7 +39,7 @@ async fn one_confirmation_settles_every_invoice_of_a_transfer() {
 
     let admin = app.create_admin(&app.generate_phone()).await;
     assert_eq!(
-        pluck_field(&admin.get("/admin/payments").await.expect_items(), "transferAmount"),
+        pluck_field(&admin.get("/admin/reported-payments").await.expect_items(), "transferAmount"),
         json!([3_000_000])
     );
     deal.fleet.act_on_payment(&payment, "confirm", json!({})).await.expect_ok();

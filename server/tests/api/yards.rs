@@ -235,3 +235,40 @@ async fn seeded_yard_is_offered_fewest_moves() {
     let insights = yard.operator.get(&yard.build_path("/insights")).await.expect_ok();
     assert_eq!(insights["isMinRehandlesOffered"], true, "{}", insights["replay"]);
 }
+
+#[tokio::test]
+async fn block_counts_follow_imports_moves_and_gate_outs() {
+    let app = TestApp::start().await;
+    let yard = app
+        .create_yard_with(json!({ "blocks": [build_block("A", json!({})), build_block("B", json!({}))] }))
+        .await;
+    yard.import_stock(
+        "Container,Size,Line,Customer,Gate in,Block,Row,Bay,Tier\nCSQU3054383,40,MSC,Mill,2026-06-01,A,1,2,1",
+    )
+    .await
+    .expect_ok();
+    let stack = yard.build_stack(1, 3).await;
+    yard.operator.post_action(&format!("{}/gate-out", stack[2])).await.expect_ok();
+    yard.operator
+        .put(&format!("{}/slot", stack[1]), json!({ "block": "B", "row": 1, "bay": 1, "tier": 1 }))
+        .await
+        .expect_ok();
+
+    let record = yard.operator.get(&yard.build_path("")).await.expect_ok();
+    assert_eq!(pluck_field(record["blocks"].as_array().unwrap(), "containerCount"), json!([2, 1]));
+    assert_eq!(record["counts"]["teu"], 6);
+}
+
+#[tokio::test]
+async fn suggestion_looks_past_blocks_whose_stacks_can_bear_nothing() {
+    let app = TestApp::start().await;
+    let blocks =
+        [build_block("A", json!({ "bayCount": 4, "shippingLine": "MSC" })), build_block("B", json!({}))];
+    let yard = app.create_yard_with(json!({ "blocks": blocks })).await;
+    for bay in 1..=4 {
+        yard.place(&yard.add_container(bay as usize, json!({ "type": "open_top" })).await, bay, 1)
+            .await
+            .expect_ok();
+    }
+    assert_eq!(suggest_slots(&yard, &yard.add_container(5, json!({})).await).await[0]["block"], "B");
+}

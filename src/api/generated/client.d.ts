@@ -4328,7 +4328,7 @@ export declare class Api<SecurityDataType extends unknown> {
      *
      * @tags admin
      * @name ListReportedPayments
-     * @summary The transfers that a payer has reported and the payee has not confirmed, oldest first.
+     * @summary The transfers that a payer has reported and the payee has not confirmed, each by its first payment; oldest first.
      * @request GET:/admin/reported-payments
      * @secure
      */
@@ -4864,215 +4864,6 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<void>>;
-  };
-  payments: {
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListUnconfirmedPayments
-     * @summary The transfers that a payer has reported and nobody has confirmed or rejected, each by its first payment.
-     * @request GET:/admin/payments
-     * @secure
-     */
-    listUnconfirmedPayments: (
-      query?: {
-        /**
-         * Items per page: 1 to 100, 20 by default.
-         * @format int64
-         */
-        limit?: number;
-        /**
-         * The previous page's `nextCursor`.
-         * @format uuid
-         */
-        cursor?: string;
-      },
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PagePayment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoice
-     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
-     * @request POST:/invoices/{id}/payments
-     * @secure
-     */
-    payInvoice: (
-      id: string,
-      data: PaymentInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListPayments
-     * @summary The payments that the caller's org has made or received, newest first.
-     * @request GET:/payments
-     * @secure
-     */
-    listPayments: (
-      query?: {
-        /** @format uuid */
-        tripId?: string;
-        /** Lists only the transfers that are not yet settled, each by its first payment. */
-        isOpen?: boolean;
-        /**
-         * Items per page: 1 to 100, 20 by default.
-         * @format int64
-         */
-        limit?: number;
-        /**
-         * The previous page's `nextCursor`.
-         * @format uuid
-         */
-        cursor?: string;
-      },
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PagePayment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayment
-     * @request GET:/payments/{id}
-     * @secure
-     */
-    getPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name CancelPayment
-     * @summary The payer abandons a transfer that they have not made.
-     * @request POST:/payments/{id}/cancel
-     * @secure
-     */
-    cancelPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ConfirmPayment
-     * @summary The payee or an admin confirms that a reported transfer arrived.
-     * @request POST:/payments/{id}/confirm
-     * @secure
-     */
-    confirmPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SubmitBankReference
-     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
-     * @request POST:/payments/{id}/reference
-     * @secure
-     */
-    submitBankReference: (
-      id: string,
-      data: BankReferenceInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RejectPayment
-     * @summary The payee or an admin reports that the transfer did not arrive.
-     * @request POST:/payments/{id}/reject
-     * @secure
-     */
-    rejectPayment: (
-      id: string,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayoutAccount
-     * @request GET:/payout-account
-     * @secure
-     */
-    getPayoutAccount: (
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PayoutSettings>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SetPayoutAccount
-     * @request PUT:/payout-account
-     * @secure
-     */
-    setPayoutAccount: (
-      data: PayoutAccountInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<PayoutSettings>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RequestPayoutCode
-     * @summary Sends the owner the code that a change of payout account needs.
-     * @request POST:/payout-account/code
-     * @secure
-     */
-    requestPayoutCode: (
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Empty>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoices
-     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
-     * @request POST:/transfers
-     * @secure
-     */
-    payInvoices: (
-      data: TransferInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayAdvance
-     * @summary Pays the trip's advance, or part of it.
-     * @request POST:/trips/{id}/payments
-     * @secure
-     */
-    payAdvance: (
-      id: string,
-      data: PaymentInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayRefund
-     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
-     * @request POST:/trips/{id}/refunds
-     * @secure
-     */
-    payRefund: (
-      id: string,
-      data: PaymentInput,
-      params?: RequestParams,
-    ) => Promise<AxiosResponse<Payment>>;
   };
   partners: {
     /**
@@ -6726,6 +6517,191 @@ export declare class Api<SecurityDataType extends unknown> {
       id: string,
       params?: RequestParams,
     ) => Promise<AxiosResponse<Empty>>;
+  };
+  payments: {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (
+      query?: {
+        /** @format uuid */
+        tripId?: string;
+        /** Lists only the transfers that are not yet settled, each by its first payment. */
+        isOpen?: boolean;
+        /**
+         * Items per page: 1 to 100, 20 by default.
+         * @format int64
+         */
+        limit?: number;
+        /**
+         * The previous page's `nextCursor`.
+         * @format uuid
+         */
+        cursor?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PagePayment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (
+      id: string,
+      data: BankReferenceInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (
+      id: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (
+      data: PayoutAccountInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PayoutSettings>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Empty>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoices
+     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
+     * @request POST:/transfers
+     * @secure
+     */
+    payInvoices: (
+      data: TransferInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayRefund
+     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
+     * @request POST:/trips/{id}/refunds
+     * @secure
+     */
+    payRefund: (
+      id: string,
+      data: PaymentInput,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<Payment>>;
   };
   imports: {
     /**

@@ -490,7 +490,7 @@ export class Api {
      *
      * @tags admin
      * @name ListReportedPayments
-     * @summary The transfers that a payer has reported and the payee has not confirmed, oldest first.
+     * @summary The transfers that a payer has reported and the payee has not confirmed, each by its first payment; oldest first.
      * @request GET:/admin/reported-payments
      * @secure
      */
@@ -1089,257 +1089,6 @@ export class Api {
         path: `/trips/${id}/invoice/pdf`,
         method: "GET",
         secure: true,
-        ...params,
-      }),
-  };
-  payments = {
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListUnconfirmedPayments
-     * @summary The transfers that a payer has reported and nobody has confirmed or rejected, each by its first payment.
-     * @request GET:/admin/payments
-     * @secure
-     */
-    listUnconfirmedPayments: (query, params = {}) =>
-      this.http.request({
-        path: `/admin/payments`,
-        method: "GET",
-        query: query,
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoice
-     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
-     * @request POST:/invoices/{id}/payments
-     * @secure
-     */
-    payInvoice: (id, data, params = {}) =>
-      this.http.request({
-        path: `/invoices/${id}/payments`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ListPayments
-     * @summary The payments that the caller's org has made or received, newest first.
-     * @request GET:/payments
-     * @secure
-     */
-    listPayments: (query, params = {}) =>
-      this.http.request({
-        path: `/payments`,
-        method: "GET",
-        query: query,
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayment
-     * @request GET:/payments/{id}
-     * @secure
-     */
-    getPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name CancelPayment
-     * @summary The payer abandons a transfer that they have not made.
-     * @request POST:/payments/{id}/cancel
-     * @secure
-     */
-    cancelPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/cancel`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name ConfirmPayment
-     * @summary The payee or an admin confirms that a reported transfer arrived.
-     * @request POST:/payments/{id}/confirm
-     * @secure
-     */
-    confirmPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/confirm`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SubmitBankReference
-     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
-     * @request POST:/payments/{id}/reference
-     * @secure
-     */
-    submitBankReference: (id, data, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/reference`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RejectPayment
-     * @summary The payee or an admin reports that the transfer did not arrive.
-     * @request POST:/payments/{id}/reject
-     * @secure
-     */
-    rejectPayment: (id, params = {}) =>
-      this.http.request({
-        path: `/payments/${id}/reject`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name GetPayoutAccount
-     * @request GET:/payout-account
-     * @secure
-     */
-    getPayoutAccount: (params = {}) =>
-      this.http.request({
-        path: `/payout-account`,
-        method: "GET",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name SetPayoutAccount
-     * @request PUT:/payout-account
-     * @secure
-     */
-    setPayoutAccount: (data, params = {}) =>
-      this.http.request({
-        path: `/payout-account`,
-        method: "PUT",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name RequestPayoutCode
-     * @summary Sends the owner the code that a change of payout account needs.
-     * @request POST:/payout-account/code
-     * @secure
-     */
-    requestPayoutCode: (params = {}) =>
-      this.http.request({
-        path: `/payout-account/code`,
-        method: "POST",
-        secure: true,
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayInvoices
-     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
-     * @request POST:/transfers
-     * @secure
-     */
-    payInvoices: (data, params = {}) =>
-      this.http.request({
-        path: `/transfers`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayAdvance
-     * @summary Pays the trip's advance, or part of it.
-     * @request POST:/trips/{id}/payments
-     * @secure
-     */
-    payAdvance: (id, data, params = {}) =>
-      this.http.request({
-        path: `/trips/${id}/payments`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
-        ...params,
-      }),
-    /**
-     * No description
-     *
-     * @tags payments
-     * @name PayRefund
-     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
-     * @request POST:/trips/{id}/refunds
-     * @secure
-     */
-    payRefund: (id, data, params = {}) =>
-      this.http.request({
-        path: `/trips/${id}/refunds`,
-        method: "POST",
-        body: data,
-        secure: true,
-        type: "application/json",
-        format: "json",
         ...params,
       }),
   };
@@ -3219,6 +2968,239 @@ export class Api {
         path: `/invitations/${id}/decline`,
         method: "POST",
         secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  payments = {
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoice
+     * @summary Pays an approved invoice's balance, or part of it. A failure leaves the invoice `approved`.
+     * @request POST:/invoices/{id}/payments
+     * @secure
+     */
+    payInvoice: (id, data, params = {}) =>
+      this.http.request({
+        path: `/invoices/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ListPayments
+     * @summary The payments that the caller's org has made or received, newest first.
+     * @request GET:/payments
+     * @secure
+     */
+    listPayments: (query, params = {}) =>
+      this.http.request({
+        path: `/payments`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayment
+     * @request GET:/payments/{id}
+     * @secure
+     */
+    getPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name CancelPayment
+     * @summary The payer abandons a transfer that they have not made.
+     * @request POST:/payments/{id}/cancel
+     * @secure
+     */
+    cancelPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/cancel`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name ConfirmPayment
+     * @summary The payee or an admin confirms that a reported transfer arrived.
+     * @request POST:/payments/{id}/confirm
+     * @secure
+     */
+    confirmPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/confirm`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SubmitBankReference
+     * @summary The payer reports the transfer with its bank reference, which must be unique on each trip.
+     * @request POST:/payments/{id}/reference
+     * @secure
+     */
+    submitBankReference: (id, data, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reference`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RejectPayment
+     * @summary The payee or an admin reports that the transfer did not arrive.
+     * @request POST:/payments/{id}/reject
+     * @secure
+     */
+    rejectPayment: (id, params = {}) =>
+      this.http.request({
+        path: `/payments/${id}/reject`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name GetPayoutAccount
+     * @request GET:/payout-account
+     * @secure
+     */
+    getPayoutAccount: (params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name SetPayoutAccount
+     * @request PUT:/payout-account
+     * @secure
+     */
+    setPayoutAccount: (data, params = {}) =>
+      this.http.request({
+        path: `/payout-account`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name RequestPayoutCode
+     * @summary Sends the owner the code that a change of payout account needs.
+     * @request POST:/payout-account/code
+     * @secure
+     */
+    requestPayoutCode: (params = {}) =>
+      this.http.request({
+        path: `/payout-account/code`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayInvoices
+     * @summary Pays the balances of several invoices with one transfer, and returns the first of its payments.
+     * @request POST:/transfers
+     * @secure
+     */
+    payInvoices: (data, params = {}) =>
+      this.http.request({
+        path: `/transfers`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayAdvance
+     * @summary Pays the trip's advance, or part of it.
+     * @request POST:/trips/{id}/payments
+     * @secure
+     */
+    payAdvance: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/payments`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags payments
+     * @name PayRefund
+     * @summary Returns to the shipper what it paid on a cancelled trip, or paid beyond the invoice; or part of that.
+     * @request POST:/trips/{id}/refunds
+     * @secure
+     */
+    payRefund: (id, data, params = {}) =>
+      this.http.request({
+        path: `/trips/${id}/refunds`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: "application/json",
         format: "json",
         ...params,
       }),

@@ -4,6 +4,7 @@ pub mod dwell;
 pub mod layout;
 pub mod planner;
 pub mod replay;
+pub mod shortlist;
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};

@@ -13,6 +13,7 @@ SELECT entries.id AS "id!", route AS "route!", coalesce(users.name, '') AS "acto
         (SELECT reference FROM trips WHERE id IN (
             record_id, (SELECT trip_id FROM invoices WHERE id = record_id), (SELECT trip_id FROM payments WHERE id = record_id)
         )),
+        (SELECT carrier_id FROM carrier_links WHERE id IN (record_id, (SELECT link_id FROM carrier_messages WHERE id = record_id))),
         (SELECT plate FROM appointments WHERE id = record_id),
         (SELECT phone FROM users WHERE id = record_id AND phone LIKE '+%')
     ) AS subject

@@ -5,6 +5,7 @@ use crate::domain::phone::PhoneNumber;
 use crate::domain::text::LongText;
 use crate::features::deletion::update_org_visibility;
 use crate::features::orgs::OrgSummary;
+use crate::http::audit::set_audited_record;
 use crate::http::prelude::*;
 use crate::http::roles::Admin;
 
@@ -102,7 +103,7 @@ pub struct AccountUnlock {
 /// Lets an account that has been unused for 90 days sign in with a code alone.
 #[utoipa::path(post, path = "/admin/account-unlocks", request_body = AccountUnlock, responses((status = OK, body = Empty)))]
 pub async fn unlock_account(
-    admin: Admin,
+    _: Admin,
     Mutation(mut tx, input): Mutation<AccountUnlock>,
 ) -> ApiResult<Json<Empty>> {
     let user_id = sqlx::query_scalar!(
@@ -119,7 +120,6 @@ pub async fn unlock_account(
             format!("{} has no account that an admin can unlock", input.phone),
         )
     })?;
-    sqlx::query!("UPDATE admin_actions SET record_id = $3 WHERE actor_user_id = $1 AND created_at = $2 AND record_id IS NULL", admin.principal.user_id, tx.now, user_id)
-        .execute(&mut *tx).await?;
+    set_audited_record(&mut tx, user_id).await?;
     tx.respond(Empty {}).await
 }

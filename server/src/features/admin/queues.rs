@@ -1,5 +1,5 @@
 use crate::domain::text::{ShortText, compact_identifier};
-use crate::features::payments::{Payment, fetch_payment};
+use crate::features::payments::{Payment, fetch_payments};
 use crate::features::trips::{TripSummary, fetch_trip_summaries};
 use crate::http::prelude::*;
 use crate::http::roles::Admin;
@@ -25,7 +25,7 @@ pub async fn get_queue_counts(State(state): State<AppState>, _: Admin) -> ApiRes
                (SELECT count(*) FROM orgs WHERE verify_status = 'pending' AND NOT is_hidden) AS "verification_count!",
                (SELECT count(*) FROM abuse_reports WHERE resolved_at IS NULL) AS "abuse_report_count!",
                (SELECT count(*) FROM invoices WHERE status = 'disputed') AS "dispute_count!",
-               (SELECT count(*) FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL) AS "payment_count!",
+               (SELECT count(*) FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL AND id = transfer_id) AS "payment_count!",
                (SELECT count(DISTINCT user_id) FROM support_messages WHERE NOT is_from_support AND read_at IS NULL) AS "unread_conversation_count!",
                (SELECT count(*) FROM jobs WHERE failed_at IS NOT NULL) AS "failed_job_count!""#,
     )
@@ -33,7 +33,7 @@ pub async fn get_queue_counts(State(state): State<AppState>, _: Admin) -> ApiRes
     Ok(Json(counts))
 }
 
-/// The transfers that a payer has reported and the payee has not confirmed, oldest first.
+/// The transfers that a payer has reported and the payee has not confirmed, each by its first payment; oldest first.
 #[utoipa::path(get, path = "/admin/reported-payments", params(PageQuery), responses((status = OK, body = Page<Payment>)))]
 pub async fn list_reported_payments(
     State(state): State<AppState>,
@@ -42,14 +42,11 @@ pub async fn list_reported_payments(
 ) -> ApiResult<Json<Page<Payment>>> {
     let mut connection = state.pool.acquire().await?;
     let ids = sqlx::query_scalar!(
-        "SELECT id FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL AND id > $1 ORDER BY id LIMIT $2",
+        "SELECT id FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL AND id = transfer_id AND id > $1 ORDER BY id LIMIT $2",
         page.cursor.unwrap_or_default(), page.get_fetch_count(),
     )
     .fetch_all(&mut *connection).await?;
-    let mut payments = Vec::new();
-    for id in ids {
-        payments.push(fetch_payment(&mut connection, id, None).await?);
-    }
+    let payments = fetch_payments(&mut connection, &ids, None).await?.into_iter().rev();
     Ok(Json(page.build_page(payments, |payment| payment.id)))
 }
 

@@ -58,11 +58,17 @@ pub async fn list_org_files(
     let mut connection = state.pool.acquire().await?;
     let ids = sqlx::query_scalar!(
         "SELECT id FROM orgs
-         WHERE id > $1 AND coalesce(strpos(lower(name), lower($2)) > 0 OR tax_id = upper($2), verify_status = 'pending' AND NOT is_hidden)
+         WHERE id > $1 AND CASE WHEN $2::text IS NULL THEN verify_status = 'pending' AND NOT is_hidden
+             ELSE name ILIKE build_contains_pattern($2) OR tax_id = upper($2) END
          ORDER BY id LIMIT $3",
-        page.cursor.unwrap_or_default(), filter.search.as_deref(), page.get_fetch_count(),
+        page.cursor.unwrap_or_default(),
+        filter.search.as_deref(),
+        page.get_fetch_count(),
     )
-    .fetch_all(&mut *connection).await?;
+    // The best index depends on the filter, so each request is planned.
+    .persistent(false)
+    .fetch_all(&mut *connection)
+    .await?;
     let mut files = Vec::new();
     for id in ids {
         files.push(fetch_org_file(&mut connection, id).await?);

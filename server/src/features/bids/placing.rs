@@ -123,7 +123,7 @@ pub async fn place_bid(
 
 async fn announce_bid(tx: &mut Tx, load: &LockedLoad, bid: &Bid, is_first: bool) -> sqlx::Result<()> {
     tx.publish(&[load.poster_org_id], "bid.created", bid);
-    let params = json!({ "reference": load.reference, "amount": bid.amount, "orgName": bid.bidder.name });
+    let params = json!({ "reference": load.reference, "bidId": bid.id, "amount": bid.amount, "orgName": bid.bidder.name });
     let mut alert = Alert::new("bid_received", "load", load.id, params);
     if is_first {
         alert = alert.with_urgent_message(

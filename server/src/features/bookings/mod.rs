@@ -138,6 +138,7 @@ async fn accept_bid(
     .ok_or_else(|| ApiError::conflict("bid_not_active", format!("bid {id} is not active")))?;
     let vehicle = check_offer(&mut tx, &load, bid.bidder_org_id, bid.vehicle_id).await?;
 
+    tx.publish(&[bid.bidder_org_id], "bid.status", json!({ "loadId": load.id }));
     let agreement = Agreement {
         provider_org_id: bid.bidder_org_id,
         bid_id: Some(id),

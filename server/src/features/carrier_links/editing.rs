@@ -9,7 +9,7 @@ use super::link::{CarrierLink, LinkKind, LinkSettings, describe_link, fetch_link
 use super::secrets::{LinkSecrets, hash_inbound_secret};
 use crate::domain::carrier::catalogue::CarrierId;
 use crate::domain::carrier::status_codes::DCSA_CODES;
-use crate::http::audit::AdminAction;
+use crate::http::audit::{AdminAction, set_audited_record};
 use crate::http::prelude::*;
 use crate::http::roles::Admin;
 
@@ -111,6 +111,7 @@ pub async fn create_carrier_link(
     .on_constraint("carrier_links_carrier_key", || {
         ApiError::conflict("carrier_link_exists", format!("{} has a {:?} link", input.carrier_id, input.kind)).with_field("carrierId")
     })?;
+    set_audited_record(&mut tx, id).await?;
     // What was learned without the link must not delay its first poll.
     sqlx::query!("DELETE FROM feed_polls WHERE carrier_id = $1", input.carrier_id.as_str())
         .execute(&mut *tx)

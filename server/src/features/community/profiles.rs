@@ -77,10 +77,12 @@ pub async fn list_profiles(
 ) -> ApiResult<Json<Page<OrgSummary>>> {
     let orgs = sqlx::query_scalar!(
         r#"SELECT summarize_org(orgs) AS "org!: SqlJson<OrgSummary>" FROM orgs
-           WHERE NOT is_hidden AND id > $1 AND coalesce(org_type = $2, true) AND strpos(lower(name), lower($3)) > 0
+           WHERE NOT is_hidden AND id > $1 AND ($2::org_type IS NULL OR org_type = $2) AND ($3::text IS NULL OR name ILIKE build_contains_pattern($3))
            ORDER BY id LIMIT $4"#,
-        page.cursor.unwrap_or_default(), filter.org_type as _, filter.search.as_deref().unwrap_or_default(), page.get_fetch_count(),
+        page.cursor.unwrap_or_default(), filter.org_type as _, filter.search.as_deref(), page.get_fetch_count(),
     )
+    // The best index depends on the filter, so each request is planned.
+    .persistent(false)
     .fetch_all(&state.pool).await?;
     Ok(Json(page.build_page(orgs.into_iter().map(OrgSummary::from), |org| org.id)))
 }

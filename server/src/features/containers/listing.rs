@@ -81,14 +81,17 @@ impl ContainerFilter {
         }
         query.push(")");
         if let Some(search) = self.search {
-            query.push(" AND strpos(number, ").push_bind(compact_identifier(&search)).push(") > 0");
+            query
+                .push(" AND number LIKE build_contains_pattern(")
+                .push_bind(compact_identifier(&search))
+                .push(")");
         }
         if let Some(block_id) = self.block_id {
             query.push(" AND block_id = ").push_bind(block_id);
         }
         for (column, is_set) in [("block_id", self.is_placed), ("hold_reason", self.is_held)] {
             if let Some(is_set) = is_set {
-                query.push(format_args!(" AND ({column} IS NOT NULL) = ")).push_bind(is_set);
+                query.push(format_args!(" AND {column} IS {}", if is_set { "NOT NULL" } else { "NULL" }));
             }
         }
         for (column, text) in [
@@ -109,7 +112,8 @@ impl ContainerFilter {
             }
         }
         query.push(" ORDER BY id DESC LIMIT ").push_bind(count);
-        let ids: Vec<Uuid> = query.build_query_scalar().fetch_all(&mut *connection).await?;
+        // The best index depends on the filter's values, so each request is planned.
+        let ids: Vec<Uuid> = query.build_query_scalar().persistent(false).fetch_all(&mut *connection).await?;
         Ok(fetch_containers(&mut connection, &ids).await?)
     }
 }

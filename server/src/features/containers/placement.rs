@@ -2,12 +2,12 @@
 
 use super::learning::fetch_learning;
 use super::record::{Container, fetch_containers, fetch_own_container, lock_container, record_event};
-use super::stock::load_stock;
+use super::stock::{load_candidate_stock, load_stock};
 use crate::domain::text::ShortText;
 use crate::domain::value::InvalidValue;
 use crate::domain::yard::layout::Layout;
 use crate::domain::yard::planner::{BlockFit, Choice, LineFit, Planner, Strategy};
-use crate::domain::yard::{Block, ContainerEventKind, GridIndex, Slot, Tier, Visit, to_epoch_days};
+use crate::domain::yard::{ContainerEventKind, GridIndex, Slot, Tier, Visit, to_epoch_days};
 use crate::features::yards::{list_blocks, require_block};
 use crate::http::prelude::*;
 use crate::http::roles::{YardOperator, YardStaff};
@@ -83,11 +83,6 @@ fn describe_choice(layout: &Layout, visit: &Visit, strategy: Strategy, choice: C
     }
 }
 
-async fn list_blocks_for(connection: &mut PgConnection, container: &Container) -> sqlx::Result<Vec<Block>> {
-    let blocks = list_blocks(connection, container.yard_id).await?;
-    Ok(blocks.into_iter().filter(|block| block.container_size == container.size).collect())
-}
-
 /// `lowest_tier` first, then `min_rehandles` where the yard's replay shows a gain and its slot differs.
 /// With no free slot for the container's size, the answer is 409 `yard_full`.
 #[utoipa::path(get, path = "/containers/{id}/slot-suggestions", responses((status = OK, body = Page<SlotSuggestion>)))]
@@ -99,33 +94,26 @@ pub async fn suggest_slots(
     let mut connection = state.pool.acquire().await?;
     let container = fetch_own_container(&mut connection, staff.org_id, id).await?.require_in_yard()?;
     let learning = fetch_learning(&mut connection, container.yard_id).await?;
-    let own_stock = load_stock(&mut connection, container.yard_id, Vec::new(), &[id]).await?;
-    let (visit, _) = own_stock.find_visit(id)?;
+    let stock = load_candidate_stock(&mut connection, &container, &[id]).await?;
+    let layout = stock.build_layout()?;
+    let (visit, source) = stock.find_visit(id)?;
+    let source_index = source.and_then(|slot| layout.find_stack(slot).ok());
     let planner = Planner::new(&learning.model, visit, to_epoch_days(state.now()));
 
-    // Blocks that suit the container less are loaded only if the better ones are full.
-    let mut blocks = list_blocks_for(&mut connection, &container).await?;
-    blocks.sort_by_key(|block| BlockFit::new(block, visit));
-    let groups: Vec<Vec<Block>> = blocks
-        .chunk_by(|first, second| BlockFit::new(first, visit) == BlockFit::new(second, visit))
-        .map(Vec::from)
+    let mut suggestions: Vec<SlotSuggestion> = (learning.list_strategies().iter())
+        .filter_map(|&strategy| {
+            let choice = planner.choose_stack(&layout, strategy, source_index)?;
+            Some(describe_choice(&layout, visit, strategy, choice))
+        })
         .collect();
-    for group in groups {
-        let stock = load_stock(&mut connection, container.yard_id, group, &[]).await?;
-        let layout = stock.build_layout()?;
-        let source_index = container.slot.as_ref().and_then(|slot| layout.find_stack(slot).ok());
-        let mut suggestions: Vec<SlotSuggestion> = (learning.list_strategies().iter())
-            .filter_map(|&strategy| {
-                let choice = planner.choose_stack(&layout, strategy, source_index)?;
-                Some(describe_choice(&layout, visit, strategy, choice))
-            })
-            .collect();
-        suggestions.dedup_by(|second, first| second.slot == first.slot);
-        if !suggestions.is_empty() {
-            return Ok(Json(Page::from_items(suggestions)));
-        }
+    suggestions.dedup_by(|second, first| second.slot == first.slot);
+    if suggestions.is_empty() {
+        return Err(ApiError::conflict(
+            "yard_full",
+            format!("no block has a free slot for size {}", container.size),
+        ));
     }
-    Err(ApiError::conflict("yard_full", format!("no block has a free slot for size {}", container.size)))
+    Ok(Json(Page::from_items(suggestions)))
 }
 
 /// The moves that uncover a container, in order. It is empty when nothing stands on it.
@@ -142,8 +130,14 @@ pub async fn plan_retrieval(
     }
     let learning = fetch_learning(&mut connection, container.yard_id).await?;
     let strategy = *learning.list_strategies().last().expect("lowest_tier is always offered");
-    let blocks = list_blocks_for(&mut connection, &container).await?;
-    let stock = load_stock(&mut connection, container.yard_id, blocks, &[id]).await?;
+    let moved_ids = sqlx::query_scalar!(
+        "SELECT above.id FROM containers c JOIN containers above USING (block_id, slot_row, slot_bay)
+         WHERE c.id = $1 AND above.slot_tier > c.slot_tier",
+        id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let stock = load_candidate_stock(&mut connection, &container, &moved_ids).await?;
     let mut layout = stock.build_layout()?;
 
     let (mut blocker_ids, mut destinations) = (Vec::new(), Vec::new());

@@ -1,8 +1,11 @@
 //! Loads containers in the form that the stacking rules and the planner take.
 
+use super::record::Container;
 use crate::domain::container::ContainerType;
 use crate::domain::yard::layout::Layout;
+use crate::domain::yard::shortlist::{Vacancy, shortlist_blocks};
 use crate::domain::yard::{Block, Pickup, Slot, Visit, to_epoch_days};
+use crate::features::yards::list_blocks;
 use crate::http::prelude::*;
 
 pub struct VisitRow {
@@ -88,6 +91,34 @@ pub async fn load_stock(
     rows.sort_unstable_by_key(|row| row.slot_tier);
     let slots = rows.iter().map(|row| row.find_slot(&blocks)).collect();
     Ok(Stock { blocks, slots, visits: rows.into_iter().map(VisitRow::into_visit).collect() })
+}
+
+/// Loads the block of `container`, and the blocks that suit the containers with `moved_ids`, which are of its size.
+pub async fn load_candidate_stock(
+    connection: &mut PgConnection,
+    container: &Container,
+    moved_ids: &[Uuid],
+) -> sqlx::Result<Stock> {
+    let mut blocks = list_blocks(connection, container.yard_id).await?;
+    blocks.retain(|block| block.container_size == container.size);
+    // Its own block is left out of the shortlist, where the stack that it leaves could pass for a vacancy.
+    let other_ids: Vec<Uuid> =
+        blocks.iter().map(|block| block.id).filter(|id| Some(*id) != container.block_id).collect();
+    let rows = sqlx::query_file!("src/features/containers/vacancies.sql", &other_ids)
+        .fetch_all(&mut *connection)
+        .await?;
+    let vacancies: Vec<Vacancy> = (blocks.iter())
+        .filter_map(|block| {
+            let row = rows.iter().find(|row| row.id == block.id)?;
+            Some(Vacancy { block: block.clone(), tier: row.tier, stack_count: row.stack_count })
+        })
+        .collect();
+
+    let moved = load_stock(connection, container.yard_id, Vec::new(), moved_ids).await?;
+    let shortlist = moved.visits.iter().flat_map(|visit| shortlist_blocks(&vacancies, visit));
+    let candidate_ids: Vec<Uuid> = shortlist.map(|block| block.id).chain(container.block_id).collect();
+    blocks.retain(|block| candidate_ids.contains(&block.id));
+    load_stock(connection, container.yard_id, blocks, &[container.id]).await
 }
 
 impl Stock {

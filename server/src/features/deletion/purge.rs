@@ -1,8 +1,6 @@
 //! Removes a person's data 30 days after their request. Invoices stay, with the trips, PODs and payments behind them.
 
-use object_store::ObjectStoreExt;
-
-use crate::features::uploads::build_object_path;
+use crate::features::uploads::delete_file;
 use crate::http::prelude::*;
 use crate::jobs::Job;
 
@@ -17,10 +15,7 @@ impl Job for DeleteFile {
     const KIND: &'static str = "delete_file";
 
     async fn run(self, state: &AppState) -> anyhow::Result<()> {
-        match state.providers.files.delete(&build_object_path(self.upload_id)).await {
-            Ok(()) | Err(object_store::Error::NotFound { .. }) => Ok(()),
-            Err(error) => Err(error.into()),
-        }
+        delete_file(state, self.upload_id).await
     }
 }
 

@@ -1,7 +1,5 @@
 //! The one photo of a driver with which gates compare the driver's face.
 
-use axum::body::Bytes;
-
 use super::find_driver;
 use crate::domain::account::Role;
 use crate::features::uploads::{
@@ -58,7 +56,13 @@ pub async fn find_enrolled_face(
 }
 
 /// Refuses a photo without exactly one clear face. A server with no face models takes any image.
-pub async fn check_face_photo(state: &AppState, content: Bytes, field: &'static str) -> ApiResult<()> {
+pub async fn check_face_photo(
+    state: &AppState,
+    principal: &Principal,
+    field: &'static str,
+    url: &UploadUrl,
+) -> ApiResult<()> {
+    let content = read_own_upload(state, principal, field, url).await?;
     let recognizer = state.providers.recognizer.clone();
     let check_content = move || match recognizer.check_face(&decode_photo(&content, field)?) {
         Ok(()) | Err(RecognitionError::ModelAbsent) => Ok(()),
@@ -106,12 +110,7 @@ async fn save_face(
         if !input.has_consent {
             return Err(ApiError::invalid("face_consent_required", "hasConsent", "must be true"));
         }
-        check_face_photo(
-            state,
-            read_own_upload(state, principal, "photoUrl", &input.photo_url).await?,
-            "photoUrl",
-        )
-        .await?;
+        check_face_photo(state, principal, "photoUrl", &input.photo_url).await?;
     }
     let url = input.map(|input| input.photo_url);
     let mut tx = state.begin().await?;

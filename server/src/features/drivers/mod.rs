@@ -10,7 +10,8 @@ pub use self::faces::find_enrolled_face;
 use crate::domain::phone::PhoneNumber;
 use crate::domain::text::ShortText;
 use crate::features::invitations::{Offer, send_invitation};
-use crate::features::uploads::{UploadUrl, attach_uploads, read_upload};
+use crate::features::uploads::{UploadUrl, attach_uploads};
+use crate::http::idempotency::{DeferredMutation, MutationRejection};
 use crate::http::prelude::*;
 use crate::http::roles::Provider;
 use crate::registry::Registry;
@@ -116,15 +117,20 @@ async fn list_drivers(
 async fn create_driver(
     State(state): State<AppState>,
     provider: Provider,
-    Mutation(mut tx, input): Mutation<DriverInput>,
-) -> ApiResult<Created<Driver>> {
-    if input.face_photo_url.is_some() && !input.has_face_consent {
-        return Err(ApiError::invalid(
-            "face_consent_required",
-            "hasFaceConsent",
-            "must be true with facePhotoUrl",
-        ));
+    mutation: DeferredMutation<DriverInput>,
+) -> Result<Created<Driver>, MutationRejection> {
+    if let Some(url) = &mutation.input.face_photo_url {
+        if !mutation.input.has_face_consent {
+            return Err(ApiError::invalid(
+                "face_consent_required",
+                "hasFaceConsent",
+                "must be true with facePhotoUrl",
+            )
+            .into());
+        }
+        faces::check_face_photo(&state, &provider.principal, "facePhotoUrl", url).await?;
     }
+    let Mutation(mut tx, input) = mutation.begin(&state).await?;
     let id = Uuid::now_v7();
     sqlx::query!(
         "INSERT INTO drivers (id, org_id, name, phone, license_no, face_photo_url, face_consent_at)
@@ -145,13 +151,10 @@ async fn create_driver(
     })?;
     attach_uploads(&mut tx, &provider.principal, "facePhotoUrl", &input.face_photo_url, &[provider.org_id])
         .await?;
-    if let Some(url) = &input.face_photo_url {
-        faces::check_face_photo(&state, read_upload(&state, url.to_id()).await?, "facePhotoUrl").await?;
-    }
     send_invitation(&mut tx, provider.org_id, &input.phone, Offer::Driver { driver_id: id }).await?;
 
     let driver = require_driver(&mut tx, provider.org_id, id).await?;
-    tx.respond_created(driver).await
+    Ok(tx.respond_created(driver).await?)
 }
 
 /// Updates a driver, and renews the invitation of one who has not accepted it.

@@ -5,7 +5,6 @@ use reqwest::Method;
 use reqwest::header::CONTENT_TYPE;
 
 use super::messages::{CarrierMessage, MessageStatus, fetch_messages};
-use super::orders::require_own_yard;
 use crate::domain::carrier::catalogue::find_carrier;
 use crate::domain::carrier::codeco::GateReport;
 use crate::domain::carrier::equipment::Equipment;
@@ -13,6 +12,7 @@ use crate::domain::carrier::ports::find_city_locode;
 use crate::features::carrier_links::{
     Link, LinkKind, fetch_link, find_enabled_link, record_link_failure, record_link_success,
 };
+use crate::features::yards::check_own_yard;
 use crate::http::prelude::*;
 use crate::http::roles::YardStaff;
 use crate::jobs::Job;
@@ -150,7 +150,7 @@ pub async fn list_gate_reports(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<CarrierMessage>>> {
     let mut connection = state.pool.acquire().await?;
-    require_own_yard(&mut connection, staff.org_id, id).await?;
+    check_own_yard(&mut connection, staff.org_id, id).await?;
     let ids = sqlx::query_scalar!(
         "SELECT id FROM carrier_messages WHERE yard_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3",
         id,

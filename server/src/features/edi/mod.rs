@@ -12,10 +12,9 @@ use utoipa_axum::routes;
 pub use self::gate_reports::report_gate_move;
 pub use self::messages::MessageStatus;
 use crate::domain::carrier::interchange::MAX_MESSAGE_BYTES;
+use crate::features::uploads::MULTIPART_OVERHEAD_BYTES;
 use crate::jobs::scheduler::EVERY_MINUTE;
 use crate::registry::Registry;
-
-const MULTIPART_OVERHEAD_BYTES: usize = 16 * 1024;
 
 pub fn register(registry: &mut Registry) {
     registry.add_routes(

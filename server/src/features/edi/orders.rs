@@ -8,6 +8,7 @@ use crate::domain::carrier::equipment::Equipment;
 use crate::domain::carrier::segment::MessageProblem;
 use crate::domain::text::compact_identifier;
 use crate::features::carrier_links::Link;
+use crate::features::yards::check_own_yard;
 use crate::http::prelude::*;
 use crate::http::roles::YardStaff;
 
@@ -137,13 +138,17 @@ pub async fn list_line_orders(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<LineOrder>>> {
     let mut connection = state.pool.acquire().await?;
-    require_own_yard(&mut connection, staff.org_id, id).await?;
+    check_own_yard(&mut connection, staff.org_id, id).await?;
     let rows = sqlx::query!(
         r#"SELECT orders.id, carrier_id, action, reference, container_no, size_type, quantity, is_full, due_date, (
-                      SELECT count(*) FROM containers
-                      WHERE yard_id = $1 AND coalesce(number = container_no, compact_reference(bill_of_lading) = reference)
-                        AND CASE action WHEN 'release' THEN gate_out_at ELSE gate_in_at END >= orders.created_at
-                  ) AS "done_count!"
+                      SELECT count(*) FROM (
+                       SELECT gate_in_at, gate_out_at FROM containers WHERE yard_id = $1 AND number = container_no
+                       UNION ALL
+                       SELECT gate_in_at, gate_out_at FROM containers
+                       WHERE yard_id = $1 AND container_no IS NULL AND compact_reference(bill_of_lading) = reference
+                   ) visits
+                   WHERE CASE action WHEN 'release' THEN gate_out_at ELSE gate_in_at END >= orders.created_at
+               ) AS "done_count!"
            FROM line_orders orders JOIN carrier_links ON carrier_links.id = link_id
            WHERE yard_id = $1 AND NOT is_cancelled AND orders.id < $2 AND ($3::text IS NULL OR $3 IN (container_no, reference))
            ORDER BY orders.id DESC LIMIT $4"#,
@@ -168,11 +173,4 @@ pub async fn list_line_orders(
         due_date: row.due_date,
     });
     Ok(Json(page.build_page(orders, |order| order.id)))
-}
-
-pub async fn require_own_yard(connection: &mut PgConnection, org_id: Uuid, yard_id: Uuid) -> ApiResult<Uuid> {
-    let id = sqlx::query_scalar!("SELECT id FROM yards WHERE id = $1 AND org_id = $2", yard_id, org_id)
-        .fetch_optional(connection)
-        .await?;
-    id.or_not_found("yard", yard_id)
 }

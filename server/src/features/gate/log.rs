@@ -118,6 +118,8 @@ pub async fn list_gate_log(
         filter.is_override,
         page.get_fetch_count(),
     )
+    // Overrides have an index of their own, so each request is planned.
+    .persistent(false)
     .fetch_all(&mut *connection)
     .await?;
     Ok(Json(page.build_page(fetch_events(&mut connection, &ids).await?, |event| event.id)))
@@ -136,13 +138,15 @@ pub async fn get_gate_summary(
         r#"SELECT (SELECT count(*) FROM appointments
                    WHERE yard_id = $1 AND status IN ('booked', 'arrived') AND departed_at IS NULL AND slot_start < $3) AS "expected_count!",
                   (SELECT count(*) FROM appointments WHERE yard_id = $1 AND status = 'admitted' AND departed_at IS NULL) AS "inside_count!",
-                  count(*) FILTER (WHERE (decision, direction) = ('allow', 'entry')) AS "admitted_count!",
-                  count(*) FILTER (WHERE is_override) AS "override_count!",
-                  count(*) FILTER (WHERE decision = 'deny') AS "denied_count!",
-                  percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', departed_at - admitted_at))
-                      FILTER (WHERE (decision, direction) = ('allow', 'entry')) AS median_turnaround_seconds
-           FROM gate_events JOIN appointments ON appointments.id = appointment_id
-           WHERE gate_events.yard_id = $1 AND occurred_at > $2"#,
+                  admitted_count AS "admitted_count!", override_count AS "override_count!", denied_count AS "denied_count!", median_turnaround_seconds
+           FROM (
+               SELECT count(*) AS admitted_count,
+                   percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', departed_at - admitted_at)) AS median_turnaround_seconds
+               FROM appointments WHERE yard_id = $1 AND admitted_at > $2
+           ) admissions, (
+               SELECT count(*) FILTER (WHERE is_override) AS override_count, count(*) FILTER (WHERE decision = 'deny') AS denied_count
+               FROM gate_events WHERE yard_id = $1 AND occurred_at > $2 AND (is_override OR decision = 'deny')
+           ) exceptions"#,
         yard_id,
         state.now() - SUMMARY_PERIOD,
         to_start_of_day(state.today()) + TimeDelta::days(1),

@@ -6,6 +6,7 @@ use crate::features::drivers::find_enrolled_face;
 use crate::features::uploads::{
     UploadUrl, attach_uploads, decode_photo, delete_unshared_upload, read_own_upload, read_upload,
 };
+use crate::http::idempotency::{DeferredMutation, MutationRejection};
 use crate::http::prelude::*;
 use crate::http::roles::GateOperator;
 use crate::providers::recognition::{RecognitionError, Recognizer};
@@ -110,9 +111,10 @@ async fn find_reference_photo(
 pub async fn create_gate_scan(
     State(state): State<AppState>,
     operator: GateOperator,
-    JsonBody(input): JsonBody<GateScanInput>,
-) -> ApiResult<Created<GateScan>> {
-    let enrolled = match find_reference_photo(&state, operator.org_id, &input).await? {
+    mutation: DeferredMutation<GateScanInput>,
+) -> Result<Created<GateScan>, MutationRejection> {
+    let input = &mutation.input;
+    let enrolled = match find_reference_photo(&state, operator.org_id, input).await? {
         Some(url) => Some(read_upload(&state, url.to_id()).await?),
         None => None,
     };
@@ -123,7 +125,7 @@ pub async fn create_gate_scan(
         .await??;
     let mut scan = GateScan { id: Uuid::now_v7(), ..result };
 
-    let mut tx = state.begin().await?;
+    let Mutation(mut tx, input) = mutation.begin(&state).await?;
     attach_uploads(&mut tx, &operator.principal, "photoUrl", [&input.photo_url], &[operator.org_id]).await?;
     sqlx::query!(
         "INSERT INTO gate_scans (id, org_id, appointment_id, scan_type, upload_id, candidates, face_match, created_at)
@@ -142,7 +144,7 @@ pub async fn create_gate_scan(
     if scan_type == ScanType::Plate && input.appointment_id.is_none() {
         scan.appointments = find_by_plates(&mut tx, operator.org_id, &scan.candidates, state.now()).await?;
     }
-    tx.respond_created(scan).await
+    Ok(tx.respond_created(scan).await?)
 }
 
 /// Deletes the face photos of old scans. Their scores stay in the gate log.

@@ -12,7 +12,14 @@ SELECT origin_city_id AS "origin!", destination_city_id AS "destination!", dista
     created_at AS "booked_at!"
 FROM (
     (SELECT * FROM comparable WHERE origin_city_id = $6 AND destination_city_id = $7 ORDER BY created_at DESC LIMIT 200)
-    UNION (SELECT * FROM comparable WHERE origin_city_id = ANY($8) AND destination_city_id = ANY($9) ORDER BY created_at DESC LIMIT 200)
+    UNION (
+        SELECT lane.* FROM unnest($8::integer[]) origin_id, unnest($9::integer[]) destination_id,
+        LATERAL (
+            SELECT * FROM comparable WHERE origin_city_id = origin_id AND destination_city_id = destination_id ORDER BY created_at DESC LIMIT 200
+        ) lane
+        WHERE (SELECT true FROM trips WHERE origin_city_id = origin_id LIMIT 1)
+        ORDER BY created_at DESC LIMIT 200
+    )
     UNION (SELECT * FROM comparable WHERE origin_city_id = ANY($10) ORDER BY created_at DESC LIMIT 200)
     UNION (SELECT * FROM comparable ORDER BY created_at DESC LIMIT 200)
 ) samples

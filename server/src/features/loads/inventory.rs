@@ -106,6 +106,20 @@ impl LockedLoad {
         )
         .execute(&mut **tx)
         .await?;
+        self.publish_to_bidders(tx).await
+    }
+
+    /// Tells the orgs with an active bid to refresh the load.
+    pub async fn publish_to_bidders(&self, tx: &mut Tx) -> ApiResult<()> {
+        let org_ids = sqlx::query_scalar!(
+            "SELECT bidder_org_id FROM bids WHERE load_id = $1 AND status = 'active'",
+            self.id
+        )
+        .fetch_all(&mut **tx)
+        .await?;
+        for org_id in org_ids {
+            tx.publish(&[org_id], "bid.status", json!({ "loadId": self.id }));
+        }
         Ok(())
     }
 

@@ -1,4 +1,4 @@
-use super::view::{LoadSummary, fetch_load_summaries, select_load_summaries};
+use super::view::{LoadSummary, fetch_load_summaries, read_load_summary, select_load_summaries};
 use crate::domain::city::CityId;
 use crate::domain::container::ContainerSize;
 use crate::domain::lane::{RadiusKm, list_city_ids_near};
@@ -64,7 +64,7 @@ pub async fn list_loads(
     // A literal limit lets PostgreSQL keep one plan; with a parameter it plans every execution.
     query.push(" ORDER BY loads.id DESC LIMIT ").push(page.get_fetch_count());
 
-    let loads: Vec<LoadSummary> = query.build_query_as().fetch_all(&state.pool).await?;
+    let loads = query.build().try_map(read_load_summary).fetch_all(&state.pool).await?;
     Ok(Json(page.build_page(loads, |load| load.id)))
 }
 

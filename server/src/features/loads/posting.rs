@@ -160,6 +160,8 @@ pub async fn update_load(
     save_load(&mut tx, id, shipper.org_id, &input).await?;
     if fetch_terms_without_price(&mut tx, id).await? != previous_terms {
         current.close_bids(&mut tx, BidClosure::Edited).await?;
+    } else {
+        current.publish_to_bidders(&mut tx).await?;
     }
     let load = fetch_load(&mut tx, id, shipper.org_id).await?;
     tx.respond(load).await

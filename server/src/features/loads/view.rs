@@ -1,5 +1,6 @@
+use sqlx::postgres::PgRow;
 use sqlx::types::Json as SqlJson;
-use sqlx::{FromRow, Postgres, QueryBuilder};
+use sqlx::{Postgres, QueryBuilder, Row};
 
 use crate::domain::city::City;
 use crate::domain::container::ContainerType;
@@ -12,21 +13,18 @@ use crate::http::prelude::*;
 use crate::http::roles::Trader;
 
 /// A load as lists show it.
-#[derive(Clone, Serialize, ToSchema, FromRow)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct LoadSummary {
     pub id: Uuid,
     /// Such as `L-10482`.
     pub reference: String,
     pub poster_org_id: Uuid,
-    #[sqlx(json)]
     pub poster: OrgSummary,
     pub status: LoadStatus,
     /// Rises with each edit.
     pub version: i32,
-    #[sqlx(try_from = "i32")]
     pub origin: City,
-    #[sqlx(try_from = "i32")]
     pub destination: City,
     /// Approximate.
     pub distance_km: i32,
@@ -45,15 +43,47 @@ pub struct LoadSummary {
     pub broadcast: bool,
 }
 
-/// Starts a query for `LoadSummary` rows, up to and including `WHERE`.
+/// Starts a query for `read_load_summary`, up to and including `WHERE`.
 pub fn select_load_summaries() -> QueryBuilder<Postgres> {
     QueryBuilder::new(
-        "SELECT loads.id, reference, poster_org_id, summarize_org(orgs) AS poster, status, version,
-                origin_city_id AS origin, destination_city_id AS destination, distance_km, mode, container_size,
-                container_type, is_high_cube, container_count AS count, booked_count, cargo_type, weight_t,
-                pickup_date, target_price, broadcast
+        "SELECT loads.id, reference, poster_org_id, org_type, name, verify_status, rating_avg, rating_count, status,
+                version, origin_city_id, destination_city_id, distance_km, mode, container_size, container_type,
+                is_high_cube, container_count, booked_count, cargo_type, weight_t, pickup_date, target_price, broadcast
          FROM loads JOIN orgs ON orgs.id = loads.poster_org_id WHERE ",
     )
+}
+
+/// The marketplace is the busiest read, so its columns are read by index and its poster is not built as JSON.
+pub fn read_load_summary(row: PgRow) -> sqlx::Result<LoadSummary> {
+    Ok(LoadSummary {
+        id: row.try_get(0)?,
+        reference: row.try_get(1)?,
+        poster_org_id: row.try_get(2)?,
+        poster: OrgSummary {
+            id: row.try_get(2)?,
+            org_type: row.try_get(3)?,
+            name: row.try_get(4)?,
+            verify_status: row.try_get(5)?,
+            rating_avg: row.try_get(6)?,
+            rating_count: row.try_get(7)?,
+        },
+        status: row.try_get(8)?,
+        version: row.try_get(9)?,
+        origin: row.try_get::<i32, _>(10)?.into(),
+        destination: row.try_get::<i32, _>(11)?.into(),
+        distance_km: row.try_get(12)?,
+        mode: row.try_get(13)?,
+        container_size: row.try_get(14)?,
+        container_type: row.try_get(15)?,
+        is_high_cube: row.try_get(16)?,
+        count: row.try_get(17)?,
+        booked_count: row.try_get(18)?,
+        cargo_type: row.try_get(19)?,
+        weight_t: row.try_get(20)?,
+        pickup_date: row.try_get(21)?,
+        target_price: row.try_get(22)?,
+        broadcast: row.try_get(23)?,
+    })
 }
 
 /// The loads in `ids`, in that order.
@@ -63,7 +93,7 @@ pub async fn fetch_load_summaries(
 ) -> sqlx::Result<Vec<LoadSummary>> {
     let mut query = select_load_summaries();
     query.push("loads.id = ANY(").push_bind(ids).push(") ORDER BY array_position($1, loads.id)");
-    query.build_query_as().fetch_all(connection).await
+    query.build().try_map(read_load_summary).fetch_all(connection).await
 }
 
 #[derive(Serialize, ToSchema)]

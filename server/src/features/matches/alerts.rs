@@ -37,7 +37,13 @@ impl Job for AnnounceLoad {
 /// An org that is told of a match is not told again for a saved lane.
 async fn alert_carriers(tx: &mut Tx, load: &Load) -> sqlx::Result<()> {
     let summary = &load.summary;
-    let params = json!({ "origin": summary.origin.name, "destination": summary.destination.name, "amount": summary.target_price });
+    let params = json!({
+        "origin": summary.origin.name,
+        "originHi": summary.origin.name_hi,
+        "destination": summary.destination.name,
+        "destinationHi": summary.destination.name_hi,
+        "amount": summary.target_price,
+    });
     let mut skipped_org_ids = HashSet::from([summary.poster_org_id]);
     if summary.broadcast {
         let (alert, now) = (Alert::new("load_matched", "load", summary.id, params.clone()), tx.now);

@@ -7,7 +7,8 @@ use sqlx::types::Json as SqlJson;
 use crate::domain::calendar::{to_india_date, to_start_of_day};
 use crate::domain::city::City;
 use crate::domain::lane::{
-    Lane, compute_city_km, compute_return_saving_km, compute_reuse_saving_km, list_city_ids_near,
+    Lane, Neighbourhood, compute_city_km, compute_return_saving_km, compute_reuse_saving_km,
+    list_city_ids_near,
 };
 use crate::domain::load::{Movement, TransportMode};
 use crate::domain::trip::compute_eta;
@@ -17,7 +18,7 @@ use crate::features::trips::fetch_trip;
 use crate::http::prelude::*;
 use crate::http::roles::{Provider, Shipper};
 
-const RESULT_COUNT: usize = 10;
+const RESULT_COUNT: i64 = 10;
 const RETURN_RADIUS_KM: i32 = 150;
 const RETURN_WINDOW: TimeDelta = TimeDelta::days(3);
 const REUSE_RADIUS_KM: i32 = 100;
@@ -59,29 +60,29 @@ pub async fn list_return_loads(
     let (max_size, capacity_t) = vehicle.map_or((trip.summary.container_size, trip.weight_t), |vehicle| {
         (vehicle.kind.get_max_container_size(), vehicle.capacity_t)
     });
-    let mut candidates = sqlx::query!(
-        "SELECT id, origin_city_id, destination_city_id FROM loads
-         WHERE status IN ('open', 'matched') AND origin_city_id = ANY($1) AND pickup_date BETWEEN $2 AND $3
-             AND mode = 'road' AND container_size <= $4 AND weight_t <= $5 AND poster_org_id <> $6
-         ORDER BY pickup_date, id",
-        &list_city_ids_near(leg.to, RETURN_RADIUS_KM),
+    let (pickup_area, home_area) = (Neighbourhood::from_city(leg.to), Neighbourhood::from_city(leg.from));
+    let (origin_ids, approach_kms) = pickup_area.select_within(RETURN_RADIUS_KM);
+    let (destination_ids, homeward_kms) = home_area.select_within(compute_city_km(leg.to, leg.from));
+    let ids = sqlx::query_file_scalar!(
+        "src/features/matches/return_loads.sql",
+        origin_ids,
+        approach_kms,
+        destination_ids,
+        homeward_kms,
         arrival_date,
         arrival_date + RETURN_WINDOW,
         max_size,
         capacity_t,
         provider.org_id,
+        RESULT_COUNT,
     )
     .fetch_all(&mut *connection)
     .await?;
-    let compute_saving = |origin: City, destination: City| {
-        compute_return_saving_km(Lane { origin: leg.from, destination: leg.to }, Lane { origin, destination })
-    };
-    candidates.sort_by_cached_key(|row| {
-        Reverse(compute_saving(row.origin_city_id.into(), row.destination_city_id.into()))
-    });
-    let ids: Vec<Uuid> = candidates.iter().take(RESULT_COUNT).map(|row| row.id).collect();
     let items = fetch_load_summaries(&mut connection, &ids).await?.into_iter().map(|load| ReturnLoad {
-        saved_km: compute_saving(load.origin, load.destination),
+        saved_km: compute_return_saving_km(
+            Lane { origin: leg.from, destination: leg.to },
+            Lane { origin: load.origin, destination: load.destination },
+        ),
         approach_km: compute_city_km(leg.to, load.origin),
         load,
     });
@@ -109,34 +110,46 @@ pub async fn find_reuse_options(
     let summary = &load.summary;
     let is_import = load.movement == Movement::Import;
     let inland_city = if is_import { summary.destination } else { summary.origin };
-    let rows = sqlx::query_file!(
+    let mut candidates = sqlx::query_file!(
         "src/features/matches/reuse_candidates.sql",
         summary.id,
         &list_city_ids_near(inland_city, REUSE_RADIUS_KM),
         KM_PER_DAY
     )
-    .fetch_all(connection)
+    .fetch_all(&mut *connection)
     .await?;
     let own_lane = Lane { origin: summary.origin, destination: summary.destination };
-    let options = rows.into_iter().map(|row| {
-        let lane = Lane { origin: row.origin_city_id.into(), destination: row.destination_city_id.into() };
-        let (city, handover_date, saved_km) = match is_import {
-            true => (lane.origin, row.pickup_date, compute_reuse_saving_km(own_lane, lane)),
-            false => (lane.destination, summary.pickup_date, compute_reuse_saving_km(lane, own_lane)),
-        };
-        ReuseOption {
-            load_id: row.id,
-            reference: row.reference,
-            org: row.org.0,
-            city,
-            handover_date,
-            saved_km,
+    let compute_saving = |origin_city_id: i32, destination_city_id: i32| {
+        let lane = Lane { origin: origin_city_id.into(), destination: destination_city_id.into() };
+        if is_import {
+            compute_reuse_saving_km(own_lane, lane)
+        } else {
+            compute_reuse_saving_km(lane, own_lane)
         }
+    };
+    candidates.sort_by_cached_key(|row| {
+        (Reverse(compute_saving(row.origin_city_id, row.destination_city_id)), row.id)
     });
-    let mut options: Vec<_> = options.filter(|option| option.saved_km > 0).collect();
-    options.sort_by_key(|option| Reverse(option.saved_km));
-    options.truncate(RESULT_COUNT);
-    Ok(options)
+
+    // A contract load was never public, so it is not offered to others.
+    let rows = sqlx::query!(
+        r#"SELECT loads.id, reference, origin_city_id, destination_city_id, pickup_date, summarize_org(orgs) AS "org!: SqlJson<OrgSummary>"
+           FROM unnest($1::uuid[]) WITH ORDINALITY AS ranked (id, position) JOIN loads USING (id) JOIN orgs ON orgs.id = poster_org_id
+           WHERE contract_id IS NULL AND NOT is_hidden ORDER BY position LIMIT $2"#,
+        &candidates.iter().map(|row| row.id).collect::<Vec<_>>(),
+        RESULT_COUNT,
+    )
+    .fetch_all(connection)
+    .await?;
+    let options = rows.into_iter().map(|row| ReuseOption {
+        load_id: row.id,
+        reference: row.reference,
+        org: row.org.0,
+        city: (if is_import { row.origin_city_id } else { row.destination_city_id }).into(),
+        handover_date: if is_import { row.pickup_date } else { summary.pickup_date },
+        saved_km: compute_saving(row.origin_city_id, row.destination_city_id),
+    });
+    Ok(options.filter(|option| option.saved_km > 0).collect())
 }
 
 /// For the caller's import, the exports that could take its empty container; for an export, the imports that

@@ -11,8 +11,17 @@ use crate::http::prelude::*;
 
 const MATCH_COUNT: usize = 10;
 /// Each pass's least score, and the distance beyond which a perfect price and rating fall short of it.
-const PASSES: [(f64, i32); 6] =
-    [(0.985, 26), (0.955, 76), (0.91, 151), (0.82, 301), (0.71, 484), (0.0, i32::MAX)];
+const PASSES: [(f64, i32); 9] = [
+    (0.9995, 1),
+    (0.9985, 3),
+    (0.995, 9),
+    (0.985, 26),
+    (0.955, 76),
+    (0.91, 151),
+    (0.82, 301),
+    (0.71, 484),
+    (0.0, i32::MAX),
+];
 /// A match further away is listed, but is not worth an alert.
 const NEARBY_KM: i32 = 250;
 

@@ -9,7 +9,7 @@ mod view;
 
 use utoipa_axum::routes;
 
-pub use self::view::{Payment, fetch_payment};
+pub use self::view::{Payment, fetch_payments};
 use crate::jobs::scheduler::EVERY_MINUTE;
 use crate::registry::Registry;
 
@@ -23,7 +23,6 @@ pub fn register(registry: &mut Registry) {
             routes!(charging::pay_invoice),
             routes!(charging::pay_invoices),
             routes!(charging::pay_refund),
-            routes!(view::list_unconfirmed_payments),
             routes!(confirmation::submit_bank_reference),
             routes!(confirmation::cancel_payment),
             routes!(confirmation::confirm_payment),

@@ -4,7 +4,7 @@ use crate::domain::account::{Role, TRADER_ROLES};
 use crate::domain::payment::{PaymentKind, PaymentStatus};
 use crate::features::orgs::OrgSummary;
 use crate::http::prelude::*;
-use crate::http::roles::{Admin, Trader};
+use crate::http::roles::Trader;
 use crate::providers::payments::TransferInstructions;
 
 /// `out` for the payer and `in` for the payee.
@@ -139,25 +139,6 @@ pub async fn list_payments(
             payment.id
         }),
     ))
-}
-
-/// The transfers that a payer has reported and nobody has confirmed or rejected, each by its first payment.
-#[utoipa::path(get, path = "/admin/payments", params(PageQuery), responses((status = OK, body = Page<Payment>)))]
-pub async fn list_unconfirmed_payments(
-    State(state): State<AppState>,
-    _: Admin,
-    Query(page): Query<PageQuery>,
-) -> ApiResult<Json<Page<Payment>>> {
-    let mut connection = state.pool.acquire().await?;
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM payments WHERE status = 'created' AND bank_reference IS NOT NULL AND id = transfer_id AND id < $1
-         ORDER BY id DESC LIMIT $2",
-        page.get_upper_bound(),
-        page.get_fetch_count(),
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    Ok(Json(page.build_page(fetch_payments(&mut connection, &ids, None).await?, |payment| payment.id)))
 }
 
 #[utoipa::path(get, path = "/payments/{id}", responses((status = OK, body = Payment)))]

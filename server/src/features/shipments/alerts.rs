@@ -45,6 +45,8 @@ pub async fn announce_changes(
     let new_eta = current.eta.filter(|_| current.eta != previous.eta && !has_arrived(&after));
     let alert = if let Some(eta) = new_eta {
         tx.publish(&user_ids, "track.eta", &params);
+        let org_ids = list_org_ids(tx, &user_ids).await?;
+        tx.publish_to_webhooks(&org_ids, "track.eta", &params);
         let (date, previous_date) = (to_india_date(eta), previous.eta.map(to_india_date));
         if previous_date.is_none_or(|previous_date| previous_date < date) {
             warn_load_posters(tx, current, date).await?;
@@ -65,6 +67,17 @@ pub async fn announce_changes(
         return Ok(());
     };
     alert.send_to_users(tx, &user_ids).await
+}
+
+/// The orgs of these users and API keys.
+async fn list_org_ids(tx: &mut Tx, user_ids: &[Uuid]) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT org_id AS "org_id!" FROM users WHERE id = ANY($1) AND org_id IS NOT NULL AND deletion_requested_at IS NULL
+           UNION SELECT org_id FROM api_keys WHERE id = ANY($1)"#,
+        user_ids,
+    )
+    .fetch_all(&mut **tx)
+    .await
 }
 
 /// Warns whoever posted a load for this shipment whose pickup date is now before the ship's arrival.

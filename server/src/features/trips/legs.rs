@@ -122,7 +122,7 @@ pub async fn apply_leg_step(
             "leg_completed",
             "trip",
             trip.id,
-            json!({ "reference": trip.reference, "city": city.name }),
+            json!({ "reference": trip.reference, "city": city.name, "cityHi": city.name_hi }),
         );
         trip.alert_shipper(tx, &alert).await?;
         trip.alert_provider(tx, &alert).await?;

@@ -58,6 +58,7 @@ pub async fn fetch_trip_summaries(
     ids: &[Uuid],
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<TripSummary>> {
+    // The subquery hides the length of `ids`, so PostgreSQL keeps one plan. Planning costs more than the read.
     let rows = sqlx::query!(
         r#"SELECT trips.id, reference, trips.load_id, bid_id, trips.status, origin_city_id, destination_city_id, distance_km,
                   trips.mode, container_size, container_type, container_no, pickup_date, agreed_price, last_lat, last_lng,
@@ -75,7 +76,7 @@ pub async fn fetch_trip_summaries(
            LEFT JOIN vehicles ON vehicles.id = leg.vehicle_id
            LEFT JOIN drivers ON drivers.id = leg.driver_id
            LEFT JOIN invoices ON invoices.trip_id = trips.id
-           WHERE trips.id = ANY($1) ORDER BY array_position($1, trips.id)"#,
+           WHERE trips.id = ANY((SELECT $1::uuid[])::uuid[]) ORDER BY array_position($1, trips.id)"#,
         ids,
     )
     .fetch_all(connection)

@@ -15,6 +15,7 @@ use utoipa_axum::router::UtoipaMethodRouterExt;
 use utoipa_axum::routes;
 
 pub use self::photos::{decode_photo, delete_unshared_upload, read_own_upload};
+pub use self::retention::delete_file;
 use crate::domain::account::Role;
 use crate::domain::value::{InvalidValue, string_value};
 use crate::http::prelude::*;
@@ -23,7 +24,7 @@ use crate::jobs::scheduler::EVERY_HOUR;
 use crate::registry::Registry;
 
 const MAX_UPLOAD_BYTES: usize = 10 * 1024 * 1024;
-const MULTIPART_OVERHEAD_BYTES: usize = 16 * 1024;
+pub const MULTIPART_OVERHEAD_BYTES: usize = 16 * 1024;
 const UPLOADS_PER_HOUR: i32 = 2000;
 const URL_PREFIX: &str = "/uploads/";
 
@@ -157,7 +158,7 @@ pub async fn read_upload(state: &AppState, id: Uuid) -> anyhow::Result<Bytes> {
     Ok(state.providers.files.get(&build_object_path(id)).await?.bytes().await?)
 }
 
-pub fn build_object_path(id: Uuid) -> object_store::path::Path {
+fn build_object_path(id: Uuid) -> object_store::path::Path {
     format!("uploads/{id}").into()
 }
 

@@ -101,38 +101,34 @@ async fn get_yard_insights(
     operator: YardOperator,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<YardInsights>> {
-    let mut connection = state.pool.acquire().await?;
-    let (now, today) = (state.now(), state.today());
-    let counts = fetch_yard(&mut connection, operator.org_id, id, today).await?.counts;
+    let (now, today, pool) = (state.now(), state.today(), &state.pool);
+    let counts = fetch_yard(&mut *pool.acquire().await?, operator.org_id, id, today).await?.counts;
+    let learning = fetch_learning(&mut *pool.acquire().await?, id).await?;
     let period = TimeDelta::days(PERIOD_DAYS.into());
-    let totals =
+    // Each statement reads the period's visits, so they run side by side.
+    let (totals, groups, occupancy, cohorts) = tokio::try_join!(
         sqlx::query_file!("src/features/yard_insights/totals.sql", id, now, now - period, now - period * 2)
-            .fetch_one(&mut *connection)
-            .await?;
-    let groups = sqlx::query_file_as!(
-        InsightGroup,
-        "src/features/yard_insights/groups.sql",
-        id,
-        now,
-        now - period,
-        MAX_GROUP_COUNT
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    let occupancy = sqlx::query_file_as!(
-        DailyTeu,
-        "src/features/yard_insights/occupancy.sql",
-        id,
-        now,
-        PERIOD_DAYS,
-        today
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    let learning = fetch_learning(&mut connection, id).await?;
-    let cohorts = sqlx::query_file_as!(Cohort, "src/features/yard_insights/cohorts.sql", id, now)
-        .fetch_all(&mut *connection)
-        .await?;
+            .fetch_one(pool),
+        sqlx::query_file_as!(
+            InsightGroup,
+            "src/features/yard_insights/groups.sql",
+            id,
+            now,
+            now - period,
+            MAX_GROUP_COUNT
+        )
+        .fetch_all(pool),
+        sqlx::query_file_as!(
+            DailyTeu,
+            "src/features/yard_insights/occupancy.sql",
+            id,
+            now,
+            PERIOD_DAYS,
+            today
+        )
+        .fetch_all(pool),
+        sqlx::query_file_as!(Cohort, "src/features/yard_insights/cohorts.sql", id, now).fetch_all(pool),
+    )?;
 
     // A yard younger than the period has had fewer days for its arrivals.
     let arrival_day_count =

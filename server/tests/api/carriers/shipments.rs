@@ -182,3 +182,14 @@ async fn trips_sea_leg_follows_the_feed() {
     send_status(&line, "UV", "INNSA", "221800", "220600").await;
     assert_eq!(deal.fetch_trip().await["currentLegSeq"], 2);
 }
+
+#[tokio::test]
+async fn new_eta_is_queued_for_the_webhooks_of_the_subscribers_org() {
+    let app = TestApp::start().await;
+    let (line, shipper) = start_voyage(&app).await;
+    let webhook =
+        shipper.post("/webhooks", json!({ "url": "https://erp.haulyard.test/events" })).await.expect_ok();
+    send_status(&line, "20", "CNSHA", "020800", "200600").await;
+    let deliveries = shipper.get(&format!("/webhooks/{}/deliveries", webhook.get_id())).await.expect_items();
+    assert_eq!(pluck_field(&deliveries, "eventType"), json!(["track.eta"]));
+}

@@ -37,3 +37,9 @@ fn road_goes_around_the_gulfs_and_bangladesh() {
         }
     }
 }
+
+#[test]
+fn empty_search_starts_with_the_main_ports_and_depots() {
+    let names: Vec<&str> = search_cities("", 10).iter().map(|city| city.name).collect();
+    assert!(names.contains(&"Nhava Sheva") && names.contains(&"Tughlakabad ICD"), "{names:?}");
+}

@@ -4,7 +4,8 @@ use haulyard_server::domain::yard::dwell::DwellModel;
 use haulyard_server::domain::yard::layout::{Layout, can_support};
 use haulyard_server::domain::yard::planner::{Planner, Strategy};
 use haulyard_server::domain::yard::replay::{Replay, compare_strategies};
-use haulyard_server::domain::yard::{Pickup, Slot, Visit};
+use haulyard_server::domain::yard::shortlist::{Vacancy, shortlist_blocks};
+use haulyard_server::domain::yard::{Block, Pickup, Slot, Visit};
 use proptest::prelude::{prop, prop_assert, prop_assert_eq, proptest};
 
 use crate::support::build_property_config;
@@ -95,5 +96,32 @@ proptest! {
                 prop_assert!(stack.iter().rev().skip(1).all(|(_, visit)| can_support(visit.container_type)));
             }
         }
+    }
+}
+
+proptest! {
+    #![proptest_config(build_property_config())]
+
+    #[test]
+    fn shortlist_holds_the_four_best_stacks(specs in prop::collection::vec((prop::bool::ANY, 1..=5_i16, 1..=6_i64), 1..12)) {
+        let build_vacancy = |(index, &(is_for_other_line, tier, stack_count))| {
+            let shipping_line = Some("Other".to_owned()).filter(|_| is_for_other_line);
+            Vacancy { block: Block { name: format!("{index}"), shipping_line, ..build_block(10, 10) }, tier, stack_count }
+        };
+        let vacancies: Vec<Vacancy> = specs.iter().enumerate().map(build_vacancy).collect();
+        let list_best_stacks = |is_included: &dyn Fn(&Block) -> bool| {
+            let included = vacancies.iter().filter(|vacancy| is_included(&vacancy.block));
+            let mut stacks: Vec<_> = included
+                .flat_map(|vacancy| vec![(vacancy.block.shipping_line.is_some(), vacancy.tier); vacancy.stack_count as usize])
+                .collect();
+            stacks.sort();
+            stacks.truncate(4);
+            stacks
+        };
+        let shortlist = shortlist_blocks(&vacancies, &build_visit(0));
+        prop_assert_eq!(
+            list_best_stacks(&|block| shortlist.iter().any(|listed| listed.name == block.name)),
+            list_best_stacks(&|_| true)
+        );
     }
 }

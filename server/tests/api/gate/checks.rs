@@ -150,3 +150,13 @@ async fn scan_expires_after_30_minutes() {
         .await
         .expect_invalid("scanIds", "scan_expired");
 }
+
+#[tokio::test]
+async fn retried_scan_returns_the_first_one() {
+    let scene = GateScene::start().await;
+    let operator = &scene.yard.operator;
+    let scan = json!({ "scanType": "plate", "photoUrl": operator.upload_document().await });
+    let client = operator.with_header("idempotency-key", "scan-1");
+    let first = client.post("/gate-scans", scan.clone()).await.expect_ok();
+    assert_eq!(client.post("/gate-scans", scan).await.expect_ok(), first);
+}

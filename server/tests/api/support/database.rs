@@ -8,14 +8,22 @@ use uuid::Uuid;
 
 static TEMPLATE_NAME: OnceCell<String> = OnceCell::const_new();
 
-/// A migrated database on the server that `DATABASE_URL` names. It is dropped with this value.
+/// A database on the server that `DATABASE_URL` names. It is dropped with this value.
 pub struct TestDatabase {
     pub url: String,
 }
 
 impl TestDatabase {
     pub async fn create() -> Self {
-        let template_name = TEMPLATE_NAME.get_or_init(prepare_template).await;
+        Self::copy_template(TEMPLATE_NAME.get_or_init(prepare_template).await).await
+    }
+
+    /// A database with no migration applied.
+    pub async fn create_empty() -> Self {
+        Self::copy_template("template0").await
+    }
+
+    async fn copy_template(template_name: &str) -> Self {
         let name = format!("haulyard_test_{}", Uuid::new_v4().simple());
         execute_statement(
             &mut connect_maintenance().await,

@@ -11,6 +11,7 @@ use proptest::test_runner::{Config, RngSeed};
 pub use serde_json::{Value, json};
 
 pub use self::app::TestApp;
+pub use self::database::TestDatabase;
 
 /// Makes a property test repeatable and quick.
 pub fn build_property_config() -> Config {
