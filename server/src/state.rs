@@ -11,6 +11,7 @@ use crate::domain::calendar::to_india_date;
 use crate::domain::tax::TaxRates;
 use crate::http::observe::Metrics;
 use crate::http::principal::PrincipalCache;
+use crate::http::shared_reads::SharedReads;
 use crate::http::token::SigningKeys;
 use crate::providers::Providers;
 use crate::realtime::hub::Hub;
@@ -64,6 +65,7 @@ pub struct SharedState {
     pub providers: Providers,
     pub signing_keys: SigningKeys,
     pub principals: PrincipalCache,
+    pub marketplace_reads: SharedReads,
     pub hub: Hub,
     pub metrics: Metrics,
     /// Wakes a job worker after a commit that enqueued a job.
@@ -89,6 +91,7 @@ impl AppState {
         Self(Arc::new(SharedState {
             signing_keys: SigningKeys::new(&settings.secret_key),
             principals: PrincipalCache::default(),
+            marketplace_reads: SharedReads::default(),
             hub: Hub::default(),
             metrics: Metrics::default(),
             job_signal: Notify::new(),

@@ -16,7 +16,7 @@ const MAX_DETAIL_LENGTH: usize = 500;
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
-#[derive(Debug, thiserror::Error)]
+#[derive(Clone, Debug, thiserror::Error)]
 #[error("{code}: {detail}")]
 pub struct ApiError {
     pub status: StatusCode,

@@ -13,6 +13,7 @@ pub mod page;
 pub mod principal;
 pub mod rate_limit;
 pub mod roles;
+pub mod shared_reads;
 pub mod token;
 
 /// The names that nearly every handler uses.

@@ -41,6 +41,7 @@ mod seed;
 mod settings;
 mod settlement_sequences;
 mod share_links;
+mod shared_reads;
 mod support;
 mod support_chat;
 mod taxes;

@@ -1,8 +1,11 @@
+use axum::extract::RawQuery;
+
 use super::view::{LoadSummary, fetch_load_summaries, read_load_summary, select_load_summaries};
 use crate::domain::city::CityId;
 use crate::domain::container::ContainerSize;
 use crate::domain::lane::{RadiusKm, list_city_ids_near};
 use crate::domain::money::Paise;
+use crate::http::json::EncodedJson;
 use crate::http::prelude::*;
 use crate::http::roles::{Shipper, Trader};
 
@@ -29,7 +32,18 @@ pub async fn list_loads(
     _: Trader,
     Query(filter): Query<LoadFilter>,
     Query(page): Query<PageQuery>,
-) -> ApiResult<Json<Page<LoadSummary>>> {
+    RawQuery(query_string): RawQuery,
+) -> ApiResult<EncodedJson> {
+    let key = query_string.unwrap_or_default();
+    state.marketplace_reads.run_read(&key, fetch_listed_loads(&state, filter, page)).await
+}
+
+/// Users share a page, so it must not depend on who asks.
+async fn fetch_listed_loads(
+    state: &AppState,
+    filter: LoadFilter,
+    page: PageQuery,
+) -> ApiResult<Page<LoadSummary>> {
     let mut query = select_load_summaries();
     let earliest_date = filter.pickup_from.unwrap_or_default().max(state.today());
     query.push("status IN ('open', 'matched') AND pickup_date >= ").push_bind(earliest_date);
@@ -65,7 +79,7 @@ pub async fn list_loads(
     query.push(" ORDER BY loads.id DESC LIMIT ").push(page.get_fetch_count());
 
     let loads = query.build().try_map(read_load_summary).fetch_all(&state.pool).await?;
-    Ok(Json(page.build_page(loads, |load| load.id)))
+    Ok(page.build_page(loads, |load| load.id))
 }
 
 #[derive(Serialize, ToSchema)]
