@@ -41,10 +41,13 @@ export function OrgLabel({ org, isProminent, lineCount = isProminent ? 2 : 1, no
   const { t } = useTranslation();
   const isVerified = org.verifyStatus === 'verified';
   const verifiedLabel = t('status.verification.verified');
-  // Alone under the name, the shield needs its word.
-  const caption = note ?? (isProminent && isVerified && org.ratingCount === 0 ? verifiedLabel : null);
+  // A shield with no rating stays beside a one-line name, and gets its word under a prominent one.
+  const isShieldAlone = isVerified && org.ratingCount === 0;
+  const caption = note ?? (isProminent && isShieldAlone ? verifiedLabel : null);
   return (
-    <View style={[styles.label, !isProminent && styles.line]}>
+    <View
+      style={[styles.label, !isProminent && styles.line, !isProminent && !isShieldAlone && styles.wrapping]}
+    >
       <Text
         variant={isProminent ? 'body' : 'caption'}
         weight={isProminent ? 'semibold' : 'medium'}
@@ -54,7 +57,7 @@ export function OrgLabel({ org, isProminent, lineCount = isProminent ? 2 : 1, no
       >
         {org.name}
       </Text>
-      <Row isWrapping style={styles.label}>
+      <Row isWrapping style={styles.details}>
         {isVerified ? (
           <View role="img" aria-label={verifiedLabel}>
             <Icon name="shield-checkmark" size={15} color="accent" />
@@ -77,5 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   label: { flexShrink: 1, columnGap: 6, rowGap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  details: { columnGap: 6, rowGap: 2 },
 });

@@ -6,6 +6,7 @@ import { Shortcuts } from '../../components/Shortcuts';
 import { TripCard } from '../../components/TripCard';
 import { ListRow, RowGroup, Section } from '../../components/rows';
 import { EmptyState, QueryView, Skeleton } from '../../components/states';
+import { useFirstTripPrompt } from '../../components/useFirstTripPrompt';
 import { useHome } from '../../hooks/home';
 import { useTrips } from '../../hooks/trips';
 import { formatGreeting } from '../../lib/dates';
@@ -57,18 +58,7 @@ function Tasks({ home: { tasks, counts }, navigation }) {
 
 function ActiveTrips({ trips, navigation }) {
   const { t } = useTranslation();
-  const empty = canCarryLoads(useUser())
-    ? {
-        message: t('trips.emptyProvider'),
-        action: {
-          label: t('market.title.loads'),
-          onPress: () => navigation.navigate('Market', { view: 'loads' }),
-        },
-      }
-    : {
-        message: t('trips.emptyShipper'),
-        action: { label: t('postLoad.title'), onPress: () => navigation.navigate('PostLoad') },
-      };
+  const empty = useFirstTripPrompt();
   return (
     <Section
       title={t('home.onTheRoad')}

@@ -71,6 +71,11 @@ export const marketplaceStops = [
   { screen: 'Home', variant: 'unverified', states: ['empty'], prepare: createUnverifiedFleet },
 
   { screen: 'Market', variant: 'loads', login: 'fleet' },
+  {
+    screen: 'Market',
+    variant: 'long-names',
+    prepare: async () => ({ account: (await createLongNamedBid()).account, view: 'loads' }),
+  },
   { screen: 'Market', variant: 'trailers', login: 'shipper', prepare: withView('fleets') },
   { screen: 'Market', variant: 'posted', login: 'shipper', states },
   { screen: 'Market', variant: 'bids', login: 'broker', states, prepare: withView('bids') },
