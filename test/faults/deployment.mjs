@@ -8,7 +8,7 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const SERVER_BINARY = process.env.SERVER_BINARY ?? 'server/target/debug/haulyard-server';
+const SERVER_BINARY = process.env.SERVER_BINARY ?? 'server/target/release/haulyard-server';
 const POSTGRES_DIRECTORY = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
 
 async function listenOnLoopback(server) {
@@ -35,6 +35,7 @@ export class Deployment {
   directory = mkdtempSync(path.join(tmpdir(), 'haulyard-faults-'));
   fileDirectory = path.join(this.directory, 'files');
   textsByPhone = new Map();
+  servers = [];
   gateway = createServer(async (request, response) => {
     const { to, text } = await json(request);
     this.textsByPhone.set(to, [text, ...(this.textsByPhone.get(to) ?? [])]);
@@ -96,34 +97,43 @@ export class Deployment {
     return this.runPostgres('psql', '-At', '-c', statement, this.databaseUrl).trim();
   }
 
-  async startServer() {
+  /** Starts a server, by default at the deployment's own port, and returns its URL. */
+  async startServer(port = this.port) {
     const env = {
       DATABASE_URL: this.databaseUrl,
       SECRET_KEY: 'a-secret-key-for-the-fault-trials-only',
       PUBLIC_URL: this.url,
       HOST: '127.0.0.1',
-      PORT: String(this.port),
+      PORT: String(port),
       FILE_DIRECTORY: this.fileDirectory,
       SMS_URL: `http://127.0.0.1:${this.gatewayPort}`,
       SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
       MAIL_FROM: 'alerts@haulyard.test',
     };
-    this.server = spawn('./haulyard-server', ['serve'], {
+    const server = spawn('./haulyard-server', ['serve'], {
       cwd: this.directory,
       env,
       stdio: ['ignore', 'ignore', 'inherit'],
     });
-    await waitUntil(async () => (await fetch(`${this.url}/ready`)).ok);
+    this.servers.push(server);
+    const url = `http://127.0.0.1:${port}`;
+    await waitUntil(async () => (await fetch(`${url}/ready`)).ok);
+    return url;
   }
 
-  /** Returns the exit code. */
+  async startSecondServer() {
+    return this.startServer(await findFreePort());
+  }
+
+  /** Stops the newest server, and returns its exit code. */
   async stopServer(signal) {
-    if (this.server.exitCode === null && this.server.kill(signal)) await once(this.server, 'exit');
-    return this.server.exitCode;
+    const server = this.servers.pop();
+    if (server.exitCode === null && server.kill(signal)) await once(server, 'exit');
+    return server.exitCode;
   }
 
   async stop() {
-    this.server?.kill('SIGKILL');
+    this.servers.forEach((server) => server.kill('SIGKILL'));
     this.gateway.close();
     this.crashDatabase();
     rmSync(this.directory, { recursive: true });

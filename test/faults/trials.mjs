@@ -9,6 +9,8 @@ import { createParties, deliverLoad, postLoad } from './users.mjs';
 const OPTIONS = { timeout: 300_000 };
 const BOOKING_COUNT = 1000;
 const MAX_ATTEMPT_COUNT = 300;
+/** The server's default. */
+const CODES_PER_RECIPIENT = 6;
 
 test(
   'the binary carries a load from sign-in to a paid invoice, then shuts down cleanly',
@@ -84,6 +86,39 @@ test(
     assert.deepEqual([...statuses].sort(), [201, 503]);
   },
 );
+
+test('an event reaches a socket on the other server', OPTIONS, async (context) => {
+  const deployment = await Deployment.start(context);
+  const { shipper } = await createParties(deployment);
+  const readEvents = await shipper.openSocket(await deployment.startSecondServer());
+  const load = await postLoad(shipper, 1);
+  await assert.doesNotReject(waitUntil(async () => readEvents().includes(load.id)));
+});
+
+test('two servers send each SMS once', OPTIONS, async (context) => {
+  const deployment = await Deployment.start(context);
+  await deployment.startSecondServer();
+  const { shipper } = await createParties(deployment);
+  const phones = Array.from({ length: 200 }, (_, index) => `+91${9_100_000_000 + index}`);
+  await Promise.all(
+    phones.map((phone) => shipper.call('POST', '/invitations', { phone, roles: ['shipper'] })),
+  );
+  await waitUntil(async () => deployment.runSql('SELECT count(*) FROM jobs') === '0');
+  assert.deepEqual(
+    phones.filter((phone) => deployment.textsByPhone.get(phone)?.length !== 1),
+    [],
+  );
+});
+
+test('two servers share a rate limit', OPTIONS, async (context) => {
+  const deployment = await Deployment.start(context);
+  const urls = [deployment.url, await deployment.startSecondServer()];
+  const request = { method: 'POST', body: JSON.stringify({ phone: '+919000000001' }) };
+  const responses = await Promise.all(
+    Array.from({ length: 10 }, (_, index) => fetch(`${urls[index % 2]}/auth/otp/request`, request)),
+  );
+  assert.equal(responses.filter((response) => response.ok).length, CODES_PER_RECIPIENT);
+});
 
 test('a backup restores every record and file', OPTIONS, async (context) => {
   const deployment = await Deployment.start(context);

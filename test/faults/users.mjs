@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { get } from 'node:http';
 
-export const PHOTO = readFileSync('assets/images/splash-icon.png');
+const PHOTO = readFileSync('assets/images/splash-icon.png');
 
-export class User {
+class User {
   constructor(deployment, phone) {
     Object.assign(this, { deployment, phone });
   }
@@ -22,6 +24,21 @@ export class User {
     const reply = await response.json();
     assert.ok(response.ok, `${method} ${path}: ${JSON.stringify(reply)}`);
     return reply;
+  }
+
+  /** Opens a WebSocket on the server at `url`. Returns a function that reads what has arrived, as text. */
+  async openSocket(url) {
+    const headers = {
+      authorization: `Bearer ${this.token}`,
+      connection: 'upgrade',
+      upgrade: 'websocket',
+      'sec-websocket-version': '13',
+      'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+    };
+    const [, socket] = await once(get(`${url}/ws`, { headers }), 'upgrade');
+    let received = '';
+    socket.on('data', (chunk) => (received += chunk)).on('error', () => {});
+    return () => received;
   }
 
   getLatestCode() {
