@@ -8,7 +8,7 @@ import { formatContainerKind } from './yard';
 const ARRIVAL_TOLERANCE_HOURS = 2;
 
 /** @param {Appointment} appointment */
-export function getArrivalWindow({ slotStart }) {
+function getArrivalWindow({ slotStart }) {
   const start = dayjs(slotStart);
   return {
     opensAt: start.subtract(ARRIVAL_TOLERANCE_HOURS, 'hour'),

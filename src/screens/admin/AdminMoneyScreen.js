@@ -11,10 +11,8 @@ import { describeEmptyQueue, QueueTab } from './QueueTab';
 function CaseSummary({ amount, reference, parties, time }) {
   return (
     <>
-      <Row>
-        <Text variant="figure" isFlexible>
-          {formatMoney(amount)}
-        </Text>
+      <Row justify="space-between" isWrapping>
+        <Text variant="figure">{formatMoney(amount)}</Text>
         <Text variant="caption">
           {reference} · {formatAge(time)}
         </Text>
@@ -55,8 +53,8 @@ function ReportedPaymentCard({ payment }) {
   return (
     <Card gap="sm">
       <CaseSummary
-        amount={payment.amount}
-        reference={payment.tripReference}
+        amount={payment.transferAmount}
+        reference={payment.transferTripReferences.join(', ')}
         parties={[payment.payer, payment.payee]}
         time={payment.createdAt}
       />

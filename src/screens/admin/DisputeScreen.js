@@ -57,8 +57,8 @@ function DecisionForm({ trip, invoice, navigation }) {
       message: t('invoice.approveMessage'),
       confirmLabel: t('common.confirm'),
     };
-    if ((await form.trigger(undefined, { shouldFocus: true })) && (await askConfirmation(question)))
-      await form.submit();
+    // Submitting an invalid form sends nothing, and focuses its first error.
+    if (!(await form.trigger()) || (await askConfirmation(question))) await form.submit();
   }
 
   return (

@@ -126,11 +126,10 @@ export function OrgFileScreen({ navigation, route }) {
               ))}
               {org.duplicates.length > 0 && <Notice tone="warning" message={t('admin.duplicateNote')} />}
               <RowGroup>
-                <ListRow
-                  title={org.name}
-                  subtitle={t(`orgType.${org.type}`)}
-                  trailing={<OrgFileTag org={org} />}
-                />
+                <ListRow title={org.name} />
+                <ValueRow label={t(`orgType.${org.type}`)}>
+                  <OrgFileTag org={org} />
+                </ValueRow>
                 <ValueRow label={t('profile.taxId')}>
                   <Text isMono selectable>
                     {org.taxId}

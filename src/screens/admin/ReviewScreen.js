@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Avatar, OrgLabel } from '../../components/OrgLabel';
+import { OrgLabel } from '../../components/OrgLabel';
 import { PagedList } from '../../components/PagedList';
 import { Toolbar } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -26,7 +26,6 @@ function OrgQueue({ navigation }) {
   }
   const renderOrg = (org) => (
     <CardRow
-      leading={<Avatar name={org.name} />}
       title={org.name}
       subtitle={`${t(`orgType.${org.type}`)} · ${formatAge(org.createdAt)}`}
       trailing={renderTag(org)}
