@@ -9,12 +9,26 @@ const NEAR_PANVEL = {
   geolocation: { latitude: 18.99, longitude: 73.11 },
 };
 
+/** Runs in the page. Chromium's offline mode alone lets a request that meets a reload reach the server. */
+function failRequestsWhileOffline() {
+  const { open } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.open = function openUnlessOffline(method, url) {
+    open.call(this, method, localStorage.getItem('isOffline') === 'true' ? 'offline:' : url);
+  };
+}
+
+async function setOffline({ page }, isOffline) {
+  await page.evaluate((value) => localStorage.setItem('isOffline', value), String(isOffline));
+  await page.context().setOffline(isOffline);
+}
+
 async function goOfflineAndReload(phone) {
   await expect
     .poll(() => phone.page.evaluate(() => localStorage.getItem('queryCache')))
     .toContain('Nhava Sheva');
   await phone.page.waitForTimeout(1500);
-  await phone.page.context().setOffline(true);
+  await phone.page.addInitScript(failRequestsWhileOffline);
+  await setOffline(phone, true);
   await phone.page.reload();
 }
 
@@ -40,13 +54,15 @@ test('check 7: steps and a POD taken offline survive a reload and land with thei
   await driver.capture('driver-offline');
   await driver.tap('Delivered');
   await capturePod(driver, 'Stores gate');
+  // The browser's address follows the screen a moment later, and a reload opens that address.
+  await expect(driver.page).toHaveURL(/driver-home/);
   await driver.page.reload();
   await driver.tap('View');
   await driver.expectText('Received by Stores gate');
   await driver.capture('outbox');
   expect((await fetchTrip()).status).toBe('at_pickup');
 
-  await driver.page.context().setOffline(false);
+  await setOffline(driver, false);
   await driver.expectText('Everything is sent');
   await expect.poll(async () => (await fetchTrip()).lastPos?.lat).toBe(18.99);
   const { events, pods } = await fetchTrip();
