@@ -5,8 +5,8 @@ import { PagedList } from '../../components/PagedList';
 import { TabScreen, Toolbar } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
 import { Segments } from '../../components/choices';
+import { useFirstTripPrompt } from '../../components/useFirstTripPrompt';
 import { useTrips } from '../../hooks/trips';
-import { canCarryLoads } from '../../lib/roles';
 import { useUser } from '../../session/sessionStore';
 
 const PHASES = ['active', 'delivered', 'finished'];
@@ -16,18 +16,7 @@ export function TripsScreen({ navigation }) {
   const user = useUser();
   const [phase, setPhase] = useState('active');
   const trips = useTrips({ phase });
-  const nextStep = canCarryLoads(user)
-    ? {
-        message: t('trips.emptyProvider'),
-        action: {
-          label: t('market.title.loads'),
-          onPress: () => navigation.navigate('Market', { view: 'loads' }),
-        },
-      }
-    : {
-        message: t('trips.emptyShipper'),
-        action: { label: t('postLoad.title'), onPress: () => navigation.navigate('PostLoad') },
-      };
+  const firstTripPrompt = useFirstTripPrompt();
   return (
     <TabScreen
       eyebrow={user.org?.name}
@@ -50,7 +39,7 @@ export function TripsScreen({ navigation }) {
       <PagedList
         query={trips}
         renderItem={(trip) => <TripCard trip={trip} />}
-        empty={{ icon: 'navigate-outline', title: t(`trips.emptyTitle.${phase}`), ...nextStep }}
+        empty={{ icon: 'navigate-outline', title: t(`trips.emptyTitle.${phase}`), ...firstTripPrompt }}
       />
     </TabScreen>
   );
