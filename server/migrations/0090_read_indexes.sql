@@ -28,6 +28,10 @@ CREATE INDEX fleet_posts_by_city ON fleet_posts (city_id, id) WHERE status = 'av
 CREATE INDEX fleet_posts_by_size ON fleet_posts (max_container_size) WHERE status = 'available';
 CREATE INDEX loads_for_return ON loads (origin_city_id, pickup_date)
     INCLUDE (destination_city_id, container_size, weight_t, poster_org_id, id) WHERE status IN ('open', 'matched') AND mode = 'road';
+DROP INDEX trips_by_equipment;
+CREATE INDEX trips_for_rates ON trips (container_size, container_type, created_at)
+    INCLUDE (origin_city_id, destination_city_id, distance_km, agreed_price, booking_id, shipper_org_id, provider_org_id)
+    WHERE mode = 'road' AND status <> 'cancelled';
 DROP INDEX loads_for_reuse;
 CREATE INDEX imports_for_reuse ON loads (lower(shipping_line), container_size, destination_city_id, empty_return_date)
     INCLUDE (shipping_line, container_type, is_high_cube, status, pickup_date, distance_km, origin_city_id, id)
@@ -44,12 +48,13 @@ CREATE INDEX containers_by_customer ON containers (yard_id, lower(customer), id)
 CREATE INDEX containers_unplaced ON containers (yard_id, id) WHERE gate_out_at IS NULL AND block_id IS NULL;
 CREATE INDEX containers_held ON containers (yard_id, id) WHERE gate_out_at IS NULL AND hold_reason IS NOT NULL;
 CREATE INDEX containers_to_examine ON containers (yard_id, id) WHERE gate_out_at IS NULL AND examination = 'pending';
-CREATE INDEX containers_by_tier ON containers (block_id, slot_tier) INCLUDE (container_type) WHERE block_id IS NOT NULL;
 CREATE INDEX containers_by_bill ON containers (yard_id, compact_reference(bill_of_lading));
 CREATE INDEX ON containers (yard_id, gate_in_at);
 
 -- The gate
-CREATE INDEX ON appointments (yard_id, container_no, slot_start);
+CREATE INDEX ON appointments (yard_id, container_no);
+CREATE INDEX appointments_to_pick_up ON appointments (yard_id, container_no, slot_start)
+    WHERE appointment_type = 'pickup' AND status IN ('booked', 'arrived', 'admitted') AND departed_at IS NULL;
 CREATE INDEX appointments_inside ON appointments (yard_id, slot_start, id) WHERE status = 'admitted' AND departed_at IS NULL;
 CREATE INDEX appointments_awaited ON appointments (yard_id, slot_start, id) WHERE status NOT IN ('admitted', 'cancelled');
 CREATE INDEX ON appointments (yard_id, admitted_at) INCLUDE (departed_at);

@@ -45,6 +45,9 @@ pub enum RateBasis {
     Distance,
 }
 
+pub const RATE_BASES: [RateBasis; 4] =
+    [RateBasis::Lane, RateBasis::NearbyLanes, RateBasis::Region, RateBasis::Distance];
+
 /// Per container. `low` and `high` are the weighted 20th and 80th percentiles.
 #[derive(Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -84,21 +87,16 @@ pub fn estimate_rate(lane: Lane, samples: &[RateSample], now: DateTime<Utc>) -> 
     let is_comparable = |sample: &&RateSample| {
         (min_km..=max_km).contains(&sample.distance_km) && now - sample.booked_at <= HISTORY_PERIOD
     };
-    [RateBasis::Lane, RateBasis::NearbyLanes, RateBasis::Region, RateBasis::Distance].into_iter().find_map(
-        |basis| {
-            let selected: Vec<_> = samples
-                .iter()
-                .filter(is_comparable)
-                .filter(|sample| basis.admits_sample(lane, sample))
-                .collect();
-            if !is_anonymous(&selected) {
-                return None;
-            }
-            let prices = weigh_prices(&selected, distance_km, now);
-            let [low, median, high] = [0.2, 0.5, 0.8].map(|share| compute_percentile(&prices, share));
-            Some(RateRange { low, median, high, trip_count: selected.len(), basis })
-        },
-    )
+    RATE_BASES.into_iter().find_map(|basis| {
+        let selected: Vec<_> =
+            samples.iter().filter(is_comparable).filter(|sample| basis.admits_sample(lane, sample)).collect();
+        if !is_anonymous(&selected) {
+            return None;
+        }
+        let prices = weigh_prices(&selected, distance_km, now);
+        let [low, median, high] = [0.2, 0.5, 0.8].map(|share| compute_percentile(&prices, share));
+        Some(RateRange { low, median, high, trip_count: selected.len(), basis })
+    })
 }
 
 fn is_anonymous(samples: &[&RateSample]) -> bool {

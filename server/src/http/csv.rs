@@ -18,10 +18,6 @@ impl Cell {
         Self(if is_formula { format!("'{text}") } else { text.to_owned() })
     }
 
-    pub fn from_number(number: impl Into<f64>) -> Self {
-        Self(number.into().to_string())
-    }
-
     /// Rupees with two decimals and no grouping.
     pub fn from_paise(amount: i64) -> Self {
         let sign = if amount < 0 { "-" } else { "" };

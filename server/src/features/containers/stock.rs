@@ -80,7 +80,8 @@ pub async fn load_stock(
         r#"SELECT id, size, container_type, is_laden, shipping_line, customer, examination <> 'none' AS "is_examined!",
                   bill_of_lading, gate_in_at, gate_out_at, pickup.created_at AS "pickup_booked_at?",
                   pickup.slot_start AS "pickup_due_at?", block_id, slot_row, slot_bay, slot_tier
-           FROM containers LEFT JOIN booked_pickups pickup ON pickup.yard_id = $1 AND container_no = number
+           FROM containers
+           LEFT JOIN LATERAL (SELECT * FROM booked_pickups WHERE yard_id = $1 AND container_no = number LIMIT 1) pickup ON true
            WHERE block_id = ANY($2) OR id = ANY($3)"#,
         yard_id,
         &block_ids,

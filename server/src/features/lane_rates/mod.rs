@@ -6,7 +6,8 @@ use crate::domain::city::CityId;
 use crate::domain::container::{ContainerSize, ContainerType};
 use crate::domain::lane::{Lane, compute_city_km, list_city_ids_near};
 use crate::domain::lane_rate::{
-    HISTORY_PERIOD, NEARBY_KM, REGION_KM, RateRange, RateSample, compute_distance_bounds, estimate_rate,
+    HISTORY_PERIOD, NEARBY_KM, RATE_BASES, REGION_KM, RateRange, RateSample, compute_distance_bounds,
+    estimate_rate,
 };
 use crate::http::prelude::*;
 use crate::http::roles::Trader;
@@ -41,21 +42,28 @@ async fn get_lane_rate(
     let lane =
         Lane { origin: query.origin_city_id.to_city(), destination: query.destination_city_id.to_city() };
     let (min_km, max_km) = compute_distance_bounds(compute_city_km(lane.origin, lane.destination));
-    let samples = sqlx::query_file_as!(
-        RateSample,
-        "src/features/lane_rates/samples.sql",
-        query.container_size.get(),
-        query.container_type as _,
-        state.now() - HISTORY_PERIOD,
-        min_km,
-        max_km,
-        lane.origin.id,
-        lane.destination.id,
-        &list_city_ids_near(lane.origin, NEARBY_KM),
-        &list_city_ids_near(lane.destination, NEARBY_KM),
-        &list_city_ids_near(lane.origin, REGION_KM),
-    )
-    .fetch_all(&state.pool)
-    .await?;
-    Ok(Json(LaneRate { range: estimate_rate(lane, &samples, state.now()) }))
+    // A wider basis costs more to read, so it is read only when the closer ones give no range.
+    for basis in RATE_BASES {
+        let samples = sqlx::query_file_as!(
+            RateSample,
+            "src/features/lane_rates/samples.sql",
+            query.container_size.get(),
+            query.container_type as _,
+            state.now() - HISTORY_PERIOD,
+            min_km,
+            max_km,
+            lane.origin.id,
+            lane.destination.id,
+            &list_city_ids_near(lane.origin, NEARBY_KM),
+            &list_city_ids_near(lane.destination, NEARBY_KM),
+            &list_city_ids_near(lane.origin, REGION_KM),
+            basis as i32,
+        )
+        .fetch_all(&state.pool)
+        .await?;
+        if let Some(range) = estimate_rate(lane, &samples, state.now()) {
+            return Ok(Json(LaneRate { range: Some(range) }));
+        }
+    }
+    Ok(Json(LaneRate { range: None }))
 }

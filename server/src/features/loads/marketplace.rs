@@ -1,4 +1,5 @@
 use axum::extract::RawQuery;
+use sqlx::QueryBuilder;
 
 use super::view::{LoadSummary, fetch_load_summaries, read_load_summary, select_load_summaries};
 use crate::domain::city::CityId;
@@ -38,6 +39,19 @@ pub async fn list_loads(
     state.marketplace_reads.run_read(&key, fetch_listed_loads(&state, filter, page)).await
 }
 
+/// Most places have no loads, and PostgreSQL would count each as an average one when it chooses an index.
+async fn filter_cities_with_loads(
+    state: &AppState,
+    column: &str,
+    city_ids: Vec<i32>,
+) -> sqlx::Result<Vec<i32>> {
+    let mut query = QueryBuilder::new("SELECT city_id FROM unnest(");
+    query.push_bind(city_ids).push(format_args!(
+        ") city_id WHERE (SELECT true FROM loads WHERE status IN ('open', 'matched') AND {column} = city_id LIMIT 1)"
+    ));
+    query.build_query_scalar().fetch_all(&state.pool).await
+}
+
 /// Users share a page, so it must not depend on who asks.
 async fn fetch_listed_loads(
     state: &AppState,
@@ -57,7 +71,11 @@ async fn fetch_listed_loads(
         query.push(" AND ").push(column);
         match filter.radius_km {
             Some(radius) => {
-                query.push(" = ANY(").push_bind(list_city_ids_near(city_id.to_city(), radius.get())).push(")")
+                let city_ids = list_city_ids_near(city_id.to_city(), radius.get());
+                query
+                    .push(" = ANY(")
+                    .push_bind(filter_cities_with_loads(state, column, city_ids).await?)
+                    .push(")")
             }
             None => query.push(" = ").push_bind(city_id.get()),
         };
@@ -78,7 +96,9 @@ async fn fetch_listed_loads(
     // A literal limit lets PostgreSQL keep one plan; with a parameter it plans every execution.
     query.push(" ORDER BY loads.id DESC LIMIT ").push(page.get_fetch_count());
 
-    let loads = query.build().try_map(read_load_summary).fetch_all(&state.pool).await?;
+    // The best index for a radius depends on its cities, so such a request is planned each time.
+    let statement = query.build().persistent(filter.radius_km.is_none());
+    let loads = statement.try_map(read_load_summary).fetch_all(&state.pool).await?;
     Ok(page.build_page(loads, |load| load.id))
 }
 

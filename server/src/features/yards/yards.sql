@@ -18,7 +18,8 @@ LATERAL (
             'id', block.id, 'name', block.name, 'containerSize', container_size, 'shippingLine', shipping_line,
             'hasReeferPlugs', has_reefer_plugs, 'slotCount', row_count::integer * bay_count * max_tier, 'containerCount', container_count
         ) ORDER BY block.name) AS blocks
-    FROM yard_blocks block WHERE yard_id = yards.id
+    FROM yard_blocks block, LATERAL (SELECT coalesce(sum(container_count), 0) AS container_count FROM block_tiers WHERE block_id = block.id) stock
+    WHERE yard_id = yards.id
 ) layout,
 LATERAL (
     SELECT coalesce(sum(teu), 0) AS teu, count(*) AS container_count
