@@ -42,7 +42,6 @@ module.exports = defineConfig({
     env: { DATABASE_URL: databaseUrl.href, PORT: String(API_PORT), RUST_LOG: 'warn' },
     url: `${API_URL}/ready`,
     timeout: 300_000,
-    reuseExistingServer: !process.env.CI,
     stdout: 'pipe',
   },
 });
