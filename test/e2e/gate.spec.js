@@ -159,3 +159,10 @@ test('a walk-in can be turned away', async ({ openPhone }) => {
   await gate.getControl('Turn this truck away?', 'dialog').getByRole('button', { name: 'Deny' }).click();
   await gate.expectText('“Papers missing”');
 });
+
+test('the plate camera gives way to the search field', async ({ openPhone }) => {
+  const gate = await openPhone({ account: await signInByApi(SEEDED.gate), path: '/gate' });
+  await gate.tap('Scan plate');
+  await gate.tap('Type it');
+  await expect(gate.page.getByLabel('Plate, container or pass')).toBeFocused();
+});

@@ -92,3 +92,15 @@ test('an admin connects a line, and its order reaches the yard', async ({ openPh
   expect((await download).suggestedFilename()).toMatch(/^codeco-/);
   await yard.capture('gate-reports');
 });
+
+test('a shipper shares a container’s ETA', async ({ openPhone }) => {
+  const shipper = await openPhone({
+    account: await signInByApi(SEEDED.shipper),
+    path: '/track-container?reference=CSQU3054383',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await shipper.tap('Share the ETA');
+  await expect
+    .poll(() => shipper.page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/^CSQU 305438 3 · Due at Nhava Sheva: /);
+});
